@@ -1,0 +1,75 @@
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+// Imports run one way, down this list.
+const LAYERS = [
+  "navigators",
+  "screens",
+  "components",
+  "hooks",
+  "redux",
+  "api",
+  "db",
+  "services",
+  "domain",
+];
+const FOUNDATIONS = ["assets", "locales", "constants", "helpers"];
+const folder = (name) => `./src/${name}`;
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: folder(layer),
+    from: LAYERS.slice(0, index + 1).map(folder),
+  })),
+  { target: FOUNDATIONS.map(folder), from: LAYERS.map(folder) },
+  { target: ["navigators", "screens", "components"].map(folder), from: ["api", "db"].map(folder) },
+];
+
+const TESTS = ["**/__tests__/**", "test/**"];
+
+export default [
+  { ignores: ["dist/", ".expo/", "android/", "ios/", "test-results/", "src/db/migrations/"] },
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: "latest" },
+    rules: {
+      "no-undef": "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "import/named": "error",
+      "import/default": "error",
+      "import/no-unresolved": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: TESTS,
+    rules: { "import/no-restricted-paths": ["error", { zones }] },
+  },
+  {
+    // Node runs these directly, for the server and the benchmarks.
+    files: ["src/domain/**", "server/**"],
+    ignores: TESTS,
+    rules: { "import/extensions": ["error", "ignorePackages"] },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["src/assets/theme/**", ...TESTS],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
+          message: "Use a theme colour.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["*.cjs", "*.config.js", "{bench,e2e,plugins,scripts,server}/**", ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+];

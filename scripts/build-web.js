@@ -1,0 +1,32 @@
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { expo, ROOT } from "./run.js";
+
+const SOURCES = ["App.js", "index.js", "app.json", "src", "assets", "public", "package-lock.json"];
+const STAMP = join(ROOT, "dist", ".stamp");
+
+function hashOf(names, extra = "") {
+  const hash = createHash("sha256").update(extra);
+  const add = (name) => {
+    const path = join(ROOT, name);
+    if (!existsSync(path) || name.endsWith("__tests__")) return;
+    if (!statSync(path).isDirectory()) return void hash.update(name).update(readFileSync(path));
+    for (const child of readdirSync(path).sort()) add(join(name, child));
+  };
+  names.forEach(add);
+  return hash.digest("hex");
+}
+
+// Metro's cache doesn't notice these, since Babel writes them into other files.
+const inlined = hashOf(
+  [".env", ".env.local", "babel.config.cjs", "metro.config.cjs", "src/db/migrations"],
+  JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"))),
+);
+const stamp = `${inlined} ${hashOf(SOURCES)}`;
+const built = existsSync(STAMP) ? readFileSync(STAMP, "utf8") : "";
+
+if (built !== stamp) {
+  expo("export", "--platform", "web", ...(built.startsWith(inlined) ? [] : ["--clear"]));
+  writeFileSync(STAMP, stamp);
+}
