@@ -1,0 +1,142 @@
+import cases from "../../../test/cases/statements.json";
+import { randomPeriod } from "../../../test/periods";
+import { seeded } from "../../../test/random";
+import { sumOf } from "../lists";
+import { applyRate } from "../money";
+import { buildStatement, comparePayslip, nextTiers } from "../pay";
+import { PAY_SYSTEMS } from "../shop/schema";
+
+const caseNamed = (name) => cases.find((each) => each.name.startsWith(name)).input;
+const generated = Array.from({ length: 400 }, (_, seed) =>
+  randomPeriod(seeded(seed), PAY_SYSTEMS[seed % 4]),
+);
+
+test.each(cases)("$name", ({ input, expected }) => {
+  expect(buildStatement(input)).toMatchObject(expected);
+});
+
+test("lines and days add up to the totals", () => {
+  for (const input of generated) {
+    const statement = buildStatement(input);
+    const total = (...kinds) =>
+      sumOf(statement.lines, (line) => (kinds.includes(line.kind) ? line.amount : 0));
+    expect(statement).toMatchObject({
+      timePay: total("time", "standby"),
+      salesPay: total("share"),
+      backPay: total("back"),
+      bonusPay: total("bonus"),
+      gross: total("time", "standby", "share", "back", "bonus"),
+      deductionTotal: total("deduction", "fine", "charge"),
+      withheld: total("withholding"),
+      advances: total("advance"),
+      due: statement.gross - total("deduction", "fine", "charge", "withholding", "advance"),
+    });
+    expect(sumOf(statement.days, (day) => day.gross)).toBe(statement.gross);
+    expect(statement.days.every((day) => Number.isInteger(day.gross) && day.gross >= 0)).toBe(true);
+    expect(new Set(statement.lines.map((line) => line.key)).size).toBe(statement.lines.length);
+  }
+});
+
+test("the order of records and tiers doesn't matter", () => {
+  const { shuffle } = seeded(1);
+  for (const input of generated) {
+    const shuffled = {
+      ...input,
+      terms: {
+        ...input.terms,
+        time: { ...input.terms.time, tiers: shuffle(input.terms.time.tiers) },
+      },
+      shifts: shuffle(input.shifts).map((shift) => ({ ...shift, visits: shuffle(shift.visits) })),
+      entries: shuffle(input.entries),
+    };
+    expect(buildStatement(shuffled)).toEqual(buildStatement(input));
+  }
+});
+
+test("a rate is exact on totals past 2^53 ÷ 10,000", () => {
+  const yen = 99_999_999 * 90_001;
+  expect(applyRate(yen, 9999)).toBe(Number((BigInt(yen) * 9999n) / 10_000n));
+});
+
+test("a line carries its figures, its records and the minutes lost to rounding", () => {
+  expect(buildStatement(caseNamed("each shift is floored")).lines[0]).toMatchObject({
+    kind: "time",
+    quantity: 600,
+    rate: 3000,
+    roundedOffMinutes: 28,
+    roundedOffYen: 1400,
+    shiftIds: ["2027-06-01", "2027-06-02"],
+  });
+  const { lines } = buildStatement(caseNamed("a back tier prices"));
+  expect(lines.find((line) => line.kind === "back")).toMatchObject({
+    count: 3,
+    yen: 2000,
+    visitIds: ["2027-06-01/1"],
+  });
+});
+
+test("paid by the day, two shifts on a date pay once at the higher rate", () => {
+  const input = caseNamed("two shifts on one day");
+  const shifts = [{ ...input.shifts[0], rate: 18_000 }, input.shifts[1]];
+  const terms = { time: { paidBy: "day", baseRate: 15_000 } };
+  expect(buildStatement({ ...input, terms, shifts }).timePay).toBe(18_000);
+});
+
+test("the next tier says how far it is and what it adds", () => {
+  expect(nextTiers(caseNamed("point-slide"))).toMatchObject([
+    { kind: "slide", gap: 8, rate: 2500, adds: 2500 },
+  ]);
+  expect(nextTiers(caseNamed("host-daily"))).toMatchObject([
+    { kind: "share", gap: 700_000, adds: 240_000 },
+  ]);
+  expect(nextTiers(caseNamed("last period's sales"))).toMatchObject([{ gap: 299_000, adds: null }]);
+  expect(nextTiers(caseNamed("acceptance 4"))).toEqual([]);
+});
+
+describe("line by line", () => {
+  const input = caseNamed("acceptance 6");
+  const compare = (payslip) =>
+    comparePayslip(input, buildStatement(input), {
+      actualWithheld: null,
+      figures: {},
+      extraLines: [],
+      ...payslip,
+    });
+
+  test("an hour less explains its pay and its tax, also when gross is typed too", () => {
+    const actualPaid = 196_000 - 20_011;
+    expect(compare({ actualPaid }).unexplained).toBe(-3591);
+    expect(compare({ actualPaid, figures: { hours: 49 * 60 } }).unexplained).toBe(0);
+    const both = compare({ actualPaid, figures: { hours: 49 * 60, gross: 196_000 } });
+    expect(both).toMatchObject({ explained: -3591, unexplained: 0 });
+    expect(both.rows.find((row) => row.key === "gross").difference).toBe(-4000);
+  });
+
+  test("a line only the payslip has, and tax above method C", () => {
+    const extraLines = [{ label: "名刺", kind: "deduction", yen: 3000 }];
+    expect(compare({ actualPaid: 176_500, actualWithheld: 20_000, extraLines })).toMatchObject({
+      unexplained: -500,
+      aboveStatutory: 20_000 - 12_762,
+    });
+  });
+
+  test("her own figures typed back leave nothing to explain", () => {
+    for (const each of generated) {
+      const statement = buildStatement(each);
+      const blank = {
+        actualPaid: statement.due,
+        actualWithheld: null,
+        figures: {},
+        extraLines: [],
+      };
+      const { rows, unexplained } = comparePayslip(each, statement, blank);
+      const figures = Object.fromEntries(
+        rows.filter((r) => r.key !== "gross").map((r) => [r.key, r.mine]),
+      );
+      expect([
+        unexplained,
+        comparePayslip(each, statement, { ...blank, figures }).unexplained,
+      ]).toEqual([0, 0]);
+    }
+  });
+});

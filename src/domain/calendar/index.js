@@ -1,0 +1,17 @@
+export { addDays, datesBetween, daysBetween, isDate } from "./dates.js";
+export {
+  addMinutes,
+  businessDateOf,
+  clockOf,
+  clockText,
+  dateOf,
+  epochMinuteOf,
+  firstMomentFrom,
+  isMoment,
+  localMomentAt,
+  localMomentOf,
+  minutesBetween,
+  momentAt,
+  offsetOf,
+} from "./moments.js";
+export { periodContaining } from "./periods.js";

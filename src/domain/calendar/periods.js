@@ -1,0 +1,27 @@
+import dayjs from "dayjs";
+import { addDays } from "./dates.js";
+
+// Always worked out from the anchor: adding a month to 28 February would lose a closing day of 30.
+const closingDateIn = (month, closingDay) =>
+  month.date(Math.min(closingDay, month.daysInMonth())).format("YYYY-MM-DD");
+
+function periodClosingOn(date, closingDays) {
+  const month = dayjs(date).startOf("month");
+  const closings = [-1, 0, 1].flatMap((offset) =>
+    closingDays.map((day) => closingDateIn(month.add(offset, "month"), day)),
+  );
+  const index = closings.findIndex((closing) => closing >= date);
+  return { start: addDays(closings[index - 1], 1), end: closings[index] };
+}
+
+const PERIODS = {
+  monthly: (date, closingDay) => periodClosingOn(date, [closingDay]),
+  twiceMonthly: (date) => periodClosingOn(date, [15, 31]),
+  weekly(date, closingWeekday) {
+    const end = addDays(date, (closingWeekday - dayjs(date).day() + 7) % 7);
+    return { start: addDays(end, -6), end };
+  },
+  daily: (date) => ({ start: date, end: date }),
+};
+
+export const periodContaining = (date, { type, anchor }) => PERIODS[type](date, anchor);

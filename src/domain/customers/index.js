@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { addDays, datesBetween, isDate } from "../calendar/index.js";
+import { id, longText, name } from "../input/stored.js";
+
+export const BIRTHDAY_WINDOW_DAYS = 14;
+
+/** `MM-DD`, checked in a leap year so that 29 February is one. */
+export const birthday = z
+  .string()
+  .refine((monthDay) => isDate(`2000-${monthDay}`), "notABirthday")
+  .nullable();
+
+export const customerSchema = z.object({ id, name, birthday, memo: longText });
+
+/** Text as search sees it: one width, lower case, hiragana for katakana and no spaces. */
+export const foldForSearch = (text) =>
+  text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60))
+    .replace(/\s+/g, "");
+
+// A folded query has no line break, so it can't match across the name and the memo.
+export const searchTextOf = (customer) =>
+  `${foldForSearch(customer.name)}\n${foldForSearch(customer.memo)}`;
+
+/** Each birthday that falls in the window from `today`, with the days until it. */
+export function upcomingBirthdays(today) {
+  const daysUntil = new Map();
+  datesBetween(today, addDays(today, BIRTHDAY_WINDOW_DAYS)).forEach((date, days) => {
+    daysUntil.set(date.slice(5), days);
+    if (date.endsWith("02-28") && addDays(date, 1).endsWith("03-01")) daysUntil.set("02-29", days);
+  });
+  return daysUntil;
+}

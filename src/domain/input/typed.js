@@ -1,0 +1,31 @@
+import { z } from "zod";
+import { MAX_NAME_LENGTH } from "../../constants/limits.js";
+import { parseYen } from "../money/index.js";
+import { parseClock, parseCount, parseHours, parsePercent, parsePoints } from "./parsers.js";
+import { stored } from "./stored.js";
+
+const PARSERS = {
+  yen: parseYen,
+  percent: parsePercent,
+  points: parsePoints,
+  hours: parseHours,
+  clock: parseClock,
+  cutoff: parseClock,
+};
+
+/** A text field that becomes a number. Left blank it is `blank`, or an error if none is given. */
+export const typed = (kind, blank) =>
+  z
+    .string()
+    .max(MAX_NAME_LENGTH, `tooLong:${MAX_NAME_LENGTH}`)
+    .transform((text, context) => {
+      const { value, error } = (PARSERS[kind] ?? parseCount)(text);
+      const message = error ?? (value === null && blank === undefined ? "required" : null);
+      if (message) context.addIssue({ code: "custom", message });
+      return message ? z.NEVER : (value ?? blank);
+    })
+    .pipe(stored(kind, blank));
+
+/** A saved number as the text of its field, where 0 is usually better left blank. */
+export const textOf = (value) => (value === null || value === undefined ? "" : String(value));
+export const textUnlessZero = (value) => textOf(value || null);

@@ -1,0 +1,2 @@
+export { parseYen } from "./parseYen.js";
+export { applyRate, scaleDown } from "./rates.js";

@@ -1,0 +1,7 @@
+export { comparePayslip, verdictOf } from "./compare.js";
+export { explainDifference } from "./explain.js";
+export { workedMinutesOf } from "./facts.js";
+export { nextTiers } from "./nextTiers.js";
+export { completeTerms, STANDARD_BACKS, ROUNDING_UNITS } from "./rules.js";
+export { buildStatement } from "./statement.js";
+export { USUAL_WITHHOLDING, withholdingNameOf } from "./withholding.js";

@@ -1,0 +1,7 @@
+import { z } from "zod";
+
+export const LANGUAGE_CHOICES = ["device", "ja", "en"];
+export const DEFAULT_SETTINGS = { language: "device", dormantDays: 30 };
+
+export const settingsSchema = (number) =>
+  z.object({ language: z.enum(LANGUAGE_CHOICES), dormantDays: number("dormantDays") });
