@@ -1,0 +1,114 @@
+import {
+  addShift,
+  addShop,
+  addVisit,
+  allRows,
+  newPhone,
+  refusal,
+  setNow,
+  setPro,
+} from "../../../test/phone";
+import { device } from "../../../test/standIns/device";
+import { polishService, SUFFIX } from "../../../test/standIns/polish";
+import { customerApi } from "../customerApi";
+import { draftApi } from "../draftApi";
+import { payApi } from "../payApi";
+import { settingsApi } from "../settingsApi";
+
+let shopId;
+const addCustomer = (id, more) =>
+  customerApi.save({ id, name: id, birthday: null, memo: "", ...more });
+const visitOn = async (date, customerId) =>
+  addVisit({ shiftId: (await addShift(shopId, date)).id }, { customerId, sales: 30_000 });
+const names = (rows) => rows.map((row) => row.name);
+
+beforeEach(async () => {
+  // Before the cutoff, so the business day is still 31 December.
+  setNow("2027-01-01T02:00");
+  await newPhone();
+  shopId = await addShop();
+});
+
+test.each([
+  ["ﾀﾅｶ", ["タナカ 太郎"]],
+  ["たなか太郎", ["タナカ 太郎"]],
+  ["ＧＯＬＦ", ["タナカ 太郎"]],
+  ["%", ["100%"]],
+  ["_", []],
+  ["'; drop table customers; --", []],
+])("searching for %s finds %j", async (query, expected) => {
+  await addCustomer("タナカ 太郎", { memo: "Golf" });
+  await addCustomer("100%");
+  expect(names(await customerApi.list({ query, limit: 10 }))).toEqual(expected);
+});
+
+test("the automatic sections count from the business day, across New Year", async () => {
+  await addCustomer("30 days", { birthday: "01-14" });
+  await addCustomer("29 days", { birthday: "12-31" });
+  await addCustomer("never came", { birthday: "01-15" });
+  await visitOn("2026-12-01", "30 days");
+  await visitOn("2026-12-02", "29 days");
+
+  const { notSeen, birthdays } = await customerApi.reminders(shopId, 5);
+  expect(names(notSeen)).toEqual(["30 days"]);
+  expect(birthdays).toMatchObject([
+    { name: "29 days", daysUntil: 0 },
+    { name: "30 days", daysUntil: 14 },
+  ]);
+  await settingsApi.change({ dormantDays: 29 });
+  expect((await customerApi.reminders(shopId, 5)).notSeenCount).toBe(2);
+});
+
+test("deleting a customer erases them from the file and changes no statement", async () => {
+  await addCustomer("c", { name: "Tanaka", memo: "stingy", birthday: "01-02" });
+  await draftApi.save({ customerId: "c", template: "thanks", text: "Dear Tanaka" });
+  await visitOn("2026-12-01", "c");
+  expect(await customerApi.get("c")).toMatchObject({
+    visitCount: 1,
+    totalSales: 30_000,
+    lastVisitOn: "2026-12-01",
+  });
+  const before = await payApi.statement(shopId);
+
+  await customerApi.remove("c");
+  expect(await payApi.statement(shopId)).toEqual(before);
+  expect(await customerApi.reminders(shopId, 5)).toMatchObject({ notSeen: [], birthdays: [] });
+  expect(allRows().visits).toHaveLength(1);
+  expect(Buffer.from(device.sqlite.export()).toString("latin1")).not.toMatch(/tanaka|stingy/i);
+});
+
+describe("Improve", () => {
+  beforeEach(() => {
+    setPro(true);
+    Object.assign(polishService, { isSetUp: true, force: "none", sent: [] });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test("sends the one line, and cuts a long reply", async () => {
+    expect(await draftApi.improve(" golf was fun ")).toBe(`golf was fun${SUFFIX}`);
+    expect(polishService.sent).toEqual(["golf was fun"]);
+    polishService.force = "long";
+    expect(await draftApi.improve("golf")).toHaveLength(200);
+  });
+
+  test.each(["timeout", "offline", "forbidden", "malformed"])(
+    "needs a connection when %s",
+    async (force) => {
+      jest.useFakeTimers();
+      polishService.force = force;
+      const outcome = draftApi.improve("golf").catch((error) => error);
+      await jest.advanceTimersByTimeAsync(15_000);
+      expect(await outcome).toEqual(refusal("needsConnection"));
+    },
+  );
+
+  test("sends nothing without Pro, without an address or with a bad line", async () => {
+    await expect(draftApi.improve("　")).rejects.toEqual(refusal("required"));
+    await expect(draftApi.improve("あ".repeat(501))).rejects.toEqual(refusal("tooLong"));
+    polishService.isSetUp = false;
+    await expect(draftApi.improve("golf")).rejects.toEqual(refusal("polishNotSetUp"));
+    setPro(false);
+    await expect(draftApi.improve("golf")).rejects.toEqual(refusal("proRequired"));
+    expect(polishService.sent).toEqual([]);
+  });
+});

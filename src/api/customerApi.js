@@ -1,0 +1,101 @@
+import { and, count, desc, eq, inArray, lte, sql } from "drizzle-orm";
+import { database } from "../db/database";
+import { customers, drafts, shops, visits } from "../db/schema";
+import { addDays } from "../domain/calendar";
+import { customerSchema, foldForSearch, upcomingBirthdays } from "../domain/customers";
+import { Refusal } from "../domain/errors";
+import { check } from "../domain/input/stored";
+import { readCustomer, saveCustomer } from "./records/customers";
+import { findRecord, readRecord } from "./records/save";
+import { readSettings } from "./records/settings";
+import { todayAt } from "./records/shops";
+
+const ROW = {
+  id: customers.id,
+  name: customers.name,
+  birthday: customers.birthday,
+  lastVisitOn: customers.lastVisitOn,
+  memo: sql`substr(${customers.memo}, 1, 60)`,
+};
+const LISTED = eq(customers.deleted, false);
+
+const readRows = (db, condition, limit, offset = 0) =>
+  db
+    .select(ROW)
+    .from(customers)
+    .where(and(LISTED, condition))
+    .orderBy(desc(customers.lastVisitOn), desc(sql`rowid`))
+    .limit(limit)
+    .offset(offset);
+
+// `instr` has no wildcards, so % and _ are ordinary characters.
+const matching = (query) => sql`instr(${customers.searchText}, ${foldForSearch(query)}) > 0`;
+
+export const customerApi = {
+  /** A page of those who match `query`, or were last seen by `notSeenSince`, latest visit first. */
+  list: ({ query = "", notSeenSince = null, limit, offset }) =>
+    database.read((db) => {
+      const dormant = notSeenSince ? lte(customers.lastVisitOn, notSeenSince) : undefined;
+      return readRows(db, and(matching(query), dormant), limit, offset);
+    }),
+
+  /** The two automatic sections, counted from the shop's current business day. */
+  reminders: (shopId, limit) =>
+    database.read(async (db) => {
+      const today = todayAt(await readRecord(db, shops, shopId));
+      const { dormantDays } = await readSettings(db);
+      const notSeenSince = addDays(today, -dormantDays);
+      const dormant = lte(customers.lastVisitOn, notSeenSince);
+      const { total } = await db
+        .select({ total: count() })
+        .from(customers)
+        .where(and(LISTED, dormant))
+        .get();
+
+      const daysUntil = upcomingBirthdays(today);
+      const soon = await db
+        .select(ROW)
+        .from(customers)
+        .where(inArray(customers.birthday, [...daysUntil.keys()]));
+      return {
+        today,
+        dormantDays,
+        notSeenSince,
+        notSeenCount: total,
+        notSeen: await readRows(db, dormant, limit),
+        birthdays: soon
+          .map((customer) => ({ ...customer, daysUntil: daysUntil.get(customer.birthday) }))
+          .sort((a, b) => a.daysUntil - b.daysUntil),
+      };
+    }),
+
+  get: (customerId) =>
+    database.read(async (db) => {
+      const customer = await readCustomer(db, customerId);
+      const totals = await db
+        .select({
+          visitCount: count(),
+          totalSales: sql`coalesce(sum(${visits.sales}), 0)`.mapWith(Number),
+        })
+        .from(visits)
+        .where(eq(visits.customerId, customerId))
+        .get();
+      return { ...customer, ...totals };
+    }),
+
+  save: (input) =>
+    database.write(async (db) => {
+      const customer = check(customerSchema, input);
+      const saved = await findRecord(db, customers, customer.id);
+      if (saved?.deleted) throw new Refusal("gone");
+      await saveCustomer(db, saved, customer);
+    }),
+
+  /** Erases all that identifies them. Their visits stay, so no statement changes. */
+  remove: (customerId) =>
+    database.write(async (db) => {
+      const saved = await readRecord(db, customers, customerId);
+      await saveCustomer(db, saved, { name: "", birthday: null, memo: "", deleted: true });
+      await db.delete(drafts).where(eq(drafts.customerId, customerId));
+    }),
+};

@@ -1,0 +1,31 @@
+import { inArray, sql } from "drizzle-orm";
+import { customers } from "../../db/schema";
+import { searchTextOf } from "../../domain/customers";
+import { Refusal } from "../../domain/errors";
+import { readRecord, saveRecord } from "./save";
+
+const LAST_VISIT = sql.raw(
+  `(select max(s.business_date) from visits v join shifts s on s.id = v.shift_id
+    where v.customer_id = customers.id)`,
+);
+
+export async function readCustomer(db, customerId) {
+  const customer = await readRecord(db, customers, customerId);
+  if (customer.deleted) throw new Refusal("gone");
+  return customer;
+}
+
+export const saveCustomer = (db, saved, customer) =>
+  saveRecord(db, customers, saved, {
+    deleted: false,
+    ...customer,
+    searchText: searchTextOf(customer),
+  });
+
+export const refreshEveryLastVisit = (db) => db.update(customers).set({ lastVisitOn: LAST_VISIT });
+
+/** Call after any write that adds, removes or moves a visit of these customers. */
+export async function refreshLastVisits(db, customerIds) {
+  const ids = [...new Set(customerIds.filter(Boolean))];
+  if (ids.length > 0) await refreshEveryLastVisit(db).where(inArray(customers.id, ids));
+}

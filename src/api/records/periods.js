@@ -1,0 +1,58 @@
+import { and, between, eq } from "drizzle-orm";
+import { payslips } from "../../db/schema";
+import { addDays } from "../../domain/calendar";
+import { groupBy } from "../../domain/lists";
+import { buildStatement } from "../../domain/pay";
+import { periodAt, periodsClosingIn } from "../../domain/shop/versions";
+import { readEntries, readShiftsForPay } from "./shifts";
+import { termsOn } from "./shops";
+
+export const BLANK_PAYSLIP = {
+  actualPaid: null,
+  actualWithheld: null,
+  figures: {},
+  extraLines: [],
+};
+
+export const readPayslips = (db, shopId, { start, end }) =>
+  db
+    .select()
+    .from(payslips)
+    .where(and(eq(payslips.shopId, shopId), between(payslips.periodStart, start, end)));
+
+/** The engine's input and the payslip of each of some consecutive periods, in three queries. */
+async function readPeriods(db, shop, periods) {
+  const looksBack = termsOn(shop, periods[0].start).time.slideFrom === "lastPeriod";
+  const before = looksBack ? [periodAt(shop.versions, addDays(periods[0].start, -1))] : [];
+  const spans = [...before, ...periods];
+  const range = { start: spans[0].start, end: spans.at(-1).end };
+
+  const bySpan = (records, key) =>
+    groupBy(records, (record) => spans.findIndex((span) => record[key] <= span.end));
+  const shifts = bySpan(await readShiftsForPay(db, shop.id, range), "businessDate");
+  const entries = bySpan(await readEntries(db, shop.id, range), "date");
+  const slips = bySpan(await readPayslips(db, shop.id, range), "periodStart");
+
+  return periods.map((period, position) => {
+    const index = position + before.length;
+    const input = {
+      period,
+      terms: termsOn(shop, period.start),
+      shifts: shifts.get(index) ?? [],
+      entries: entries.get(index) ?? [],
+      previousShifts: shifts.get(index - 1) ?? [],
+    };
+    return { period, input, payslip: slips.get(index)?.[0] ?? BLANK_PAYSLIP };
+  });
+}
+
+export const readPeriodAt = async (db, shop, date) =>
+  (await readPeriods(db, shop, [periodAt(shop.versions, date)]))[0];
+
+/** The statements of the periods that close in `year` and have any record. */
+export async function readYear(db, shop, year) {
+  const periods = await readPeriods(db, shop, periodsClosingIn(shop.versions, year));
+  return periods
+    .filter(({ input, payslip }) => input.shifts.length + input.entries.length > 0 || payslip.id)
+    .map(({ period, input, payslip }) => ({ period, payslip, statement: buildStatement(input) }));
+}

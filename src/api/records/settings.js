@@ -1,0 +1,7 @@
+import { settings } from "../../db/schema";
+import { DEFAULT_SETTINGS } from "../../domain/settings";
+
+export async function readSettings(db) {
+  const { language, dormantDays } = (await db.select().from(settings).get()) ?? DEFAULT_SETTINGS;
+  return { language, dormantDays };
+}

@@ -1,0 +1,108 @@
+import { and, between, desc, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
+import { entries, shifts, shops } from "../../db/schema";
+import { addDays, minutesBetween } from "../../domain/calendar";
+import { Refusal } from "../../domain/errors";
+import { byStart, overlap } from "../../domain/shifts/times";
+import { now } from "../../services/clock";
+import { newId } from "../../services/random";
+import { saveRecord } from "./save";
+
+// SQLite hands over a shift's visits as one JSON text. Parsing that is far quicker than carrying
+// each value of each row across from its thread.
+const visitsAsJson = (moreFields = "") =>
+  sql
+    .raw(
+      `(select json_group_array(json_object(
+          'id', v.id, 'designation', v.designation, 'douhan', json(iif(v.douhan, 'true', 'false')),
+          'drinks', v.drinks, 'sales', v.sales, 'items', json(v.items)${moreFields}))
+        from visits v where v.shift_id = shifts.id)`,
+    )
+    .mapWith(JSON.parse);
+
+const FOR_PAY = {
+  id: shifts.id,
+  businessDate: shifts.businessDate,
+  start: shifts.start,
+  end: shifts.end,
+  breakMinutes: shifts.breakMinutes,
+  standbyMinutes: shifts.standbyMinutes,
+  rate: shifts.rate,
+  uses: shifts.uses,
+  visits: visitsAsJson(),
+};
+
+const IN_FULL = {
+  ...FOR_PAY,
+  createdAt: shifts.createdAt,
+  updatedAt: shifts.updatedAt,
+  visits: visitsAsJson(`, 'at', v.at, 'note', v.note, 'createdAt', v.created_at,
+    'updatedAt', v.updated_at, 'customerName', (select name from customers where id = v.customer_id)`),
+};
+
+const selectShifts = (db, fields, shopId, { start, end }) =>
+  db
+    .select(fields)
+    .from(shifts)
+    .where(and(eq(shifts.shopId, shopId), between(shifts.businessDate, start, end)));
+
+/** Shifts with their visits, as the pay engine takes them. */
+export const readShiftsForPay = (db, shopId, range) => selectShifts(db, FOR_PAY, shopId, range);
+
+/** The same in time order, with what screens show. A deleted customer's name is empty. */
+export async function readShiftsInFull(db, shopId, range) {
+  const found = await selectShifts(db, IN_FULL, shopId, range);
+  for (const shift of found) shift.visits.sort((a, b) => minutesBetween(b.at, a.at));
+  return found.sort(byStart);
+}
+
+export const readEntries = (db, shopId, { start, end }) =>
+  db
+    .select()
+    .from(entries)
+    .where(and(eq(entries.shopId, shopId), between(entries.date, start, end)));
+
+export const findOpenShift = (db) => db.select().from(shifts).where(isNull(shifts.end)).get();
+
+/** Her latest finished shifts at a shop, newest first. */
+export const readRecentShifts = (db, shopId, limit, condition) =>
+  db
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.shopId, shopId), isNotNull(shifts.end), condition))
+    .orderBy(desc(shifts.businessDate), desc(shifts.start))
+    .limit(limit);
+
+/** Refuses an overlap in the same shop, and returns the names of other shops that it overlaps. */
+export async function checkOverlaps(db, shift) {
+  // Two days either side, because shops have different cutoffs.
+  const [from, to] = [addDays(shift.businessDate, -2), addDays(shift.businessDate, 2)];
+  const nearby = await db
+    .select({ shopId: shifts.shopId, start: shifts.start, end: shifts.end, shopName: shops.name })
+    .from(shifts)
+    .innerJoin(shops, eq(shops.id, shifts.shopId))
+    .where(and(between(shifts.businessDate, from, to), ne(shifts.id, shift.id)));
+
+  const clashes = nearby.filter((other) => overlap(shift, other, now()));
+  if (clashes.some((other) => other.shopId === shift.shopId)) {
+    throw new Refusal("shiftsOverlap", { field: "startClock" });
+  }
+  return [...new Set(clashes.map((other) => other.shopName))];
+}
+
+export async function openShift(db, shopId, businessDate, start) {
+  if (await findOpenShift(db)) throw new Refusal("shiftStillOpen");
+  const shift = {
+    id: newId(),
+    shopId,
+    businessDate,
+    start,
+    end: null,
+    breakMinutes: 0,
+    standbyMinutes: 0,
+    rate: null,
+    uses: [],
+  };
+  const overlappedShops = await checkOverlaps(db, shift);
+  await saveRecord(db, shifts, null, shift);
+  return { shift, overlappedShops };
+}

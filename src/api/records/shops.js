@@ -1,0 +1,50 @@
+import { asc, eq, sql } from "drizzle-orm";
+import { payslips, shops, termsVersions } from "../../db/schema";
+import { businessDateOf } from "../../domain/calendar";
+import { Refusal } from "../../domain/errors";
+import { versionAt } from "../../domain/shop/versions";
+import { now } from "../../services/clock";
+import { newId } from "../../services/random";
+import { deleteRecord, saveRecord } from "./save";
+
+export const readShopList = (db) =>
+  db
+    .select({ id: shops.id, name: shops.name, cutoffMinutes: shops.cutoffMinutes })
+    .from(shops)
+    .orderBy(shops.createdAt, sql`rowid`);
+
+/** A shop with its `versions`, oldest first. */
+export async function readShop(db, shopId) {
+  const rows = await db
+    .select({ shop: shops, version: termsVersions })
+    .from(shops)
+    .innerJoin(termsVersions, eq(termsVersions.shopId, shops.id))
+    .where(eq(shops.id, shopId))
+    .orderBy(asc(termsVersions.startsOn));
+  if (rows.length === 0) throw new Refusal("gone");
+  return { ...rows[0].shop, versions: rows.map((row) => row.version) };
+}
+
+export const todayAt = (shop) => businessDateOf(now(), shop.cutoffMinutes);
+
+export const termsOn = (shop, date) => versionAt(shop.versions, date).terms;
+
+export const readPayslipDates = (db, shopId) =>
+  db
+    .select({ periodStart: payslips.periodStart, periodEnd: payslips.periodEnd })
+    .from(payslips)
+    .where(eq(payslips.shopId, shopId))
+    .orderBy(payslips.periodStart);
+
+/** Makes the shop's saved versions equal `versions`. */
+export async function saveVersions(db, shop, versions) {
+  for (const saved of shop.versions) {
+    if (!versions.some(({ id }) => id === saved.id))
+      await deleteRecord(db, termsVersions, saved.id);
+  }
+  for (const { id = newId(), startsOn, paySystem, cycle, terms } of versions) {
+    const saved = shop.versions.find((version) => version.id === id);
+    const values = { id, shopId: shop.id, startsOn, paySystem, cycle, terms };
+    await saveRecord(db, termsVersions, saved, values);
+  }
+}

@@ -1,0 +1,119 @@
+import { eq } from "drizzle-orm";
+import { database } from "../db/database";
+import { shifts, visits } from "../db/schema";
+import { addDays, addMinutes, datesBetween, daysBetween } from "../domain/calendar";
+import { Refusal } from "../domain/errors";
+import { check, date as dateSchema, stored } from "../domain/input/stored";
+import { shiftSchema } from "../domain/shifts/schema";
+import { checkLength, resolveTimes, usualTimes } from "../domain/shifts/times";
+import { itemsLeftUnpriced } from "../domain/shop/unpricedItems";
+import { periodAt } from "../domain/shop/versions";
+import { requireWritable } from "./records/access";
+import { refreshLastVisits } from "./records/customers";
+import { deleteRecord, findRecord, readRecord, saveRecord } from "./records/save";
+import { checkOverlaps, findOpenShift, readRecentShifts, readShiftsForPay } from "./records/shifts";
+import { readShop, readShopList, termsOn, todayAt } from "./records/shops";
+
+const SHIFT = shiftSchema(stored);
+const SHIFTS_FOR_USUAL_TIMES = 10;
+
+const readVisitsOf = (db, shiftId) => db.select().from(visits).where(eq(visits.shiftId, shiftId));
+
+/** The days of `date`'s period, up to today, that have no shift. Newest first. */
+async function unloggedDays(db, shop, date) {
+  const today = todayAt(shop);
+  const { start, end } = periodAt(shop.versions, date);
+  if (today < start) return [];
+  const worked = await readShiftsForPay(db, shop.id, { start, end });
+  const logged = new Set(worked.map((shift) => shift.businessDate));
+  return datesBetween(start, end < today ? end : today)
+    .filter((day) => !logged.has(day))
+    .reverse();
+}
+
+async function plan(db, input) {
+  const { startClock, endClock, ...fields } = check(SHIFT, input);
+  const saved = await findRecord(db, shifts, fields.id);
+  const shop = await readShop(db, fields.shopId);
+  const moved = saved && saved.shopId !== shop.id;
+  const oldShop = moved ? await readShop(db, saved.shopId) : shop;
+
+  const times = resolveTimes(
+    { businessDate: fields.businessDate, startClock, endClock },
+    {
+      saved,
+      cutoffMinutes: oldShop.cutoffMinutes,
+      movedToCutoff: moved ? shop.cutoffMinutes : null,
+    },
+  );
+  const shift = { ...fields, ...times };
+  check(dateSchema, shift.businessDate);
+  checkLength(shift);
+
+  // She can always clock out: a read-only shop still takes the end of its open shift.
+  const onlyEnds =
+    saved?.end === null && shift.end !== null && !moved && shift.start === saved.start;
+  if (!onlyEnds) await requireWritable(db, shop.id, oldShop.id);
+  if (shift.end === null && saved?.end !== null && (await findOpenShift(db))) {
+    throw new Refusal("shiftStillOpen", { field: "endClock" });
+  }
+
+  const own = saved ? await readVisitsOf(db, saved.id) : [];
+  const unpriced = await itemsLeftUnpriced(
+    termsOn(oldShop, (saved ?? shift).businessDate),
+    termsOn(shop, shift.businessDate),
+    () => [{ uses: shift.uses, visits: own }],
+  );
+  const warnings = {
+    overlappedShops: await checkOverlaps(db, shift),
+    // That another shop charges other automatic fees is no surprise.
+    unpriced: unpriced.filter((item) => item.logged),
+  };
+  return { saved, shift, own, warnings };
+}
+
+export const shiftApi = {
+  /** What the editor needs for a saved shift (`shiftId`), or for a new one near `date`. */
+  forEditor: ({ shiftId, shopId, date }) =>
+    database.read(async (db) => {
+      const saved = shiftId ? await readRecord(db, shifts, shiftId) : null;
+      const shops = [];
+      for (const { id } of await readShopList(db)) shops.push(await readShop(db, id));
+      const shop = shops.find(({ id }) => id === (saved?.shopId ?? shopId));
+      if (saved)
+        return { shops, shop, saved, visitCount: (await readVisitsOf(db, shiftId)).length };
+
+      const recent = await readRecentShifts(db, shop.id, SHIFTS_FOR_USUAL_TIMES);
+      const unlogged = await unloggedDays(db, shop, date);
+      // A forgotten night is most often the latest one before tonight.
+      const yesterday = addDays(todayAt(shop), -1);
+      const likeliest = unlogged.find((day) => day <= yesterday) ?? unlogged[0] ?? date;
+      return { shops, shop, saved, unlogged, likeliest, usual: usualTimes(recent) };
+    }),
+
+  /** Refuses what `save` would, and otherwise says what she should confirm first. */
+  warningsFor: (input) => database.read(async (db) => (await plan(db, input)).warnings),
+
+  save: (input) =>
+    database.write(async (db) => {
+      const { saved, shift, own } = await plan(db, input);
+      await saveRecord(db, shifts, saved, shift);
+
+      const movedDays = saved ? daysBetween(saved.businessDate, input.businessDate) : 0;
+      for (const visit of movedDays === 0 ? [] : own) {
+        await saveRecord(db, visits, visit, { at: addMinutes(visit.at, movedDays * 24 * 60) });
+      }
+      await refreshLastVisits(
+        db,
+        own.map((visit) => visit.customerId),
+      );
+    }),
+
+  remove: (shiftId) =>
+    database.write(async (db) => {
+      await requireWritable(db, (await readRecord(db, shifts, shiftId)).shopId);
+      const customerIds = (await readVisitsOf(db, shiftId)).map((visit) => visit.customerId);
+      await deleteRecord(db, shifts, shiftId);
+      await refreshLastVisits(db, customerIds);
+    }),
+};

@@ -1,0 +1,41 @@
+import { database } from "../db/database";
+import { businessDateOf } from "../domain/calendar";
+import { sumOf } from "../domain/lists";
+import { buildStatement, nextTiers, workedMinutesOf } from "../domain/pay";
+import { isForgotten } from "../domain/shifts/times";
+import { now } from "../services/clock";
+import { readPeriodAt } from "./records/periods";
+import { findOpenShift, readShiftsInFull } from "./records/shifts";
+import { readShop } from "./records/shops";
+
+export const todayApi = {
+  get: (shopId) =>
+    database.read(async (db) => {
+      const moment = now();
+      const shop = await readShop(db, shopId);
+      const open = await findOpenShift(db);
+      const forgotten = open && isForgotten(open, moment) ? open : null;
+      const running = open && !forgotten ? open : null;
+      const runningHere = running?.shopId === shopId;
+
+      // A shift that runs past the cutoff keeps its day on screen, since its visits belong to it.
+      const date = runningHere ? running.businessDate : businessDateOf(moment, shop.cutoffMinutes);
+      const { period, input } = await readPeriodAt(db, shop, date);
+      const endedNow = (shift) => (shift.id === running?.id ? { ...shift, end: moment } : shift);
+      const soFar = { ...input, shifts: input.shifts.map(endedNow) };
+      const { days, gross, net, daysWorked } = buildStatement(soFar);
+      const shifts = await readShiftsInFull(db, shopId, { start: date, end: date });
+
+      return {
+        date,
+        running,
+        forgotten,
+        shifts,
+        backs: input.terms.backs,
+        workedMinutes: sumOf(shifts.map(endedNow), workedMinutesOf),
+        estimate: days.find((day) => day.date === date)?.gross ?? 0,
+        periodSoFar: { period, gross, net, daysWorked },
+        nextTiers: nextTiers(soFar),
+      };
+    }),
+};

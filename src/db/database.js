@@ -1,0 +1,40 @@
+import { drizzle } from "drizzle-orm/sqlite-proxy";
+import { openDatabaseAsync } from "expo-sqlite";
+import { createQueue } from "../services/queue";
+import { inTransaction, migrate } from "./migrate";
+import { revision } from "./schema";
+import { statementRunner } from "./statements";
+
+const COUNT_WRITE =
+  "insert into revision (id, value) values (1, 1) on conflict (id) do update set value = value + 1";
+
+// One connection: a write made during another caller's transaction would be rolled back with it.
+// So every read and write is a whole job in this queue, and must not start another inside itself.
+const enqueue = createQueue();
+let sqlite = null;
+let db = null;
+
+export const database = {
+  open: () =>
+    enqueue(async () => {
+      sqlite = await openDatabaseAsync("pay-note.db");
+      await migrate(sqlite);
+      // Secure delete overwrites an erased customer's name in the file, not only in the table.
+      await sqlite.execAsync("pragma foreign_keys = on; pragma secure_delete = on");
+      db = drizzle(statementRunner(sqlite));
+    }),
+
+  read: (work) => enqueue(() => work(db)),
+
+  /** All of `work` is saved, or none of it. */
+  write: (work) =>
+    enqueue(() =>
+      inTransaction(sqlite, async () => {
+        const result = await work(db);
+        await sqlite.execAsync(COUNT_WRITE);
+        return result;
+      }),
+    ),
+};
+
+export const readRevision = async (tx) => (await tx.select().from(revision).get())?.value ?? 0;

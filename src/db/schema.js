@@ -1,0 +1,159 @@
+import { sql } from "drizzle-orm";
+import {
+  customType,
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from "drizzle-orm/sqlite-core";
+
+// Dates and moments are text, and money is whole yen. A column added here needs a migration
+// (`npm run db:generate`) and a place in domain/backup/records.js.
+
+const json = (name) => text(name, { mode: "json" }).notNull();
+const flag = (name) => integer(name, { mode: "boolean" }).notNull();
+// Drizzle's own blob needs Node's Buffer.
+const bytes = customType({ dataType: () => "blob" });
+
+const record = (columns) => ({
+  id: text("id").primaryKey(),
+  ...columns,
+  createdAt: text("created_at").notNull(),
+  updatedAt: text("updated_at").notNull(),
+});
+
+const childOf = (name, parent) =>
+  text(name)
+    .notNull()
+    .references(() => parent.id, { onDelete: "cascade" });
+
+export const settings = sqliteTable("settings", {
+  id: text("id").primaryKey(),
+  language: text("language").notNull(),
+  dormantDays: integer("dormant_days").notNull(),
+});
+
+export const shops = sqliteTable(
+  "shops",
+  record({ name: text("name").notNull(), cutoffMinutes: integer("cutoff_minutes").notNull() }),
+);
+
+export const termsVersions = sqliteTable(
+  "terms_versions",
+  record({
+    shopId: childOf("shop_id", shops),
+    startsOn: text("starts_on").notNull(),
+    paySystem: text("pay_system").notNull(),
+    cycle: json("cycle"),
+    terms: json("terms"),
+  }),
+  (table) => [uniqueIndex("terms_versions_by_shop").on(table.shopId, table.startsOn)],
+);
+
+export const customers = sqliteTable(
+  "customers",
+  record({
+    name: text("name").notNull(),
+    birthday: text("birthday"),
+    memo: text("memo").notNull(),
+    deleted: flag("deleted"),
+    // Both are derived, so that the list never reads her whole history.
+    searchText: text("search_text").notNull(),
+    lastVisitOn: text("last_visit_on"),
+  }),
+  (table) => [
+    index("customers_by_last_visit").on(table.deleted, table.lastVisitOn),
+    index("customers_by_birthday").on(table.birthday),
+    index("customers_by_name").on(table.name),
+  ],
+);
+
+export const shifts = sqliteTable(
+  "shifts",
+  record({
+    shopId: childOf("shop_id", shops),
+    businessDate: text("business_date").notNull(),
+    start: text("started_at").notNull(),
+    end: text("ended_at"),
+    breakMinutes: integer("break_minutes").notNull(),
+    standbyMinutes: integer("standby_minutes").notNull(),
+    rate: integer("rate"),
+    uses: json("uses"),
+  }),
+  (table) => [
+    index("shifts_by_shop").on(table.shopId, table.businessDate),
+    index("shifts_by_date").on(table.businessDate),
+    uniqueIndex("one_open_shift")
+      .on(sql`(ended_at is null)`)
+      .where(sql`ended_at is null`),
+  ],
+);
+
+export const visits = sqliteTable(
+  "visits",
+  record({
+    shiftId: childOf("shift_id", shifts),
+    customerId: text("customer_id").references(() => customers.id),
+    designation: text("designation").notNull(),
+    douhan: flag("douhan"),
+    drinks: integer("drinks").notNull(),
+    sales: integer("sales").notNull(),
+    items: json("items"),
+    at: text("at").notNull(),
+    note: text("note").notNull(),
+  }),
+  (table) => [
+    index("visits_by_shift").on(table.shiftId),
+    index("visits_by_customer").on(table.customerId),
+  ],
+);
+
+export const entries = sqliteTable(
+  "entries",
+  record({
+    shopId: childOf("shop_id", shops),
+    date: text("date").notNull(),
+    kind: text("kind").notNull(),
+    label: text("label").notNull(),
+    yen: integer("yen").notNull(),
+  }),
+  (table) => [index("entries_by_shop").on(table.shopId, table.date)],
+);
+
+export const payslips = sqliteTable(
+  "payslips",
+  record({
+    shopId: childOf("shop_id", shops),
+    periodStart: text("period_start").notNull(),
+    periodEnd: text("period_end").notNull(),
+    actualPaid: integer("actual_paid"),
+    actualWithheld: integer("actual_withheld"),
+    figures: json("figures"),
+    extraLines: json("extra_lines"),
+  }),
+  (table) => [uniqueIndex("payslips_by_shop").on(table.shopId, table.periodStart)],
+);
+
+export const drafts = sqliteTable(
+  "drafts",
+  record({
+    customerId: childOf("customer_id", customers),
+    template: text("template").notNull(),
+    text: text("text").notNull(),
+  }),
+  (table) => [uniqueIndex("drafts_by_customer").on(table.customerId, table.template)],
+);
+
+/** What was on the phone before a restore. It is written in the restore's own transaction. */
+export const safetyCopies = sqliteTable("safety_copies", {
+  id: integer("id").primaryKey(),
+  savedAt: text("saved_at").notNull(),
+  payload: bytes("payload").notNull(),
+});
+
+/** Counts writes, so that sync knows whether there is anything new. */
+export const revision = sqliteTable("revision", {
+  id: integer("id").primaryKey(),
+  value: integer("value").notNull(),
+});

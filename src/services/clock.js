@@ -1,0 +1,3 @@
+import { localMomentOf } from "../domain/calendar";
+
+export const now = () => localMomentOf(Date.now());

@@ -1,0 +1,61 @@
+import { File, Paths } from "expo-file-system";
+import { CloudStorage, CloudStorageScope } from "react-native-cloud-storage";
+import { Refusal } from "../../domain/errors";
+
+const SCOPE = CloudStorageScope.Documents;
+const DOWNLOAD_POLL_MS = 500;
+const DOWNLOAD_POLLS = 60;
+
+// The library moves bytes only between files, by plain path, and won't replace a local file.
+async function throughCache(name, work) {
+  const file = new File(Paths.cache, `icloud-${name}`);
+  if (file.exists) file.delete();
+  try {
+    return await work(file, decodeURIComponent(file.uri.replace("file://", "")));
+  } finally {
+    if (file.exists) file.delete();
+  }
+}
+
+async function download(name) {
+  if (await CloudStorage.exists(name, SCOPE)) return;
+  await CloudStorage.triggerSync(name, SCOPE);
+  for (let poll = 0; poll < DOWNLOAD_POLLS; poll++) {
+    await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_POLL_MS));
+    if (await CloudStorage.exists(name, SCOPE)) return;
+  }
+  throw new Refusal("cloudSlow");
+}
+
+/** The app's folder in iCloud Drive. docs/backup.md describes the interface. */
+export const cloudFolder = {
+  kind: "iCloud",
+  connect: async () => true,
+  reach: async () => ((await CloudStorage.isCloudAvailable()) ? "cloud" : "unavailable"),
+
+  async list() {
+    if (!(await CloudStorage.exists("", SCOPE))) return [];
+    // A file that hasn't been downloaded is listed as its placeholder, ".name.icloud".
+    const names = await CloudStorage.readdir("", SCOPE);
+    return names.map((name) => name.replace(/^\.(.+)\.icloud$/, "$1"));
+  },
+
+  async open(name) {
+    await download(name);
+    const { size } = await CloudStorage.stat(name, SCOPE);
+    const bytes = () =>
+      throughCache(name, async (file, path) => {
+        await CloudStorage.downloadFile(name, path, SCOPE);
+        return file.bytes();
+      });
+    return { size, bytes };
+  },
+
+  write: (name, bytes) =>
+    throughCache(name, (file, path) => {
+      file.write(bytes);
+      return CloudStorage.uploadFile(name, path, { mimeType: "application/octet-stream" }, SCOPE);
+    }),
+
+  remove: (name) => CloudStorage.unlink(name, SCOPE),
+};

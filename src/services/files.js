@@ -1,0 +1,18 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+
+/** Offers a file through the share sheet. False if she closes the sheet. */
+export async function shareFile(name, content, type) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  // Loaded on first use, to keep its native module out of start-up.
+  const { default: Share } = await import("react-native-share");
+  const { success } = await Share.open({ url: file.uri, type, failOnCancel: false });
+  return success;
+}
+
+/** `{ size, bytes() }`, so that a file can be refused before it is read, or null if she cancels. */
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  return assets ? new File(assets[0].uri) : null;
+}
