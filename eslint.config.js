@@ -36,6 +36,7 @@ export default [
       "no-undef": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "import/named": "error",
+      "import/namespace": ["error", { allowComputed: true }],
       "import/default": "error",
       "import/no-unresolved": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
@@ -68,6 +69,7 @@ export default [
   {
     files: ["*.cjs", "*.config.js", "{bench,e2e,plugins,scripts,server}/**", ...TESTS],
     languageOptions: { globals: globals.node },
+    rules: { "expo/no-env-var-destructuring": "off" },
   },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   // Playwright's fixtures call a function named `use`.

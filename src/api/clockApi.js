@@ -5,6 +5,7 @@ import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
 import { nightExtrasSchema } from "../domain/shifts/schema";
 import { checkLength, isForgotten } from "../domain/shifts/times";
+import { perUseItems } from "../domain/shop/versions";
 import { now } from "../services/clock";
 import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
@@ -27,8 +28,7 @@ async function findAdvance(db, { shopId, businessDate }) {
 
 /** Tonight's ride, hair and advance: as already logged, or else as on her last night. */
 async function extrasOf(db, shift) {
-  const { deductions } = termsOn(await readShop(db, shift.shopId), shift.businessDate);
-  const items = deductions.filter((item) => item.kind === "perUse");
+  const items = perUseItems(termsOn(await readShop(db, shift.shopId), shift.businessDate));
   const [last] = await readRecentShifts(
     db,
     shift.shopId,

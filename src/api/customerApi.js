@@ -15,7 +15,6 @@ const ROW = {
   name: customers.name,
   birthday: customers.birthday,
   lastVisitOn: customers.lastVisitOn,
-  memo: sql`substr(${customers.memo}, 1, 60)`,
 };
 const LISTED = eq(customers.deleted, false);
 

@@ -38,14 +38,7 @@ async function plan(db, input) {
   const moved = saved && saved.shopId !== shop.id;
   const oldShop = moved ? await readShop(db, saved.shopId) : shop;
 
-  const times = resolveTimes(
-    { businessDate: fields.businessDate, startClock, endClock },
-    {
-      saved,
-      cutoffMinutes: oldShop.cutoffMinutes,
-      movedToCutoff: moved ? shop.cutoffMinutes : null,
-    },
-  );
+  const times = resolveTimes({ ...fields, startClock, endClock }, saved, oldShop, shop);
   const shift = { ...fields, ...times };
   check(dateSchema, shift.businessDate);
   checkLength(shift);
@@ -73,8 +66,8 @@ async function plan(db, input) {
 }
 
 export const shiftApi = {
-  /** What the editor needs for a saved shift (`shiftId`), or for a new one near `date`. */
-  forEditor: ({ shiftId, shopId, date }) =>
+  /** What the editor needs for a saved shift (`shiftId`), or for a new one near or on `date`. */
+  forEditor: ({ shiftId, shopId, date, onThatDay }) =>
     database.read(async (db) => {
       const saved = shiftId ? await readRecord(db, shifts, shiftId) : null;
       const shops = [];
@@ -84,7 +77,7 @@ export const shiftApi = {
         return { shops, shop, saved, visitCount: (await readVisitsOf(db, shiftId)).length };
 
       const recent = await readRecentShifts(db, shop.id, SHIFTS_FOR_USUAL_TIMES);
-      const unlogged = await unloggedDays(db, shop, date);
+      const unlogged = onThatDay ? [] : await unloggedDays(db, shop, date);
       // A forgotten night is most often the latest one before tonight.
       const yesterday = addDays(todayAt(shop), -1);
       const likeliest = unlogged.find((day) => day <= yesterday) ?? unlogged[0] ?? date;

@@ -39,12 +39,10 @@ function inputIn(model, date) {
     (record) =>
       record[key] >= start && record[key] <= end;
   const shiftsOf = (period) =>
-    model.shifts
-      .filter(within("businessDate", period))
-      .map((shift) => ({
-        ...shift,
-        visits: model.visits.filter((visit) => visit.shiftId === shift.id),
-      }));
+    model.shifts.filter(within("businessDate", period)).map((shift) => ({
+      ...shift,
+      visits: model.visits.filter((visit) => visit.shiftId === shift.id),
+    }));
   const period = periodIn(model, date);
   return {
     period,

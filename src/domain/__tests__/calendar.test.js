@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import cases from "../../../test/cases/calendar.json";
 import { EARLIEST_DATE } from "../../constants/limits";
 import { addDays, businessDateOf, datesBetween, periodContaining } from "../calendar";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import amounts from "../../../test/cases/amounts.json";
 import { randomTerms } from "../../../test/periods";
 import { seeded } from "../../../test/random";

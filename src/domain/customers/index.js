@@ -1,6 +1,8 @@
+import { graphemeSegments } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 import { addDays, datesBetween, isDate } from "../calendar/index.js";
 import { id, longText, name } from "../input/stored.js";
+import { typed } from "../input/typed.js";
 
 export const BIRTHDAY_WINDOW_DAYS = 14;
 
@@ -11,6 +13,20 @@ export const birthday = z
   .nullable();
 
 export const customerSchema = z.object({ id, name, birthday, memo: longText });
+
+/** No phone has a month-and-day picker, so a birthday is typed as two numbers. */
+export const customerFormSchema = customerSchema
+  .omit({ birthday: true })
+  .extend({ month: typed("total", null), day: typed("total", null) })
+  .transform(({ month, day, ...customer }, context) => {
+    const parts = [month, day].map((part) => String(part).padStart(2, "0"));
+    const monthDay = month === null && day === null ? null : parts.join("-");
+    if (!birthday.safeParse(monthDay).success) {
+      const path = [month >= 1 && month <= 12 ? "day" : "month"];
+      context.addIssue({ code: "custom", message: "notABirthday", path });
+    }
+    return { ...customer, birthday: monthDay };
+  });
 
 /** Text as search sees it: one width, lower case, hiragana for katakana and no spaces. */
 export const foldForSearch = (text) =>
@@ -33,3 +49,5 @@ export function upcomingBirthdays(today) {
   });
   return daysUntil;
 }
+
+export const initialOf = (text) => graphemeSegments(text).next().value.segment;

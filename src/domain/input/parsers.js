@@ -6,7 +6,7 @@ const parser = (unit, read) => (text) => {
   return typed === "" ? { value: null } : read(typed.replace(unit, "").trim());
 };
 
-export const parseCount = parser(/(本|杯|回|組|日|分|days?|min(ute)?s?)$/, (text) =>
+export const parseCount = parser(/(本|杯|回|組|月|日|分|days?|min(ute)?s?)$/, (text) =>
   readNumeral(text, 0),
 );
 

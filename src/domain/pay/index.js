@@ -4,4 +4,5 @@ export { workedMinutesOf } from "./facts.js";
 export { nextTiers } from "./nextTiers.js";
 export { completeTerms, STANDARD_BACKS, ROUNDING_UNITS } from "./rules.js";
 export { buildStatement } from "./statement.js";
+export { paidMinutesOf } from "./timesheet.js";
 export { USUAL_WITHHOLDING, withholdingNameOf } from "./withholding.js";

@@ -30,9 +30,7 @@ function shareLines({ share }, { tally: { sales } }, earnings, trail) {
   const { threshold } = share;
   const rateBp = earnings.shareRateBp;
   const pay = unlessOutdone(sharePayFor(sales, threshold, rateBp), earnings.outdone === "share");
-  return [
-    { kind: "share", key: "share", sales, threshold, rateBp, visitIds: trail.sales.sort(), ...pay },
-  ];
+  return [{ kind: "share", key: "share", sales, threshold, rateBp, visitIds: trail.sales, ...pay }];
 }
 
 const backLines = (rules, { tally }, trail) =>
@@ -52,7 +50,7 @@ const backLines = (rules, { tally }, trail) =>
       rateBp,
       points,
       amount: backPayFor(count, yen, base, rateBp),
-      visitIds: trail.backs[slot].sort(),
+      visitIds: trail.backs[slot],
     };
   });
 

@@ -41,12 +41,12 @@ function endOf(start, endClock, saved) {
 
 /**
  * Turns a business day and two clock times into moments. `saved` is the shift being edited, whose
- * time zone is kept; `movedToCutoff` is the cutoff of another shop that it moves to.
+ * time zone is kept. Moved from `oldShop` to another `shop`, it takes that shop's cutoff.
  */
-export function resolveTimes(typed, { saved, cutoffMinutes, movedToCutoff = null }) {
-  const start = startOf(typed, saved, cutoffMinutes);
+export function resolveTimes(typed, saved, oldShop, shop) {
+  const start = startOf(typed, saved, oldShop.cutoffMinutes);
   const businessDate =
-    movedToCutoff === null ? typed.businessDate : businessDateOf(start, movedToCutoff);
+    shop.id === oldShop.id ? typed.businessDate : businessDateOf(start, shop.cutoffMinutes);
   return { businessDate, start, end: endOf(start, typed.endClock, saved) };
 }
 

@@ -97,6 +97,7 @@ function shownFields(form) {
   const slides = paySystem === "slide";
   const rateIsOptional = paySystem === "split" || (slides && time.tiers.length > 0);
   const usual = USUAL_WITHHOLDING[form.withholdingName];
+  const thresholds = { split: "0", overThreshold: share.threshold };
   const anchors = { monthly: cycle.anchor, weekly: textOf(cycle.weekday) };
 
   return {
@@ -112,10 +113,7 @@ function shownFields(form) {
         standbyRate: time.paidBy === "hour" ? time.standbyRate : "",
       },
       share: hasShare(form)
-        ? {
-            ...share,
-            threshold: paySystem === "overThreshold" ? share.threshold : orZero(share.threshold),
-          }
+        ? { ...share, threshold: thresholds[paySystem] ?? orZero(share.threshold) }
         : { tiers: [], threshold: "0", combine: "add" },
       withholding: usual ? { ...usual, rateBp: percentText(usual.rateBp) } : terms.withholding,
     },

@@ -103,3 +103,5 @@ export function correctAround(versions, period, correct, payslips) {
 
 export const keepsDates = (versions, { periodStart, periodEnd }) =>
   sameValue(periodAt(versions, periodStart), { start: periodStart, end: periodEnd });
+
+export const perUseItems = (terms) => terms.deductions.filter((item) => item.kind === "perUse");

@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+import { BASE_URL, PHONE, PORT } from "./e2e/support/browser.js";
+import { launchOptions } from "./scripts/find-browser.js";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    ...PHONE,
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+    screenshot: "only-on-failure",
+  },
+  webServer: {
+    command: "node server/index.js",
+    url: BASE_URL,
+    env: { PORT, HOST: "", POLISH_MODEL_URL: "" },
+  },
+});

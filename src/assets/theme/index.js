@@ -1,0 +1,37 @@
+import { createContext, useContext } from "react";
+import { StyleSheet, useColorScheme } from "react-native";
+import { DARK, LIGHT } from "./palettes";
+
+export const TOUCH_SIZE = 44;
+export const GUTTER = 16;
+
+const PaletteContext = createContext(LIGHT);
+
+export function PaletteProvider({ children }) {
+  return (
+    <PaletteContext value={useColorScheme() === "dark" ? DARK : LIGHT}>{children}</PaletteContext>
+  );
+}
+
+export const useColors = () => useContext(PaletteContext);
+
+/** A hook that gives a style sheet for the current palette. Each palette's is built once. */
+export function themedStyles(build) {
+  const sheets = {};
+  return function useStyles() {
+    const colors = useColors();
+    return (sheets[colors.scheme] ??= StyleSheet.create(build(colors)));
+  };
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  wrap: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  stack: { gap: 12 },
+  tight: { gap: 6 },
+  // Shares a wrapping row, and takes a line of its own when the text is large.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  page: { padding: GUTTER, paddingBottom: 28 },
+});

@@ -1,0 +1,31 @@
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Trash2 } from "../../assets/icons";
+import Button from "./Button";
+import Notice from "./Notice";
+import { Body } from "./Screen";
+
+/** The frame of every editor: its fields, Delete at their end, and Save always in reach. */
+export default function EditorBody({
+  editor: { form, problem, submit, remove },
+  summary,
+  children,
+}) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {problem ? <Notice tone="danger" text={problem} /> : summary}
+      <Button label={t("common.save")} onPress={submit} />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Body footer={footer}>
+        {children}
+        {remove && (
+          <Button kind="danger" icon={Trash2} label={t("common.delete")} onPress={remove} />
+        )}
+      </Body>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import { ChevronRight } from "../../assets/icons";
+import { layout, themedStyles } from "../../assets/theme";
+import { Hint } from "./Card";
+import Icon from "./Icon";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+/** A name, with any details beneath, and its figure at the right. */
+export default function FigureRow({
+  title,
+  details = [],
+  figure,
+  isTotal,
+  tone,
+  lead,
+  onPress,
+  style,
+}) {
+  const styles = useStyles();
+  const Frame = onPress ? Touch : View;
+  const frame = onPress ? { onPress } : { role: "group", "aria-label": title };
+  return (
+    <Frame style={[layout.row, styles.row, isTotal && styles.total, style]} {...frame}>
+      {lead}
+      <View style={layout.fill}>
+        <View style={styles.line}>
+          <Txt variant={isTotal ? "strong" : "body"} style={layout.grow}>
+            {title}
+          </Txt>
+          {figure ? (
+            <Txt variant={isTotal ? "title" : "strong"} tone={tone} style={styles.figure}>
+              {figure}
+            </Txt>
+          ) : null}
+        </View>
+        {details.filter(Boolean).map((detail, index) => (
+          <Hint key={index}>{detail}</Hint>
+        ))}
+      </View>
+      {onPress && <Icon glyph={ChevronRight} size={16} tone="muted" />}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { gap: 8, paddingVertical: 6 },
+  total: { marginVertical: 4, paddingTop: 10, borderTopWidth: 1, borderColor: colors.divider },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  figure: { marginLeft: "auto" },
+}));

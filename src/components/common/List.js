@@ -1,0 +1,20 @@
+import { FlashList } from "@shopify/flash-list";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER } from "../../assets/theme";
+
+// Keeping the visible position would make a search's results jump.
+const FROM_THE_TOP = { disabled: true };
+
+export default function List(props) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashList
+      keyExtractor={(item) => item.key}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}
+      {...props}
+    />
+  );
+}

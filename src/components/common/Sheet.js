@@ -1,0 +1,79 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { X } from "../../assets/icons";
+import { GUTTER, layout, themedStyles } from "../../assets/theme";
+import IconButton from "./IconButton";
+import Txt from "./Txt";
+
+// The library's own parts announce themselves in English, as a slider.
+const SILENT = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  accessibilityHint: null,
+};
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop {...props} {...SILENT} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+function Ground({ style }) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+/** Open for as long as it is rendered, so `dismiss()` is never called on a closed sheet. */
+export default function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const close = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    sheet.current.present();
+    return Platform.OS === "android"
+      ? BackHandler.addEventListener("hardwareBackPress", close).remove
+      : undefined;
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      {...SILENT}
+      topInset={insets.top + 24}
+      backdropComponent={Backdrop}
+      backgroundComponent={Ground}
+      handleComponent={null}
+      keyboardBlurBehavior="restore"
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+        >
+          <View style={layout.row}>
+            <Txt role="heading" aria-level={2} variant="title" style={layout.fill}>
+              {title}
+            </Txt>
+            <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { borderTopLeftRadius: 24, borderTopRightRadius: 24, backgroundColor: colors.card },
+  content: { gap: 12, paddingTop: 12, paddingHorizontal: 20 },
+}));

@@ -1,0 +1,27 @@
+import { Text } from "react-native";
+import { themedStyles } from "../../assets/theme";
+
+const TONES = ["text", "muted", "accent", "danger", "success", "onHero", "onButton"];
+
+export default function Txt({ variant = "body", tone = "text", center, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Text style={[styles[variant], styles[tone], center && styles.center, style]} {...props} />
+  );
+}
+
+const type = (fontSize, fontWeight) => ({ fontSize, fontWeight, fontVariant: ["tabular-nums"] });
+
+const useStyles = themedStyles((colors) => ({
+  hero: type(30, "700"),
+  figure: type(20, "700"),
+  title: type(17, "700"),
+  strong: type(15, "700"),
+  body: type(15, "400"),
+  label: type(13, "600"),
+  small: type(13, "400"),
+  caption: type(12, "500"),
+  tab: type(11, "700"),
+  center: { textAlign: "center" },
+  ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+}));

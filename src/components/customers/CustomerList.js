@@ -1,0 +1,124 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Cake, Plus, Users } from "../../assets/icons";
+import { daysBetween } from "../../domain/calendar";
+import { BIRTHDAY_WINDOW_DAYS, initialOf } from "../../domain/customers";
+import { formatBirthday, joinParts } from "../../helpers/format";
+import { SHOWN_PER_SECTION } from "../../hooks/customers/useReminders";
+import Button from "../common/Button";
+import IconBadge from "../common/IconBadge";
+import List from "../common/List";
+import { Caption } from "../common/Menu";
+import Message from "../common/Message";
+import StripedRow from "../common/StripedRow";
+
+/** The list's items: captions, customers and a button at the end of a shortened section. */
+function itemsOf({ customers, reminders, isSearching, expanded }, t) {
+  const section = (name, caption, rows, total = rows.length) => [
+    ...(caption && rows.length > 0 ? [{ key: name, type: "caption", caption }] : []),
+    ...rows.map((customer) => ({
+      key: `${name}-${customer.id}`,
+      type: "customer",
+      section: name,
+      customer,
+    })),
+    ...(total > rows.length
+      ? [
+          {
+            key: `${name}-more`,
+            type: "more",
+            section: name,
+            label: t("customers.showAll", { count: total }),
+          },
+        ]
+      : []),
+  ];
+  if (isSearching) return section("all", null, customers);
+
+  const { birthdays, notSeen, notSeenCount, dormantDays } = reminders;
+  const captions = {
+    notSeen: t("customers.notSeen", { count: dormantDays }),
+    birthdays: t("customers.birthdays", { count: BIRTHDAY_WINDOW_DAYS }),
+  };
+  if (expanded) {
+    const back = { key: "back", type: "more", section: null, label: t("customers.showEveryone") };
+    return [
+      back,
+      ...section(expanded, captions[expanded], expanded === "notSeen" ? customers : birthdays),
+    ];
+  }
+  return [
+    ...section("notSeen", captions.notSeen, notSeen, notSeenCount),
+    ...section(
+      "birthdays",
+      captions.birthdays,
+      birthdays.slice(0, SHOWN_PER_SECTION),
+      birthdays.length,
+    ),
+    ...section("all", t("customers.all"), customers),
+  ];
+}
+
+export default function CustomerList({ onExpand, onEndReached, ...props }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  function detailOf({ lastVisitOn, birthday, daysUntil }, section) {
+    if (section === "birthdays") {
+      return joinParts([
+        formatBirthday(birthday),
+        daysUntil === 0
+          ? t("customers.birthdayToday")
+          : t("customers.inDays", { count: daysUntil }),
+      ]);
+    }
+    if (!lastVisitOn) return t("customers.noVisits");
+    const count = daysBetween(lastVisitOn, props.reminders.today);
+    return count > 0 ? t("customers.seenDaysAgo", { count }) : t("customers.seenToday");
+  }
+
+  function renderItem({ item: { type, caption, label, section, customer } }) {
+    if (type === "caption") return <Caption>{caption}</Caption>;
+    if (type === "more")
+      return <Button kind="quiet" label={label} onPress={() => onExpand(section)} />;
+    return (
+      <StripedRow
+        stripe={section === "all" ? "card" : "heroFrom"}
+        lead={
+          <IconBadge
+            size={36}
+            icon={section === "birthdays" ? Cake : null}
+            text={initialOf(customer.name)}
+          />
+        }
+        title={customer.name}
+        details={[detailOf(customer, section)]}
+        onPress={() => navigate("Customer", { customerId: customer.id })}
+      />
+    );
+  }
+
+  const empty = props.isSearching ? (
+    <Message icon={Users} title={t("customers.noMatch")} text={t("customers.noMatchHint")} />
+  ) : (
+    <Message
+      icon={Users}
+      title={t("customers.empty")}
+      text={t("customers.emptyHint")}
+      action={{
+        icon: Plus,
+        label: t("customers.addFirst"),
+        onPress: () => navigate("CustomerEditor", {}),
+      }}
+    />
+  );
+  return (
+    <List
+      data={itemsOf(props, t)}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+    />
+  );
+}

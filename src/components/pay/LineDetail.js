@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Wallet } from "../../assets/icons";
+import { layout } from "../../assets/theme";
+import { paidMinutesOf, workedMinutesOf } from "../../domain/pay";
+import { formatDate, formatDuration, formatShiftTimes, formatYen } from "../../helpers/format";
+import { entryName, shiftNotes } from "../../helpers/recordWords";
+import { statementRows } from "../../helpers/statementRows";
+import useOpen from "../../hooks/common/useOpen";
+import Hero from "../common/Hero";
+import List from "../common/List";
+import { Caption } from "../common/Menu";
+import Message from "../common/Message";
+import Notice from "../common/Notice";
+import StripedRow from "../common/StripedRow";
+import { visitRowProps } from "../today/VisitRow";
+
+function recordsBehind(
+  { shiftIds, visitIds, entryIds, unit, deductionId },
+  { input, shifts },
+  open,
+) {
+  const ids = new Set(shiftIds ?? visitIds ?? entryIds);
+  const listed = (records) => records.filter(({ id }) => ids.has(id));
+
+  function shiftFigure(shift) {
+    const ownPrice = shift.uses.find((use) => use.deductionId === deductionId)?.yen ?? null;
+    if (ownPrice !== null) return formatYen(ownPrice);
+    return (
+      unit === "minute" &&
+      formatDuration(paidMinutesOf(workedMinutesOf(shift), input.terms.time.roundingMinutes))
+    );
+  }
+
+  return [
+    ...listed(shifts).map((shift) => ({
+      key: shift.id,
+      title: formatDate(shift.businessDate),
+      details: [formatShiftTimes(shift), shiftNotes(shift)],
+      figure: shiftFigure(shift),
+      onPress: () => open.shift(shift.id),
+    })),
+    ...shifts.flatMap((shift) => {
+      const day = formatDate(shift.businessDate);
+      return listed(shift.visits).map((visit) => ({
+        key: visit.id,
+        ...visitRowProps(visit, input.terms.backs, day),
+        onPress: () => open.visit(visit.id),
+      }));
+    }),
+    ...listed(input.entries).map((entry) => ({
+      key: entry.id,
+      title: entryName(entry),
+      details: [formatDate(entry.date)],
+      figure: formatYen(entry.yen),
+      onPress: () => open.entry(entry.id),
+    })),
+  ];
+}
+
+/** One figure of a statement: its arithmetic, and the records behind it. */
+export default function LineDetail({ view, rowKey }) {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const row = statementRows(view.statement).find(({ key }) => key === rowKey);
+  if (!row) return <Message icon={Wallet} title={t("pay.lineGone")} />;
+
+  const { title, sum, working, note, amount, line = {} } = row;
+  const records = recordsBehind(line, view, open);
+  const header = (
+    <View style={layout.stack}>
+      <Hero icon={Wallet} label={title} figure={formatYen(amount)} below={working ?? sum} />
+      {note && <Notice text={note} />}
+      {line.roundedOffMinutes > 0 && (
+        <Notice
+          text={t("pay.roundedOff", {
+            unit: view.input.terms.time.roundingMinutes,
+            time: formatDuration(line.roundedOffMinutes),
+            amount: formatYen(line.roundedOffYen),
+          })}
+        />
+      )}
+      {records.length > 0 && <Caption>{t("pay.behind")}</Caption>}
+    </View>
+  );
+  return (
+    <List
+      data={records}
+      ListHeaderComponent={header}
+      renderItem={({ item: { key, ...props } }) => <StripedRow {...props} />}
+    />
+  );
+}

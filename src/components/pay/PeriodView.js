@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CalendarPlus, Plus, Wallet } from "../../assets/icons";
+import { layout } from "../../assets/theme";
+import { comparePayslip, nextTiers } from "../../domain/pay";
+import { formatYen, joinParts } from "../../helpers/format";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Hero from "../common/Hero";
+import Message from "../common/Message";
+import Notice from "../common/Notice";
+import DayList from "./DayList";
+import DaysChart from "./DaysChart";
+import NextTiers from "./NextTiers";
+import PayslipCard from "./PayslipCard";
+import StatementCard from "./StatementCard";
+import TaxCard from "./TaxCard";
+
+function useDestinations({ shop: { id: shopId }, period: { start, end }, today }) {
+  const { navigate } = useNavigation();
+  const date = today < start ? start : today > end ? end : today;
+  return useMemo(() => {
+    const here = { shopId, date };
+    return {
+      addShift: () => navigate("ShiftEditor", here),
+      addEntry: () => navigate("EntryEditor", here),
+      compare: () => navigate("Compare", here),
+      report: () => navigate("Report", here),
+      line: (rowKey) => navigate("StatementLine", { ...here, rowKey }),
+      day: (day) => navigate("Day", { shopId, date: day }),
+    };
+  }, [navigate, shopId, date]);
+}
+
+/** Below the fold, so it is drawn after the tap has been answered. */
+function Details({ view, go }) {
+  const { period, input, statement, payslip, today } = view;
+  const tiers = useMemo(
+    () => (period.end >= today ? nextTiers(input) : []),
+    [input, period, today],
+  );
+  const { aboveStatutory } = useMemo(
+    () => comparePayslip(input, statement, payslip),
+    [input, statement, payslip],
+  );
+  return (
+    <>
+      <NextTiers tiers={tiers} />
+      <TaxCard
+        statement={statement}
+        withholding={input.terms.withholding}
+        aboveStatutory={aboveStatutory}
+      />
+      {statement.days.length > 0 && period.start !== period.end && (
+        <DaysChart period={period} days={statement.days} />
+      )}
+      <DayList input={input} days={statement.days} onOpen={go.day} />
+    </>
+  );
+}
+
+export default function PeriodView({ view, readOnly }) {
+  const { t } = useTranslation();
+  const { period, input, statement } = view;
+  const go = useDestinations(view);
+  const later = useDeferredValue(view, null);
+  const isEmpty = input.shifts.length + input.entries.length === 0;
+
+  return (
+    <>
+      <Hero
+        icon={Wallet}
+        label={t(statement.advances > 0 ? "pay.due" : "pay.net")}
+        figure={formatYen(statement.due)}
+        below={joinParts([
+          t("units.daysWorked", { count: statement.daysWorked }),
+          statement.netPerHour !== null &&
+            t("pay.perHour", { amount: formatYen(statement.netPerHour) }),
+        ])}
+      />
+      {statement.provisional && <Notice text={t("pay.provisional")} />}
+      {!readOnly && (
+        <View style={layout.wrap}>
+          <Button
+            kind="outlined"
+            icon={CalendarPlus}
+            label={t("shift.add")}
+            onPress={go.addShift}
+            style={layout.grow}
+          />
+          <Button
+            kind="outlined"
+            icon={Plus}
+            label={t("entry.add")}
+            onPress={go.addEntry}
+            style={layout.grow}
+          />
+        </View>
+      )}
+      <PayslipCard key={period.start} view={view} readOnly={readOnly} go={go} />
+      {isEmpty ? (
+        <Card>
+          <Message icon={CalendarPlus} title={t("pay.empty")} text={t("pay.emptyHint")} />
+        </Card>
+      ) : (
+        <StatementCard statement={statement} onOpen={go.line} />
+      )}
+      {later && !isEmpty && <Details view={later} go={go} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { formatYen } from "../../helpers/format";
+import { statementRows } from "../../helpers/statementRows";
+import Card from "../common/Card";
+import FigureRow from "../common/FigureRow";
+
+export default memo(function StatementCard({ statement, onOpen }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t("pay.statement")}>
+      <View>
+        {statementRows(statement).map(({ key, title, sum, note, amount, isTotal, isRate }) => (
+          <FigureRow
+            key={key}
+            title={title}
+            details={[sum, note]}
+            figure={formatYen(amount)}
+            tone={isRate ? "accent" : "text"}
+            isTotal={isTotal}
+            onPress={() => onOpen(key)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+});

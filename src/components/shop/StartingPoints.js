@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { STARTING_POINTS, withStartingPoint } from "../../domain/shop/startingPoints";
+import Card from "../common/Card";
+import Choice from "../common/Choice";
+import Fold from "../common/Fold";
+
+export default function StartingPoints({ reshape }) {
+  const { t } = useTranslation();
+  const { getValues } = useFormContext();
+  const [chosen, setChosen] = useState(null);
+
+  function choose(key) {
+    setChosen(key);
+    reshape(withStartingPoint(getValues(), key, (item) => t(`shop.starters.${item}`)));
+  }
+
+  return (
+    <Card>
+      <Fold label={t("shop.startingPoint")} fields={[]}>
+        <Choice
+          hideLabel
+          label={t("shop.startingPoint")}
+          hint={t("shop.startingPointHint")}
+          options={Object.keys(STARTING_POINTS)}
+          labelOf={(key) => t(`shop.startingPoints.${key}`)}
+          value={chosen}
+          onChange={choose}
+        />
+      </Fold>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { textOf, textUnlessZero, typed } from "../input/typed.js";
+import { visitSchema } from "./schema.js";
+
+/** A row for each per-use deduction, switched on if used. Uses of other terms' items stay too. */
+export function usesAsRows(items, uses) {
+  const ids = new Set([...items.map((item) => item.id), ...uses.map((use) => use.deductionId)]);
+  return [...ids].map((deductionId) => {
+    const use = uses.find((each) => each.deductionId === deductionId);
+    return { deductionId, used: Boolean(use), yen: textOf(use?.yen) };
+  });
+}
+
+/** `schema`, for a form whose `uses` are those rows. Rows keep their places, for their errors. */
+export const withUseRows = (schema) =>
+  z.preprocess(
+    (form) => ({ ...form, uses: form.uses.map((row) => (row.used ? row : { ...row, yen: "" })) }),
+    schema.extend({
+      uses: z
+        .array(z.object({ deductionId: z.string(), used: z.boolean(), yen: typed("yen", null) }))
+        .transform((rows) => rows.filter((row) => row.used).map(({ used, ...use }) => use)),
+    }),
+  );
+
+/** A row for each back, after those saved. Items that these terms don't know are kept as they are. */
+export function itemsAsRows(backs, items) {
+  const unused = backs.filter((back) => !items.some((item) => item.backId === back.id));
+  return [...items, ...unused.map((back) => ({ backId: back.id }))].map((item) => ({
+    backId: item.backId,
+    quantity: textOf(item.quantity ?? 0),
+    amount: textUnlessZero(item.amount),
+  }));
+}
+
+/** Whether a back's percentage is taken from a price that she types, and not from the sales. */
+export const needsPrice = (back) =>
+  back.rateBp > 0 && !["main", "inStore", "douhan"].includes(back.id);
+
+export const visitFormSchema = (backs) =>
+  visitSchema(typed).superRefine(({ items }, context) => {
+    items.forEach(({ backId, quantity, amount }, index) => {
+      const back = backs.find(({ id }) => id === backId);
+      // With no price it would pay nothing, and she wouldn't notice until pay day.
+      if (back && needsPrice(back) && back.yen === 0 && quantity > 0 && amount === 0) {
+        context.addIssue({
+          code: "custom",
+          message: "priceNeeded",
+          path: ["items", index, "amount"],
+        });
+      }
+    });
+  });

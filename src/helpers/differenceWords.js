@@ -1,0 +1,67 @@
+import { t } from "../locales";
+import { formatDate, formatDuration, formatNumber, formatYen, withSign } from "./format";
+import { backName, entryName } from "./recordWords";
+import { lineTitle } from "./statementRows";
+
+const MOST_ALTERNATIVES = 3;
+
+const CAUSE_VALUES = {
+  withholding: ({ name }) => ({ method: t(`causes.methods.${name}`) }),
+  lowerTier: ({ rate }) => ({ rate: formatYen(rate) }),
+  rounding: ({ roundingMinutes }) => ({ minutes: roundingMinutes }),
+  missingShift: ({ date }) => ({ date: formatDate(date) }),
+  missingBonus: ({ label }) => ({ name: entryName({ kind: "bonus", label }) }),
+  missingBack: (cause) => ({ name: backName(cause), count: cause.count }),
+  extraDeduction: ({ label, count }) => ({ name: label, count }),
+  missingTime: ({ minutes }) => ({ time: formatDuration(minutes) }),
+  missingVisit: ({ date }) => ({ date: formatDate(date) }),
+};
+
+const causePhrase = (kind, details) => t(`causes.${kind}`, CAUSE_VALUES[kind](details));
+
+export function explanationWords({ causes }, difference) {
+  const [first, second] = causes.map((cause) => causePhrase(cause.kind, cause));
+  const sentence = t(second ? "causes.pair" : "causes.single", {
+    first,
+    second,
+    amount: formatYen(Math.abs(difference)),
+  });
+
+  const others = [
+    ...new Set(
+      causes.flatMap(({ kind, alternatives }) =>
+        alternatives.map((each) => causePhrase(kind, each)),
+      ),
+    ),
+  ].filter((phrase) => phrase !== first && phrase !== second);
+  const shown = others.slice(0, MOST_ALTERNATIVES);
+  if (others.length > shown.length)
+    shown.push(t("causes.more", { count: others.length - shown.length }));
+  return {
+    sentence: sentence[0].toUpperCase() + sentence.slice(1),
+    alternatives:
+      shown.length > 0
+        ? t("causes.alsoFits", { list: shown.join(t("formats.listSeparator")) })
+        : null,
+  };
+}
+
+export const verdictText = ({ status, difference }) =>
+  t(`pay.verdicts.${status}`, { amount: formatYen(Math.abs(difference)) });
+
+const FIGURE_FORMATS = { yen: formatYen, minutes: formatDuration, count: formatNumber };
+
+/** A row of the line-by-line comparison. */
+export function comparisonWords({ key, line, unit, mine, theirs, difference }) {
+  const format = FIGURE_FORMATS[unit];
+  const named =
+    line?.kind === "back"
+      ? t("compare.countOf", { name: backName(line) })
+      : line && lineTitle(line);
+  return {
+    title: named ?? t(`compare.rows.${key}`),
+    mine: format(mine),
+    theirs: theirs === null ? null : format(theirs),
+    difference: difference ? withSign(difference, format) : null,
+  };
+}

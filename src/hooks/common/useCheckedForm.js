@@ -1,0 +1,49 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import { get, useForm } from "react-hook-form";
+import { refusalText } from "../../helpers/errorText";
+import { t } from "../../locales";
+import useAction from "./useAction";
+
+/**
+ * A form whose text `schema` turns into values for `save`. A refusal lands beside its field, or
+ * else in `problem`, and what she typed stays. `onSaved` runs unless `save` gives false.
+ */
+export default function useCheckedForm({ schema, defaultValues, save, onSaved, failure }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [problem, setProblem] = useState(null);
+  const busy = useRef(false);
+
+  const [run] = useAction(
+    async (work) => {
+      if ((await work()) === false) return false;
+      onSaved();
+      return true;
+    },
+    {
+      failure,
+      onRefusal({ field, code, details }) {
+        const isShown = field && typeof get(form.getValues(), field) === "string";
+        if (isShown)
+          form.setError(field, { message: `${code}:${details.limit}` }, { shouldFocus: true });
+        setProblem(isShown ? t("common.checkFields") : refusalText({ code, details }));
+      },
+    },
+  );
+
+  /** Runs a save or a delete, once: the second tap of a double tap does nothing. */
+  async function finishWith(work) {
+    if (busy.current) return;
+    busy.current = true;
+    setProblem(null);
+    busy.current = (await run(work)) === true;
+  }
+
+  const submit = () =>
+    form.handleSubmit(
+      (values) => finishWith(() => save(values)),
+      () => setProblem(t("common.checkFields")),
+    )();
+
+  return { form, problem, submit, finishWith };
+}

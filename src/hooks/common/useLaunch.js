@@ -1,0 +1,30 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { launch } from "../../redux/slice/sessionSlice";
+import { backUpQuietly, refreshSync } from "../../redux/slice/syncSlice";
+
+/** Opens the database, then follows the app in and out of the foreground. */
+export default function useLaunch() {
+  const dispatch = useDispatch();
+  const phase = useSelector((state) => state.session.phase);
+  const failure = useSelector((state) => state.session.failure);
+  const loads = useSelector((state) => state.session.loads);
+
+  useEffect(() => void dispatch(launch()), [dispatch]);
+
+  useEffect(() => {
+    if (loads === 0) return undefined;
+    dispatch(backUpQuietly());
+    const subscription = AppState.addEventListener("change", (state) => {
+      // Regaining focus reads the screen again, which rolls Today over to a new business day.
+      focusManager.setFocused(state === "active");
+      if (state === "active") dispatch(refreshSync());
+      if (state === "background") dispatch(backUpQuietly());
+    });
+    return () => subscription.remove();
+  }, [dispatch, loads]);
+
+  return { phase, failure, loads, retry: () => dispatch(launch()) };
+}

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+import { syncApi } from "../../api/backup/syncApi";
+import { toast } from "../../helpers/toast";
+import { t } from "../../locales";
+import { refreshSync } from "../../redux/slice/syncSlice";
+import useAction from "../common/useAction";
+import useRecords from "../common/useRecords";
+
+export default function useBackup() {
+  const dispatch = useDispatch();
+  const code = useRecords(["recoveryCode"], syncApi.readCode).data;
+  const [codeQuestion, setCodeQuestion] = useState(null);
+  const [run, isBusy] = useAction((work) => work().finally(() => dispatch(refreshSync())), {
+    failure: "backupFailed",
+  });
+
+  /** No backup is made under a code that she hasn't been shown and said she has saved. */
+  async function hasSavedCode() {
+    if (await syncApi.readCode()) return true;
+    const fresh = syncApi.newCode();
+    const saved = await new Promise((answer) => setCodeQuestion({ code: fresh, answer }));
+    setCodeQuestion(null);
+    if (saved) await syncApi.keepCode(fresh);
+    return saved;
+  }
+  const withCode = (work) => () => run(async () => (await hasSavedCode()) && work());
+
+  return {
+    code,
+    codeQuestion,
+    isBusy,
+    turnOn: withCode(syncApi.turnOn),
+    saveFile: withCode(syncApi.saveFile),
+    turnOff: () => run(syncApi.turnOff),
+    backUpNow: () => run(() => syncApi.backUpNow().then(() => toast(t("backup.done")))),
+    decline: (offer) => run(() => syncApi.declineOffer(offer)),
+  };
+}

@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import FigureRow from "../../components/common/FigureRow";
+import Notice from "../../components/common/Notice";
+import Screen, { Body } from "../../components/common/Screen";
+import TextField from "../../components/common/TextField";
+import RestoreSources from "../../components/settings/RestoreSources";
+import { formatNumber, formatSavedAt } from "../../helpers/format";
+import useRestore from "../../hooks/settings/useRestore";
+import useShops from "../../hooks/shop/useShops";
+
+export default function RestoreScreen({ route }) {
+  const { t } = useTranslation();
+  const restore = useRestore(route.params?.fileName);
+  const [code, setCode] = useState("");
+  const hasRecords = useShops().shops.length > 0;
+  const { step, problem, isBusy } = restore;
+  const { file, contents } = step;
+
+  const footer = (file || contents) && (
+    <>
+      <Button
+        label={t(contents ? "restore.confirm" : "restore.open")}
+        disabled={isBusy}
+        onPress={contents ? restore.restore : () => restore.enterCode(code)}
+      />
+      <Button
+        kind="quiet"
+        label={t("restore.another")}
+        disabled={isBusy}
+        onPress={restore.chooseAnother}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("restore.title")}>
+      <Body footer={footer}>
+        {problem && <Notice tone="danger" text={problem} />}
+        {!file && !contents && <RestoreSources restore={restore} />}
+        {file && !contents && (
+          <Card>
+            <TextField
+              label={t("backup.code")}
+              hint={t("restore.codeHint")}
+              error={restore.codeError}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              value={code}
+              onChange={setCode}
+            />
+          </Card>
+        )}
+        {contents && (
+          <Card title={t("restore.savedAt", { date: formatSavedAt(contents.savedAt) })}>
+            <View>
+              {Object.entries(contents.counts).map(([name, count]) => (
+                <FigureRow
+                  key={name}
+                  title={t(`restore.counts.${name}`)}
+                  figure={formatNumber(count)}
+                />
+              ))}
+            </View>
+            {hasRecords && <Notice text={t("restore.replaces")} />}
+          </Card>
+        )}
+        {isBusy && <Notice text={t("restore.working")} />}
+      </Body>
+    </Screen>
+  );
+}
