@@ -110,6 +110,9 @@ test("difference: a mistyped amount says why, and the last good one stays on rec
   await app.field("Actual paid amount").clear();
   await app.field("Actual paid amount").pressSequentially("61,20");
   await expect(app.text("A comma is in the wrong place")).toBeVisible();
+  await app.tab("Today");
+  await app.tab("Pay");
+  await expect(app.field("Actual paid amount")).toHaveValue("61,200");
   await page.reload();
   await app.tab("Pay");
   await expect(app.field("Actual paid amount")).toHaveValue("61,200");

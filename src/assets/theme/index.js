@@ -31,7 +31,7 @@ export const layout = StyleSheet.create({
   stack: { gap: 12 },
   tight: { gap: 6 },
   // Shares a wrapping row, and takes a line of its own when the text is large.
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   grow: { flexGrow: 1, flexShrink: 1 },
   page: { padding: GUTTER, paddingBottom: 28 },
 });

@@ -20,8 +20,7 @@ function recordsBehind(
   { input, shifts },
   open,
 ) {
-  const ids = new Set(shiftIds ?? visitIds ?? entryIds);
-  const listed = (records) => records.filter(({ id }) => ids.has(id));
+  const listed = (records, ids = []) => records.filter(({ id }) => ids.includes(id));
 
   function shiftFigure(shift) {
     const ownPrice = shift.uses.find((use) => use.deductionId === deductionId)?.yen ?? null;
@@ -33,7 +32,7 @@ function recordsBehind(
   }
 
   return [
-    ...listed(shifts).map((shift) => ({
+    ...listed(shifts, shiftIds).map((shift) => ({
       key: shift.id,
       title: formatDate(shift.businessDate),
       details: [formatShiftTimes(shift), shiftNotes(shift)],
@@ -42,13 +41,13 @@ function recordsBehind(
     })),
     ...shifts.flatMap((shift) => {
       const day = formatDate(shift.businessDate);
-      return listed(shift.visits).map((visit) => ({
+      return listed(shift.visits, visitIds).map((visit) => ({
         key: visit.id,
         ...visitRowProps(visit, input.terms.backs, day),
         onPress: () => open.visit(visit.id),
       }));
     }),
-    ...listed(input.entries).map((entry) => ({
+    ...listed(input.entries, entryIds).map((entry) => ({
       key: entry.id,
       title: entryName(entry),
       details: [formatDate(entry.date)],

@@ -38,6 +38,7 @@ export default memo(function TodayView({ shop, shops, today }) {
       />
       <ClockPanel shop={shop} shops={shops} today={today} />
       <TonightsVisits shifts={shifts} backs={backs} readOnly={shop.readOnly} />
+      <SyncBanner />
       <Card>
         <FigureRow
           title={t("today.periodSoFar")}
@@ -53,7 +54,6 @@ export default memo(function TodayView({ shop, shops, today }) {
         />
       </Card>
       <NextTiers tiers={nextTiers} />
-      <SyncBanner />
     </Body>
   );
 });

@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { formatNumber, formatYen } from "../../helpers/format";
 import { FormText, FormToggle } from "../common/FormFields";
@@ -17,6 +18,7 @@ export default function UseFields({ items, inSheet }) {
     return (
       <View key={deductionId} style={layout.tight}>
         <FormToggle
+          icon={Plus}
           name={`uses.${index}.used`}
           label={item ? `${name} ${formatYen(item.yen)}` : name}
         />

@@ -27,5 +27,5 @@ export const typed = (kind, blank) =>
     .pipe(stored(kind, blank));
 
 /** A saved number as the text of its field, where 0 is usually better left blank. */
-export const textOf = (value) => (value === null || value === undefined ? "" : String(value));
+export const textOf = (value) => value?.toLocaleString("en-US") ?? "";
 export const textUnlessZero = (value) => textOf(value || null);

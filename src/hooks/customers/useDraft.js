@@ -4,6 +4,7 @@ import { hasHonorific, insertSentence } from "../../domain/drafts";
 import { refusalText } from "../../helpers/errorText";
 import { t } from "../../locales";
 import useAction from "../common/useAction";
+import useAutosave from "../common/useAutosave";
 import useConfirm from "../common/useConfirm";
 import useEditorRecord from "../common/useEditorRecord";
 
@@ -24,13 +25,13 @@ export default function useDraft({ customer, texts: saved }) {
     : t("draft.addressee", { name: customer.name });
   const fresh = t(`draft.texts.${template}`, { name });
   const showUnder = (field) => (refusal) => setErrors({ [field]: refusalText(refusal) });
-  const [save] = useAction(draftApi.save, { onRefusal: showUnder("text") });
+  const save = useAutosave(useAction(draftApi.save, { onRefusal: showUnder("text") })[0]);
 
   function change(text) {
     latest.current = { ...latest.current, [template]: text };
     setTexts(latest.current);
     setErrors({});
-    save({ customerId: customer.id, template, text });
+    save(template, { customerId: customer.id, template, text });
   }
   const insert = (sentence) => change(insertSentence(latest.current[template] ?? fresh, sentence));
 

@@ -6,6 +6,7 @@ import { refusalText } from "../../helpers/errorText";
 import { formatNumber } from "../../helpers/format";
 import { t } from "../../locales";
 import useAction from "../common/useAction";
+import useAutosave from "../common/useAutosave";
 import useSettled from "../common/useSettled";
 
 const PAUSE_MS = 300;
@@ -15,9 +16,11 @@ export default function useActualPaid(shopId, date, saved) {
   const navigation = useNavigation();
   const [edit, setEdit] = useState(null);
   const [saveError, setSaveError] = useState(null);
-  const [save] = useAction((actualPaid) => payApi.savePayslip(shopId, date, { actualPaid }), {
+  const [write] = useAction((actualPaid) => payApi.savePayslip(shopId, date, { actualPaid }), {
     onRefusal: (refusal) => setSaveError(refusalText(refusal)),
   });
+
+  const save = useAutosave(write);
 
   // Another screen can change the amount, so on leaving, the field goes back to showing the record.
   useEffect(() => navigation.addListener("blur", () => setEdit(null)), [navigation]);
@@ -32,7 +35,7 @@ export default function useActualPaid(shopId, date, saved) {
     setEdit({ text: newText, before });
     setSaveError(null);
     // "15" on the way to a mistyped "15,00" must not stay on record.
-    save(typed.error ? before : typed.value);
+    save("actualPaid", typed.error ? before : typed.value);
   }
 
   return {

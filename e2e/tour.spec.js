@@ -1,0 +1,119 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { BASE_URL } from "./support/browser.js";
+import { expect, test } from "./support/test.js";
+import { tour } from "./support/tour.js";
+
+test.describe.configure({ timeout: 400_000 });
+
+async function seriousViolations(page) {
+  // A disabled control is exempt from contrast, and axe can't tell that from its label.
+  const { violations } = await new AxeBuilder({ page }).exclude('[aria-disabled="true"]').analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/g, "")}`);
+}
+
+/** Text that leaves the screen or its control, and controls too small for a thumb. */
+function layoutFaults(fontScale) {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (each) => each.checkVisibility() && !each.closest('[aria-hidden="true"]'),
+    );
+  const texts = shown("[dir=auto]:not(input, textarea)").filter((each) => each.textContent);
+  for (const each of texts) {
+    // The tab bar caps its own scale, as the phones' own tab bars do.
+    const scale = each.closest("[role=tab]") ? Math.min(fontScale, 1.3) : fontScale;
+    each.dataset.size ??= parseFloat(getComputedStyle(each).fontSize);
+    each.style.fontSize = `${each.dataset.size * scale}px`;
+  }
+
+  const scrollsSideways = (each) =>
+    each && (getComputedStyle(each).overflowX === "auto" || scrollsSideways(each.parentElement));
+  const clipped = texts.filter((each) => {
+    const box = each.getBoundingClientRect();
+    const frame = (
+      each.closest("button, [role=radio], [role=checkbox], [role=group]") ?? document.body
+    ).getBoundingClientRect();
+    const spills =
+      box.left < frame.left - 1 ||
+      box.right > frame.right + 1 ||
+      each.scrollWidth > each.clientWidth + 1;
+    return spills || (box.right > innerWidth + 1 && !scrollsSideways(each));
+  });
+  const small = shown("button, input, [role=radio], [role=checkbox], [role=tab]").filter((each) => {
+    const { width, height } = each.getBoundingClientRect();
+    return Math.min(width, height) < 43.5;
+  });
+  return [
+    ...clipped.map((each) => `clipped: ${each.textContent}`),
+    ...small.map((each) => `small: ${each.ariaLabel ?? each.textContent}`),
+  ];
+}
+
+/** Words in Latin letters, and locale keys that were never translated. */
+async function strayWords(page, language) {
+  const text = await page.locator("body").ariaSnapshot();
+  const said = text
+    .replace(/^\s*- '?\/?\w+:?|\[[a-z=\d]+\]/gm, "")
+    .replace(/Pro|CSV|English|\.paynote|[0-9A-Z]{4}\b/g, "");
+  return (
+    said.match(language === "ja" ? /[A-Za-z]{2,}/g : /\b[a-z]+\.[a-z][A-Za-z.]+|undefined|NaN/g) ??
+    []
+  );
+}
+
+for (const [locale, colorScheme] of [
+  ["ja-JP", "light"],
+  ["en-GB", "dark"],
+]) {
+  test.describe(`${locale}, ${colorScheme}`, () => {
+    test.use({ locale, colorScheme });
+
+    test("every screen is accessible and translated, and only Improve leaves the app", async ({
+      app,
+      page,
+      context,
+    }) => {
+      const requests = [];
+      context.on("request", (request) => requests.push(request));
+      await tour(app, async (name) => {
+        expect.soft(await seriousViolations(page), name).toEqual([]);
+        expect.soft(await strayWords(page, locale.slice(0, 2)), name).toEqual([]);
+      });
+
+      const isOwnFile = (request) =>
+        request.method() === "GET" &&
+        request.url().startsWith(`${BASE_URL}/`) &&
+        !request.url().includes("?");
+      const others = requests.filter((request) => !isOwnFile(request));
+      expect(others.map((request) => [request.url(), request.postDataJSON()])).toEqual([
+        [`${BASE_URL}/polish`, { line: "また飲もうね" }],
+      ]);
+    });
+
+    test("nothing is clipped at 320 wide, with large text and ¥99,999,999", async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      const look = async (name) =>
+        expect.soft(await page.evaluate(layoutFaults, 1.5), name).toEqual([]);
+      await tour(app, look, { extreme: true });
+    });
+  });
+}
+
+test("with only the room that a keyboard leaves, the field and Save are both in view", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.setUpShop();
+  await app.tap("Add visit");
+  await page.setViewportSize({ width: 320, height: 300 });
+  for (const name of ["Customer", "Sales", "Note"]) {
+    await app.field(name).focus();
+    await expect(app.field(name)).toBeInViewport({ ratio: 0.9 });
+    await expect(app.button("Save")).toBeInViewport({ ratio: 1 });
+  }
+});
