@@ -107,6 +107,7 @@ test("difference: a mistyped amount says why, and the last good one stays on rec
   await app.fill({ "Actual paid amount": 61_200 });
   await app.tab("Today");
   await app.tab("Pay");
+  await expect(app.field("Actual paid amount")).toHaveValue("61,200");
   await app.field("Actual paid amount").clear();
   await app.field("Actual paid amount").pressSequentially("61,20");
   await expect(app.text("A comma is in the wrong place")).toBeVisible();

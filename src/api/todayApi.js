@@ -12,19 +12,20 @@ export const todayApi = {
   get: (shopId) =>
     database.read(async (db) => {
       const moment = now();
-      const shop = await readShop(db, shopId);
-      const open = await findOpenShift(db);
+      const [shop, open] = await Promise.all([readShop(db, shopId), findOpenShift(db)]);
       const forgotten = open && isForgotten(open, moment) ? open : null;
       const running = open && !forgotten ? open : null;
       const runningHere = running?.shopId === shopId;
 
       // A shift that runs past the cutoff keeps its day on screen, since its visits belong to it.
       const date = runningHere ? running.businessDate : businessDateOf(moment, shop.cutoffMinutes);
-      const { period, input } = await readPeriodAt(db, shop, date);
+      const [{ period, input }, shifts] = await Promise.all([
+        readPeriodAt(db, shop, date),
+        readShiftsInFull(db, shopId, { start: date, end: date }),
+      ]);
       const endedNow = (shift) => (shift.id === running?.id ? { ...shift, end: moment } : shift);
       const soFar = { ...input, shifts: input.shifts.map(endedNow) };
       const { days, gross, net, daysWorked } = buildStatement(soFar);
-      const shifts = await readShiftsInFull(db, shopId, { start: date, end: date });
 
       return {
         date,

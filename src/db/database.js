@@ -20,7 +20,10 @@ export const database = {
       sqlite = await openDatabaseAsync("pay-note.db");
       await migrate(sqlite);
       // Secure delete overwrites an erased customer's name in the file, not only in the table.
-      await sqlite.execAsync("pragma foreign_keys = on; pragma secure_delete = on");
+      // Emptying the journal is as safe as deleting it, and quicker.
+      await sqlite.execAsync(
+        "pragma foreign_keys = on; pragma secure_delete = on; pragma journal_mode = truncate",
+      );
       db = drizzle(statementRunner(sqlite));
     }),
 

@@ -6,11 +6,3 @@ export function step(name) {
   const error = device.failWhen?.(name);
   if (error) throw error;
 }
-
-export const keyValueStore = (name) => ({
-  get: async (key) => device[name].get(key) ?? null,
-  async set(key, value) {
-    step(`${name} set`);
-    device[name].set(key, value);
-  },
-});

@@ -27,11 +27,13 @@ async function readPeriods(db, shop, periods) {
   const spans = [...before, ...periods];
   const range = { start: spans[0].start, end: spans.at(-1).end };
 
-  const bySpan = (records, key) =>
-    groupBy(records, (record) => spans.findIndex((span) => record[key] <= span.end));
-  const shifts = bySpan(await readShiftsForPay(db, shop.id, range), "businessDate");
-  const entries = bySpan(await readEntries(db, shop.id, range), "date");
-  const slips = bySpan(await readPayslips(db, shop.id, range), "periodStart");
+  const bySpan = async (reading, key) =>
+    groupBy(await reading, (record) => spans.findIndex((span) => record[key] <= span.end));
+  const [shifts, entries, slips] = await Promise.all([
+    bySpan(readShiftsForPay(db, shop.id, range), "businessDate"),
+    bySpan(readEntries(db, shop.id, range), "date"),
+    bySpan(readPayslips(db, shop.id, range), "periodStart"),
+  ]);
 
   return periods.map((period, position) => {
     const index = position + before.length;

@@ -12,6 +12,7 @@ export default function List(props) {
       keyExtractor={(item) => item.key}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      drawDistance={120}
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}
       {...props}

@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Cake, Plus, Users } from "../../assets/icons";
 import { daysBetween } from "../../domain/calendar";
 import { BIRTHDAY_WINDOW_DAYS, initialOf } from "../../domain/customers";
 import { formatBirthday, joinParts } from "../../helpers/format";
+import useOpen from "../../hooks/common/useOpen";
+import useOpen from "../../hooks/common/useOpen";
 import { SHOWN_PER_SECTION } from "../../hooks/customers/useReminders";
 import Button from "../common/Button";
 import IconBadge from "../common/IconBadge";
@@ -59,41 +62,51 @@ function itemsOf({ customers, reminders, isSearching, expanded }, t) {
   ];
 }
 
+const CustomerRow = memo(function CustomerRow({ customer, section, today, onOpen }) {
+  const { t } = useTranslation();
+  const { id, name, lastVisitOn, birthday, daysUntil } = customer;
+
+  function detail() {
+    if (section === "birthdays") {
+      const when =
+        daysUntil === 0
+          ? t("customers.birthdayToday")
+          : t("customers.inDays", { count: daysUntil });
+      return joinParts([formatBirthday(birthday), when]);
+    }
+    if (!lastVisitOn) return t("customers.noVisits");
+    const count = daysBetween(lastVisitOn, today);
+    return count > 0 ? t("customers.seenDaysAgo", { count }) : t("customers.seenToday");
+  }
+
+  return (
+    <StripedRow
+      stripe={section === "all" ? "card" : "heroFrom"}
+      lead={
+        <IconBadge size={36} icon={section === "birthdays" ? Cake : null} text={initialOf(name)} />
+      }
+      title={name}
+      details={[detail()]}
+      onPress={() => onOpen(id)}
+    />
+  );
+});
+
 export default function CustomerList({ onExpand, onEndReached, ...props }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-
-  function detailOf({ lastVisitOn, birthday, daysUntil }, section) {
-    if (section === "birthdays") {
-      return joinParts([
-        formatBirthday(birthday),
-        daysUntil === 0
-          ? t("customers.birthdayToday")
-          : t("customers.inDays", { count: daysUntil }),
-      ]);
-    }
-    if (!lastVisitOn) return t("customers.noVisits");
-    const count = daysBetween(lastVisitOn, props.reminders.today);
-    return count > 0 ? t("customers.seenDaysAgo", { count }) : t("customers.seenToday");
-  }
+  const open = useOpen();
 
   function renderItem({ item: { type, caption, label, section, customer } }) {
     if (type === "caption") return <Caption>{caption}</Caption>;
     if (type === "more")
       return <Button kind="quiet" label={label} onPress={() => onExpand(section)} />;
     return (
-      <StripedRow
-        stripe={section === "all" ? "card" : "heroFrom"}
-        lead={
-          <IconBadge
-            size={36}
-            icon={section === "birthdays" ? Cake : null}
-            text={initialOf(customer.name)}
-          />
-        }
-        title={customer.name}
-        details={[detailOf(customer, section)]}
-        onPress={() => navigate("Customer", { customerId: customer.id })}
+      <CustomerRow
+        customer={customer}
+        section={section}
+        today={props.reminders.today}
+        onOpen={open.customer}
       />
     );
   }

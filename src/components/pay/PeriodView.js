@@ -107,7 +107,7 @@ export default function PeriodView({ view, readOnly }) {
       ) : (
         <StatementCard statement={statement} onOpen={go.line} />
       )}
-      {later && !isEmpty && <Details view={later} go={go} />}
+      {later?.period.start === period.start && !isEmpty && <Details view={later} go={go} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { customerApi } from "../../api/customerApi";
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 
 /** Customers a page at a time, so that 5,000 open as quickly as 50. */
 export default function useCustomerList(filter, { enabled = true } = {}) {
