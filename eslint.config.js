@@ -34,7 +34,10 @@ export default [
     languageOptions: { ecmaVersion: "latest" },
     rules: {
       "no-undef": "error",
-      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, argsIgnorePattern: "^_", varsIgnorePattern: "^_$" },
+      ],
       "import/named": "error",
       "import/namespace": ["error", { allowComputed: true }],
       "import/default": "error",
@@ -72,6 +75,6 @@ export default [
     rules: { "expo/no-env-var-destructuring": "off" },
   },
   { files: TESTS, languageOptions: { globals: globals.jest } },
-  // Playwright's fixtures call a function named `use`.
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // Playwright's fixtures call a function named `use`, and a test with none must destructure `{}`.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
 ];

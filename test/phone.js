@@ -15,14 +15,10 @@ export async function switchTo(phone) {
   await database.open();
 }
 
-export async function blankStorage(file) {
-  engine ??= await initSqlJs();
-  return { sqlite: new engine.Database(file), settings: new Map(), secrets: new Map() };
-}
-
 /** A fresh install, or one that holds the database `file`. */
 export async function newPhone(file) {
-  const phone = await blankStorage(file);
+  engine ??= await initSqlJs();
+  const phone = { sqlite: new engine.Database(file), settings: new Map(), secrets: new Map() };
   await switchTo(phone);
   return phone;
 }

@@ -45,23 +45,21 @@ export const customerApi = {
       const { dormantDays } = await readSettings(db);
       const notSeenSince = addDays(today, -dormantDays);
       const dormant = lte(customers.lastVisitOn, notSeenSince);
-      const { total } = await db
-        .select({ total: count() })
-        .from(customers)
-        .where(and(LISTED, dormant))
-        .get();
-
       const daysUntil = upcomingBirthdays(today);
-      const soon = await db
-        .select(ROW)
-        .from(customers)
-        .where(inArray(customers.birthday, [...daysUntil.keys()]));
+      const [{ total }, notSeen, soon] = await Promise.all([
+        db.select({ total: count() }).from(customers).where(and(LISTED, dormant)).get(),
+        readRows(db, dormant, limit),
+        db
+          .select(ROW)
+          .from(customers)
+          .where(inArray(customers.birthday, [...daysUntil.keys()])),
+      ]);
       return {
         today,
         dormantDays,
         notSeenSince,
         notSeenCount: total,
-        notSeen: await readRows(db, dormant, limit),
+        notSeen,
         birthdays: soon
           .map((customer) => ({ ...customer, daysUntil: daysUntil.get(customer.birthday) }))
           .sort((a, b) => a.daysUntil - b.daysUntil),

@@ -20,7 +20,6 @@ export { default as FileSpreadsheet } from "lucide-react-native/icons/file-sprea
 export { default as FolderOpen } from "lucide-react-native/icons/folder-open";
 export { default as History } from "lucide-react-native/icons/history";
 export { default as Info } from "lucide-react-native/icons/info";
-export { default as Languages } from "lucide-react-native/icons/languages";
 export { default as ListChecks } from "lucide-react-native/icons/list-checks";
 export { default as Lock } from "lucide-react-native/icons/lock";
 export { default as LogIn } from "lucide-react-native/icons/log-in";
@@ -38,7 +37,6 @@ export { default as ShieldCheck } from "lucide-react-native/icons/shield-check";
 export { default as Sparkles } from "lucide-react-native/icons/sparkles";
 export { default as Store } from "lucide-react-native/icons/store";
 export { default as Trash2 } from "lucide-react-native/icons/trash-2";
-export { default as TrendingUp } from "lucide-react-native/icons/trending-up";
 export { default as UserRoundX } from "lucide-react-native/icons/user-round-x";
 export { default as Users } from "lucide-react-native/icons/users";
 export { default as Wallet } from "lucide-react-native/icons/wallet";

@@ -59,10 +59,9 @@ async function carryOnFrom({ code, savedAt, fromCloud }) {
 export const restoreApi = {
   /** The cloud folder's backups, newest first. Null if she closes the folder picker. */
   async listCloud() {
-    if ((await cloudFolder.reach()) === "unavailable") {
-      if (!(await cloudFolder.connect())) return null;
-      if ((await cloudFolder.reach()) === "unavailable") throw new Refusal("cloudUnavailable");
-    }
+    // With sync off she is asked each time, so that picking the wrong folder is no dead end.
+    if (!(await readState()).enabled && !(await cloudFolder.connect())) return null;
+    if ((await cloudFolder.reach()) === "unavailable") throw new Refusal("cloudUnavailable");
     return syncFilesAmong(await cloudFolder.list().catch(failingAs("readFailed")));
   },
 

@@ -1,9 +1,9 @@
-import { and, between, eq } from "drizzle-orm";
 import { payslips } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
 import { groupBy } from "../../domain/lists";
 import { buildStatement } from "../../domain/pay";
 import { periodAt, periodsClosingIn } from "../../domain/shop/versions";
+import { rangeReader } from "./prepared";
 import { readEntries, readShiftsForPay } from "./shifts";
 import { termsOn } from "./shops";
 
@@ -14,11 +14,7 @@ export const BLANK_PAYSLIP = {
   extraLines: [],
 };
 
-export const readPayslips = (db, shopId, { start, end }) =>
-  db
-    .select()
-    .from(payslips)
-    .where(and(eq(payslips.shopId, shopId), between(payslips.periodStart, start, end)));
+export const readPayslips = rangeReader(payslips, payslips.periodStart);
 
 /** The engine's input and the payslip of each of some consecutive periods, in three queries. */
 async function readPeriods(db, shop, periods) {

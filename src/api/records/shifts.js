@@ -5,6 +5,7 @@ import { Refusal } from "../../domain/errors";
 import { byStart, overlap } from "../../domain/shifts/times";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
+import { rangeReader } from "./prepared";
 import { saveRecord } from "./save";
 
 // SQLite hands over a shift's visits as one JSON text. Parsing that is far quicker than carrying
@@ -39,27 +40,19 @@ const IN_FULL = {
     'updatedAt', v.updated_at, 'customerName', (select name from customers where id = v.customer_id)`),
 };
 
-const selectShifts = (db, fields, shopId, { start, end }) =>
-  db
-    .select(fields)
-    .from(shifts)
-    .where(and(eq(shifts.shopId, shopId), between(shifts.businessDate, start, end)));
-
 /** Shifts with their visits, as the pay engine takes them. */
-export const readShiftsForPay = (db, shopId, range) => selectShifts(db, FOR_PAY, shopId, range);
+export const readShiftsForPay = rangeReader(shifts, shifts.businessDate, FOR_PAY);
+
+const readUnsorted = rangeReader(shifts, shifts.businessDate, IN_FULL);
 
 /** The same in time order, with what screens show. A deleted customer's name is empty. */
 export async function readShiftsInFull(db, shopId, range) {
-  const found = await selectShifts(db, IN_FULL, shopId, range);
+  const found = await readUnsorted(db, shopId, range);
   for (const shift of found) shift.visits.sort((a, b) => minutesBetween(b.at, a.at));
   return found.sort(byStart);
 }
 
-export const readEntries = (db, shopId, { start, end }) =>
-  db
-    .select()
-    .from(entries)
-    .where(and(eq(entries.shopId, shopId), between(entries.date, start, end)));
+export const readEntries = rangeReader(entries, entries.date);
 
 export const findOpenShift = (db) => db.select().from(shifts).where(isNull(shifts.end)).get();
 

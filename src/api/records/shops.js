@@ -5,6 +5,7 @@ import { Refusal } from "../../domain/errors";
 import { versionAt } from "../../domain/shop/versions";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
+import { prepared } from "./prepared";
 import { deleteRecord, saveRecord } from "./save";
 
 export const readShopList = (db) =>
@@ -13,14 +14,18 @@ export const readShopList = (db) =>
     .from(shops)
     .orderBy(shops.createdAt, sql`rowid`);
 
-/** A shop with its `versions`, oldest first. */
-export async function readShop(db, shopId) {
-  const rows = await db
+const shopWithVersions = prepared((db) =>
+  db
     .select({ shop: shops, version: termsVersions })
     .from(shops)
     .innerJoin(termsVersions, eq(termsVersions.shopId, shops.id))
-    .where(eq(shops.id, shopId))
-    .orderBy(asc(termsVersions.startsOn));
+    .where(eq(shops.id, sql.placeholder("shopId")))
+    .orderBy(asc(termsVersions.startsOn)),
+);
+
+/** A shop with its `versions`, oldest first. */
+export async function readShop(db, shopId) {
+  const rows = await shopWithVersions(db).all({ shopId });
   if (rows.length === 0) throw new Refusal("gone");
   return { ...rows[0].shop, versions: rows.map((row) => row.version) };
 }

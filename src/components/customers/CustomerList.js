@@ -6,7 +6,6 @@ import { daysBetween } from "../../domain/calendar";
 import { BIRTHDAY_WINDOW_DAYS, initialOf } from "../../domain/customers";
 import { formatBirthday, joinParts } from "../../helpers/format";
 import useOpen from "../../hooks/common/useOpen";
-import useOpen from "../../hooks/common/useOpen";
 import { SHOWN_PER_SECTION } from "../../hooks/customers/useReminders";
 import Button from "../common/Button";
 import IconBadge from "../common/IconBadge";

@@ -4,8 +4,7 @@ import { date, id, label, listOf, longText, name, stored } from "../input/stored
 export const DESIGNATIONS = ["main", "inStore", "none"];
 export const ENTRY_KINDS = ["advance", "bonus", "fine", "charge"];
 
-export const usesSchema = (number) =>
-  listOf(z.object({ deductionId: id, yen: number("yen", null) }));
+const usesSchema = (number) => listOf(z.object({ deductionId: id, yen: number("yen", null) }));
 
 export const shiftFields = (number) => ({
   id,

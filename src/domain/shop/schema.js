@@ -80,7 +80,7 @@ export const termsSchema = (number) =>
     withholding: z.object({ method: z.enum(["A", "B", "C"]), rateBp: number("percent") }),
   });
 
-export const cycleSchema = (number) =>
+const cycleSchema = (number) =>
   z.discriminatedUnion("type", [
     z.object({
       type: z.literal("monthly"),
