@@ -24,6 +24,8 @@ export const database = {
       await sqlite.execAsync(
         "pragma foreign_keys = on; pragma secure_delete = on; pragma journal_mode = truncate",
       );
+      // 16 MB holds ten years, so a search or a year's totals read the disk only once.
+      await sqlite.execAsync("pragma cache_size = -16000");
       db = drizzle(statementRunner(sqlite));
     }),
 
