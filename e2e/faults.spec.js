@@ -160,6 +160,20 @@ test("a bad field says why and keeps her text, and leaving with changes asks fir
   await expect(app.text("The end is before the start")).toBeVisible();
 });
 
+test("an error in a field that the pay system no longer shows can still be put right", async ({
+  app,
+}) => {
+  await app.open();
+  await app.choose("Slide");
+  await app.choose("Points");
+  await app.fill({ "Drinks points": "0.125" });
+  await app.choose("Fixed hourly");
+  await app.tap("Save");
+  await expect(app.text("Use at most two decimal places")).toBeVisible();
+  await app.fill({ "Drinks points": "" });
+  await app.setUpShop();
+});
+
 test("Today rolls over at the cutoff, and asks for the end of a forgotten shift", async ({
   app,
 }) => {

@@ -1,5 +1,5 @@
 import { t } from "../locales";
-import { formatDate, formatDuration, formatNumber, formatYen, withSign } from "./format";
+import { formatDate, formatDuration, formatNumber, formatYen, joinList, withSign } from "./format";
 import { backName, entryName } from "./recordWords";
 import { lineTitle } from "./statementRows";
 
@@ -39,10 +39,7 @@ export function explanationWords({ causes }, difference) {
     shown.push(t("causes.more", { count: others.length - shown.length }));
   return {
     sentence: sentence[0].toUpperCase() + sentence.slice(1),
-    alternatives:
-      shown.length > 0
-        ? t("causes.alsoFits", { list: shown.join(t("formats.listSeparator")) })
-        : null,
+    alternatives: shown.length > 0 ? t("causes.alsoFits", { list: joinList(shown) }) : null,
   };
 }
 

@@ -55,6 +55,8 @@ export function formatShiftTimes({ businessDate, start, end }) {
 export const formatMeasure = (by, value) =>
   by === "sales" ? formatYen(value) : t(`units.${by}`, { count: value });
 
+export const joinList = (names) => names.join(t("formats.listSeparator"));
+
 export const joinParts = (parts) => parts.filter(Boolean).join(t("formats.separator"));
 
 /** When something was saved, in the phone's own time zone. */

@@ -1,5 +1,5 @@
 import { t } from "../locales";
-import { formatDuration, formatYen, joinParts } from "./format";
+import { formatDuration, formatYen, joinList, joinParts } from "./format";
 
 /** The standard four backs have no label of their own. */
 export const backName = ({ id, backId = id, label }) => label || t(`backs.${backId}`);
@@ -33,4 +33,4 @@ export const shiftNotes = ({ breakMinutes, standbyMinutes, rate }) =>
     rate !== null && t("shift.rateOf", { rate: formatYen(rate) }),
   ]);
 
-export const itemList = (items) => items.map((item) => item.label).join(t("formats.listSeparator"));
+export const itemList = (items) => joinList(items.map((item) => item.label));

@@ -28,6 +28,13 @@ function BackTiers({ index }) {
   );
 }
 
+/** Points that were typed stay in sight under any pay system, so an error in them can be put right. */
+function PointsField({ index, label, counted }) {
+  const name = path(index, "points");
+  const isTyped = useWatch({ name }) !== "";
+  return (counted || isTyped) && <FormText half name={name} kind="decimal" label={label} />;
+}
+
 export default function BacksCard() {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ name: "terms.backs", keyName: "key" });
@@ -40,12 +47,6 @@ export default function BacksCard() {
   const percent = (index) => (
     <FormText half name={path(index, "rateBp")} kind="percent" label={t("shop.percentBack")} />
   );
-  // Points that were typed stay in sight, so that an error in them can always be put right.
-  const points = ({ index, points: typed }, label) =>
-    (countsPoints || typed !== "") && (
-      <FormText half name={path(index, "points")} kind="decimal" label={label} />
-    );
-
   return (
     <Card title={t("shop.backs")} hint={t("shop.backsHint")}>
       <View style={layout.wrap}>
@@ -54,7 +55,11 @@ export default function BacksCard() {
           return (
             <View key={back.key} style={[layout.wrap, countsPoints ? FULL : layout.half]}>
               <FormText half name={path(back.index, "yen")} kind="yen" label={name} />
-              {points(back, t("shop.pointsFor", { name }))}
+              <PointsField
+                index={back.index}
+                label={t("shop.pointsFor", { name })}
+                counted={countsPoints}
+              />
             </View>
           );
         })}
@@ -70,7 +75,7 @@ export default function BacksCard() {
           <View style={layout.wrap}>
             <FormText half name={path(back.index, "yen")} kind="yen" label={t("shop.yenEach")} />
             {percent(back.index)}
-            {points(back, t("shop.pointsEach"))}
+            <PointsField index={back.index} label={t("shop.pointsEach")} counted={countsPoints} />
           </View>
           <BackTiers index={back.index} />
         </Panel>

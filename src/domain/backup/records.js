@@ -3,7 +3,7 @@ import { EARLIEST_DATE } from "../../constants/limits.js";
 import { birthday } from "../customers/index.js";
 import { draftSchema } from "../drafts/index.js";
 import { date, id, label, longText, moment, stored } from "../input/stored.js";
-import { groupBy } from "../lists.js";
+import { compareText, groupBy } from "../lists.js";
 import { settingsSchema } from "../settings.js";
 import { entryFields, payslipFields, shiftFields, visitFields } from "../shifts/schema.js";
 import { checkLength } from "../shifts/times.js";
@@ -45,7 +45,7 @@ export function checkTogether(records) {
   }
 
   const versions = groupBy(
-    [...records.termsVersions].sort((a, b) => (a.startsOn < b.startsOn ? -1 : 1)),
+    [...records.termsVersions].sort((a, b) => compareText(a.startsOn, b.startsOn)),
     (version) => version.shopId,
   );
   expect(records.shops.length > 0, "there is no shop");

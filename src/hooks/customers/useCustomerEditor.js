@@ -1,6 +1,6 @@
 import { customerApi } from "../../api/customerApi";
 import { customerFormSchema } from "../../domain/customers";
-import { textUnlessZero } from "../../domain/input/typed";
+
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
 import useNewId from "../common/useNewId";
@@ -11,7 +11,7 @@ export const useCustomerForEditor = (id) =>
 export default function useCustomerEditor(saved) {
   const id = useNewId(saved?.id);
   const [month = "", day = ""] =
-    saved?.birthday?.split("-").map((part) => textUnlessZero(Number(part))) ?? [];
+    saved?.birthday?.split("-").map((part) => String(Number(part))) ?? [];
   return useEditor({
     schema: customerFormSchema,
     defaultValues: { id, name: saved?.name ?? "", month, day, memo: saved?.memo ?? "" },

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { clockApi } from "../../api/clockApi";
+import { joinList } from "../../helpers/format";
 import { toastError } from "../../helpers/toast";
 import { t } from "../../locales";
 import { backUpQuietly } from "../../redux/slice/syncSlice";
@@ -17,8 +18,7 @@ export default function useClock(shop) {
   const [clockIn] = useAction(async () => {
     const shops = await clockApi.clockIn(shop.id);
     buzz();
-    if (shops.length > 0)
-      toastError(t("shift.overlapsShop", { shops: shops.join(t("formats.listSeparator")) }));
+    if (shops.length > 0) toastError(t("shift.overlapsShop", { shops: joinList(shops) }));
   });
 
   const [clockOut] = useAction(async () => {

@@ -4,6 +4,7 @@ import { textOf, textUnlessZero, typed } from "../../domain/input/typed";
 import { usesAsRows, withUseRows } from "../../domain/shifts/forms";
 import { shiftSchema } from "../../domain/shifts/schema";
 import { perUseItems } from "../../domain/shop/versions";
+import { joinList } from "../../helpers/format";
 import { itemList } from "../../helpers/recordWords";
 import { t } from "../../locales";
 import useConfirm from "../common/useConfirm";
@@ -29,8 +30,7 @@ export default function useShiftEditor({ shops, shop, saved, usual, likeliest, v
   async function acceptsWarnings(values) {
     const { overlappedShops, unpriced } = await shiftApi.warningsFor(values);
     const warnings = [
-      overlappedShops.length > 0 &&
-        t("shift.overlapsShop", { shops: overlappedShops.join(t("formats.listSeparator")) }),
+      overlappedShops.length > 0 && t("shift.overlapsShop", { shops: joinList(overlappedShops) }),
       unpriced.length > 0 && t("shift.unpriced", { items: itemList(unpriced) }),
     ].filter(Boolean);
     if (warnings.length === 0) return true;
