@@ -14,10 +14,12 @@ const indexAt = (versions, date) =>
 
 export const versionAt = (versions, date) => versions[indexAt(versions, date)];
 
+const nextStartAfter = (versions, date) => versions[indexAt(versions, date) + 1]?.startsOn;
+
 /** The last day of the version in force on `date`, or null if it is the latest. */
 export function versionEndAt(versions, date) {
-  const next = versions[indexAt(versions, date) + 1];
-  return next ? addDays(next.startsOn, -1) : null;
+  const nextStart = nextStartAfter(versions, date);
+  return nextStart ? addDays(nextStart, -1) : null;
 }
 
 export function periodAt(versions, date) {
@@ -77,9 +79,8 @@ function changeCycle(versions, from, cycle, payslips) {
 /** The versions after new terms come into force on `from`, which must start a period. */
 export function changeTerms(versions, from, { paySystem, terms, cycle }, payslips) {
   const current = versionAt(versions, from);
-  const lastDay = versionEndAt(versions, from);
   const same = current.paySystem === paySystem && sameValue(current.terms, terms);
-  const until = lastDay && addDays(lastDay, 1);
+  const until = nextStartAfter(versions, from);
   const changed = same ? versions : changeBetween(versions, from, until, { paySystem, terms });
   return changeCycle(changed, from, cycle, payslips);
 }
@@ -92,11 +93,11 @@ export function correctAround(versions, period, correct, payslips) {
   const { startsOn, terms } = versionAt(versions, period.start);
   const before = payslips.findLast((payslip) => payslip.periodEnd < period.start);
   const after = payslips.find((payslip) => payslip.periodStart > period.end);
-  const lastDay = versionEndAt(versions, period.start);
+  const nextStart = nextStartAfter(versions, period.start);
 
   const from = before && before.periodEnd >= startsOn ? addDays(before.periodEnd, 1) : startsOn;
-  const stopsEarly = after && (lastDay === null || after.periodStart <= lastDay);
-  const until = stopsEarly ? after.periodStart : lastDay && addDays(lastDay, 1);
+  const stopsEarly = after && (!nextStart || after.periodStart < nextStart);
+  const until = stopsEarly ? after.periodStart : nextStart;
   const bounded = until ? splitAt(versions, until) : versions;
   return changeBetween(bounded, from, until, { terms: correct(terms) });
 }
