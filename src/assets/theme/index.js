@@ -15,12 +15,14 @@ export function PaletteProvider({ children }) {
 
 export const useColors = () => useContext(PaletteContext);
 
-/** A hook that gives a style sheet for the current palette. Each palette's is built once. */
+/**
+ * A hook that gives a style sheet for the current palette. Both are built at launch: in a browser,
+ * a rule added during a tap restyles the whole page.
+ */
 export function themedStyles(build) {
-  const sheets = {};
+  const [light, dark] = [LIGHT, DARK].map((colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    const colors = useColors();
-    return (sheets[colors.scheme] ??= StyleSheet.create(build(colors)));
+    return useColors() === DARK ? dark : light;
   };
 }
 

@@ -1,8 +1,6 @@
 import { View } from "react-native";
-import { ChevronRight } from "../../assets/icons";
 import { layout, themedStyles } from "../../assets/theme";
 import { Hint } from "./Card";
-import Icon from "./Icon";
 import Touch from "./Touch";
 import Txt from "./Txt";
 
@@ -38,7 +36,7 @@ export default function FigureRow({
           <Hint key={index}>{detail}</Hint>
         ))}
       </View>
-      {onPress && <Icon glyph={ChevronRight} size={16} tone="muted" />}
+      {onPress && <View style={styles.chevron} />}
     </Frame>
   );
 }
@@ -48,4 +46,15 @@ const useStyles = themedStyles((colors) => ({
   total: { marginVertical: 4, paddingTop: 10, borderTopWidth: 1, borderColor: colors.divider },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
   figure: { marginLeft: "auto" },
+  // Two borders, since an SVG in every row is a third of what a list costs to draw.
+  chevron: {
+    width: 7,
+    height: 7,
+    marginLeft: 3,
+    marginRight: 6,
+    borderTopWidth: 1.5,
+    borderRightWidth: 1.5,
+    borderColor: colors.muted,
+    transform: [{ rotate: "45deg" }],
+  },
 }));

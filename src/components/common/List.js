@@ -5,6 +5,9 @@ import { GUTTER } from "../../assets/theme";
 // Keeping the visible position would make a search's results jump.
 const FROM_THE_TOP = { disabled: true };
 
+// By default the first screen is laid out two rows at a time, in six passes.
+const A_SCREENFUL = { initialDrawBatchSize: 10 };
+
 export default function List(props) {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -13,6 +16,7 @@ export default function List(props) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       drawDistance={120}
+      overrideProps={A_SCREENFUL}
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}
       {...props}

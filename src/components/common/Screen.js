@@ -40,13 +40,12 @@ export function Body({ footer, children }) {
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: homeBar }}>
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: homeBar + 8 }]}
-          >
-            {footer}
-          </View>
+        <KeyboardStickyView
+          offset={{ opened: homeBar }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: homeBar + 8 }]}
+        >
+          {footer}
         </KeyboardStickyView>
       )}
     </>

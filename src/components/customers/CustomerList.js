@@ -15,7 +15,7 @@ import Message from "../common/Message";
 import StripedRow from "../common/StripedRow";
 
 /** The list's items: captions, customers and a button at the end of a shortened section. */
-function itemsOf({ customers, reminders, isSearching, expanded }, t) {
+function itemsOf(shows, customers, reminders, t) {
   const section = (name, caption, rows, total = rows.length) => [
     ...(caption && rows.length > 0 ? [{ key: name, type: "caption", caption }] : []),
     ...rows.map((customer) => ({
@@ -35,19 +35,21 @@ function itemsOf({ customers, reminders, isSearching, expanded }, t) {
         ]
       : []),
   ];
-  if (isSearching) return section("all", null, customers);
+  if (shows === "matches") return section("all", null, customers);
 
   const { birthdays, notSeen, notSeenCount, dormantDays } = reminders;
   const captions = {
     notSeen: t("customers.notSeen", { count: dormantDays }),
     birthdays: t("customers.birthdays", { count: BIRTHDAY_WINDOW_DAYS }),
   };
-  if (expanded) {
-    const back = { key: "back", type: "more", section: null, label: t("customers.showEveryone") };
-    return [
-      back,
-      ...section(expanded, captions[expanded], expanded === "notSeen" ? customers : birthdays),
-    ];
+  if (shows !== "everyone") {
+    const back = {
+      key: "back",
+      type: "more",
+      section: "everyone",
+      label: t("customers.showEveryone"),
+    };
+    return [back, ...section(shows, captions[shows], shows === "notSeen" ? customers : birthdays)];
   }
   return [
     ...section("notSeen", captions.notSeen, notSeen, notSeenCount),
@@ -61,7 +63,7 @@ function itemsOf({ customers, reminders, isSearching, expanded }, t) {
   ];
 }
 
-const CustomerRow = memo(function CustomerRow({ customer, section, today, onOpen }) {
+const CustomerRow = memo(function CustomerRow({ section, today, onOpen, ...customer }) {
   const { t } = useTranslation();
   const { id, name, lastVisitOn, birthday, daysUntil } = customer;
 
@@ -91,7 +93,8 @@ const CustomerRow = memo(function CustomerRow({ customer, section, today, onOpen
   );
 });
 
-export default function CustomerList({ onExpand, onEndReached, ...props }) {
+/** `shows` is "everyone", "matches", or one whole section: "notSeen" or "birthdays". */
+export default memo(function CustomerList({ shows, customers, reminders, onShow, onEndReached }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const open = useOpen();
@@ -99,38 +102,34 @@ export default function CustomerList({ onExpand, onEndReached, ...props }) {
   function renderItem({ item: { type, caption, label, section, customer } }) {
     if (type === "caption") return <Caption>{caption}</Caption>;
     if (type === "more")
-      return <Button kind="quiet" label={label} onPress={() => onExpand(section)} />;
+      return <Button kind="quiet" label={label} onPress={() => onShow(section)} />;
     return (
-      <CustomerRow
-        customer={customer}
-        section={section}
-        today={props.reminders.today}
-        onOpen={open.customer}
-      />
+      <CustomerRow {...customer} section={section} today={reminders.today} onOpen={open.customer} />
     );
   }
 
-  const empty = props.isSearching ? (
-    <Message icon={Users} title={t("customers.noMatch")} text={t("customers.noMatchHint")} />
-  ) : (
-    <Message
-      icon={Users}
-      title={t("customers.empty")}
-      text={t("customers.emptyHint")}
-      action={{
-        icon: Plus,
-        label: t("customers.addFirst"),
-        onPress: () => navigate("CustomerEditor", {}),
-      }}
-    />
-  );
+  const empty =
+    shows === "matches" ? (
+      <Message icon={Users} title={t("customers.noMatch")} text={t("customers.noMatchHint")} />
+    ) : (
+      <Message
+        icon={Users}
+        title={t("customers.empty")}
+        text={t("customers.emptyHint")}
+        action={{
+          icon: Plus,
+          label: t("customers.addFirst"),
+          onPress: () => navigate("CustomerEditor", {}),
+        }}
+      />
+    );
   return (
     <List
-      data={itemsOf(props, t)}
+      data={itemsOf(shows, customers, reminders, t)}
       getItemType={(item) => item.type}
       renderItem={renderItem}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
     />
   );
-}
+});

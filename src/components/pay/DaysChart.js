@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
@@ -30,7 +30,7 @@ export default memo(function DaysChart({ period, days }) {
         role="img"
         aria-label={caption}
         style={styles.plot}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
       >
         {width > 0 && (
           <BarChart

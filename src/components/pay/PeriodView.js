@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarPlus, Plus, Wallet } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { comparePayslip, nextTiers } from "../../domain/pay";
 import { formatYen, joinParts } from "../../helpers/format";
+import useAfterPaint from "../../hooks/common/useAfterPaint";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Hero from "../common/Hero";
@@ -35,7 +36,7 @@ function useDestinations({ shop: { id: shopId }, period: { start, end }, today }
 }
 
 /** Below the fold, so it is drawn after the tap has been answered. */
-function Details({ view, go }) {
+const Details = memo(function Details({ view, go }) {
   const { period, input, statement, payslip, today } = view;
   const tiers = useMemo(
     () => (period.end >= today ? nextTiers(input) : []),
@@ -59,13 +60,13 @@ function Details({ view, go }) {
       <DayList input={input} days={statement.days} onOpen={go.day} />
     </>
   );
-}
+});
 
-export default function PeriodView({ view, readOnly }) {
+export default memo(function PeriodView({ view, readOnly }) {
   const { t } = useTranslation();
   const { period, input, statement } = view;
   const go = useDestinations(view);
-  const later = useDeferredValue(view, null);
+  const later = useAfterPaint(view);
   const isEmpty = input.shifts.length + input.entries.length === 0;
 
   return (
@@ -110,4 +111,4 @@ export default function PeriodView({ view, readOnly }) {
       {later?.period.start === period.start && !isEmpty && <Details view={later} go={go} />}
     </>
   );
-}
+});

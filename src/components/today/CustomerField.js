@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
-import useCustomerList from "../../hooks/customers/useCustomerList";
+import useCustomerMatches from "../../hooks/customers/useCustomerMatches";
 import Chip from "../common/Chip";
 import { FormText } from "../common/FormFields";
 
@@ -15,7 +15,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
   const [customerId, typedName] = useWatch({ name: ["customerId", "customerName"] });
   const query = typedName.trim();
   const isSearching = query !== "" && !recent.some(({ id }) => id === customerId);
-  const matches = useCustomerList({ query }, { enabled: isSearching }).data;
+  const matches = useCustomerMatches(query, isSearching);
   const options = isSearching ? (matches ?? []).slice(0, MOST_MATCHES) : recent;
   const isNew =
     query !== "" && !customerId && matches && !matches.some(({ name }) => name === query);

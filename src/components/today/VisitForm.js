@@ -4,6 +4,7 @@ import { Plus } from "../../assets/icons";
 import { DESIGNATIONS } from "../../domain/shifts/schema";
 import { formatDate } from "../../helpers/format";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
+import BelowFold from "../common/BelowFold";
 import Card from "../common/Card";
 import EditorBody from "../common/EditorBody";
 import { FormChoice, FormPicker, FormStepper, FormText, FormToggle } from "../common/FormFields";
@@ -49,15 +50,17 @@ export default function VisitForm({ place, visit }) {
         <FormStepper name="drinks" label={t("backs.drink")} />
         <ItemFields backs={visit.backs} />
       </Card>
-      <Card>
-        <FormPicker
-          mode="time"
-          name="clock"
-          label={t("visit.time")}
-          hint={t("today.businessDay", { date: formatDate(visit.date) })}
-        />
-        <FormText name="note" lines={2} label={t("visit.note")} />
-      </Card>
+      <BelowFold>
+        <Card>
+          <FormPicker
+            mode="time"
+            name="clock"
+            label={t("visit.time")}
+            hint={t("today.businessDay", { date: formatDate(visit.date) })}
+          />
+          <FormText name="note" lines={2} label={t("visit.note")} />
+        </Card>
+      </BelowFold>
     </EditorBody>
   );
 }

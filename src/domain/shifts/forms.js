@@ -36,8 +36,10 @@ export function itemsAsRows(backs, items) {
 export const needsPrice = (back) =>
   back.rateBp > 0 && !["main", "inStore", "douhan"].includes(back.id);
 
+const TYPED_VISIT = visitSchema(typed);
+
 export const visitFormSchema = (backs) =>
-  visitSchema(typed).superRefine(({ items }, context) => {
+  TYPED_VISIT.superRefine(({ items }, context) => {
     items.forEach(({ backId, quantity, amount }, index) => {
       const back = backs.find(({ id }) => id === backId);
       // With no price it would pay nothing, and she wouldn't notice until pay day.

@@ -1,26 +1,39 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback, useLayoutEffect, useRef } from "react";
 import { refusalOf } from "../../domain/errors";
 import { refusalText } from "../../helpers/errorText";
 import { toastError } from "../../helpers/toast";
 import useUpgrade from "../settings/useUpgrade";
+import { rereadAfterWrite } from "./queryClient";
 
 /**
- * `[run, isRunning]` for something that she does. Afterwards the records on screen are read again,
- * and a failure is always shown: by `onRefusal`, or else in a toast.
+ * A stable function for something that she does. Afterwards the screens read their records again,
+ * unless `reread` is false. A failure is always shown: by `onRefusal`, or else in a toast.
+ *
+ * It isn't a `useMutation`, which would draw its whole form again before and after each save.
  */
-export default function useAction(action, { failure = "saveFailed", onRefusal } = {}) {
+export default function useAction(
+  action,
+  { failure = "saveFailed", onRefusal, reread = true } = {},
+) {
   const client = useQueryClient();
   const { offerUpgrade } = useUpgrade();
-  const { mutateAsync, isPending } = useMutation({
-    mutationFn: async (args) => action(...args),
-    onSuccess: () => void client.invalidateQueries(),
-    onError(error) {
+
+  async function run(...args) {
+    try {
+      const result = await action(...args);
+      if (reread) await rereadAfterWrite(client);
+      return result;
+    } catch (error) {
       const refusal = refusalOf(error, failure);
       if (refusal.code === "proRequired") offerUpgrade();
       else if (onRefusal) onRefusal(refusal);
       else toastError(refusalText(refusal));
-    },
-  });
-  return [useCallback((...args) => mutateAsync(args).catch(() => {}), [mutateAsync]), isPending];
+      return undefined;
+    }
+  }
+
+  const latest = useRef(run);
+  useLayoutEffect(() => void (latest.current = run));
+  return useCallback((...args) => latest.current(...args), []);
 }

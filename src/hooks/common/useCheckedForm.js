@@ -14,22 +14,15 @@ export default function useCheckedForm({ schema, defaultValues, save, onSaved, f
   const [problem, setProblem] = useState(null);
   const busy = useRef(false);
 
-  const [run] = useAction(
-    async (work) => {
-      if ((await work()) === false) return false;
-      onSaved();
-      return true;
+  const run = useAction(async (work) => (await work()) !== false, {
+    failure,
+    onRefusal({ field, code, details }) {
+      const isShown = field && typeof get(form.getValues(), field) === "string";
+      if (isShown)
+        form.setError(field, { message: `${code}:${details.limit}` }, { shouldFocus: true });
+      setProblem(isShown ? t("common.checkFields") : refusalText({ code, details }));
     },
-    {
-      failure,
-      onRefusal({ field, code, details }) {
-        const isShown = field && typeof get(form.getValues(), field) === "string";
-        if (isShown)
-          form.setError(field, { message: `${code}:${details.limit}` }, { shouldFocus: true });
-        setProblem(isShown ? t("common.checkFields") : refusalText({ code, details }));
-      },
-    },
-  );
+  });
 
   /** Runs a save or a delete, once: the second tap of a double tap does nothing. */
   async function finishWith(work) {
@@ -37,6 +30,8 @@ export default function useCheckedForm({ schema, defaultValues, save, onSaved, f
     busy.current = true;
     setProblem(null);
     busy.current = (await run(work)) === true;
+    // Only now, so that the screen beneath never shows its figures from before the save.
+    if (busy.current) onSaved();
   }
 
   const submit = () =>

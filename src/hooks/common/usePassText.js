@@ -5,9 +5,9 @@ import { openMessagingApp, shareText } from "../../services/passText";
 import useAction from "./useAction";
 
 export default function usePassText() {
-  const [pass] = useAction(
+  const pass = useAction(
     async (how, text) => (await how(text)) === "copied" && toast(t("common.copied")),
-    { failure: "shareFailed" },
+    { failure: "shareFailed", reread: false },
   );
   return {
     copy: (text) => pass(copyText, text),

@@ -1,12 +1,19 @@
-import { useNavigationState, useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 
-/**
- * A screen's records. Other tabs sit out each write, and read again when she returns. The tab
- * beneath an editor doesn't, so it is already up to date when the editor closes.
- */
-export default function useRecords(queryKey, queryFn, options) {
+/** Tells a reread whether this screen can wait. Only another tab can: the rest lie in her way back. */
+export function useScreenMeta() {
+  const navigation = useNavigation();
   const { key } = useRoute();
-  const subscribed = useNavigationState(({ routes, index }) => routes[index].key === key);
-  return useQuery({ queryKey, queryFn, subscribed, ...options });
+  return {
+    isHidden() {
+      const { type, routes, index } = navigation.getState();
+      return type === "tab" && routes[index].key !== key;
+    },
+  };
+}
+
+/** A screen's records, kept up to date through every write. */
+export default function useRecords(queryKey, queryFn, options) {
+  return useQuery({ queryKey, queryFn, meta: useScreenMeta(), ...options });
 }

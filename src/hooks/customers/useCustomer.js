@@ -10,7 +10,7 @@ export default function useCustomer(customerId) {
   const confirm = useConfirm();
   const query = useRecords(["customer", customerId], () => customerApi.get(customerId));
 
-  const [remove] = useAction(async () => {
+  const remove = useAction(async () => {
     const agreed = await confirm({
       title: t("customers.deleteTitle"),
       message: t("customers.deleteMessage"),

@@ -1,22 +1,30 @@
-import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { customerApi } from "../../api/customerApi";
+import { useScreenMeta } from "../common/useRecords";
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
-/** Customers a page at a time, so that 5,000 open as quickly as 50. */
-export default function useCustomerList(filter, { enabled = true } = {}) {
+const flatten = ({ pages }) => ({
+  shows: pages[0].shows,
+  customers: pages.flatMap((page) => page.customers),
+});
+
+/**
+ * Customers a page at a time, so that 5,000 open as quickly as 50. `shows` comes back with them:
+ * the list then changes once, when they arrive, and never pairs one view's rows with another's.
+ */
+export default function useCustomerList(shows, filter) {
   return useInfiniteQuery({
-    queryKey: ["customers", filter],
-    queryFn: ({ pageParam }) =>
-      customerApi.list({ ...filter, limit: PAGE_SIZE, offset: pageParam }),
+    queryKey: ["customers", shows, filter],
+    queryFn: async ({ pageParam }) => ({
+      shows,
+      customers: await customerApi.list({ ...filter, limit: PAGE_SIZE, offset: pageParam }),
+    }),
     initialPageParam: 0,
-    getNextPageParam: (page, _, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
+    getNextPageParam: ({ customers }, _, offset) =>
+      customers.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
     select: flatten,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    enabled,
+    meta: useScreenMeta(),
   });
 }
-
-const flatten = ({ pages }) => pages.flat();

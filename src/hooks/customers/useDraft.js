@@ -7,6 +7,7 @@ import useAction from "../common/useAction";
 import useAutosave from "../common/useAutosave";
 import useConfirm from "../common/useConfirm";
 import useEditorRecord from "../common/useEditorRecord";
+import useSlowAction from "../common/useSlowAction";
 
 export const useDraftsForEditor = (customerId) =>
   useEditorRecord(() => draftApi.forCustomer(customerId));
@@ -25,7 +26,9 @@ export default function useDraft({ customer, texts: saved }) {
     : t("draft.addressee", { name: customer.name });
   const fresh = t(`draft.texts.${template}`, { name });
   const showUnder = (field) => (refusal) => setErrors({ [field]: refusalText(refusal) });
-  const save = useAutosave(useAction(draftApi.save, { onRefusal: showUnder("text") })[0]);
+  const save = useAutosave(
+    useAction(draftApi.save, { onRefusal: showUnder("text"), reread: false }),
+  );
 
   function change(text) {
     latest.current = { ...latest.current, [template]: text };
@@ -35,13 +38,13 @@ export default function useDraft({ customer, texts: saved }) {
   }
   const insert = (sentence) => change(insertSentence(latest.current[template] ?? fresh, sentence));
 
-  const [improve, isImproving] = useAction(
+  const [improve, isImproving] = useSlowAction(
     async (line) => {
       setErrors({});
       insert(await draftApi.improve(line));
       return true;
     },
-    { onRefusal: showUnder("line") },
+    { onRefusal: showUnder("line"), reread: false },
   );
 
   async function startOver() {

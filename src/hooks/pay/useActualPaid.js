@@ -16,7 +16,7 @@ export default function useActualPaid(shopId, date, saved) {
   const navigation = useNavigation();
   const [edit, setEdit] = useState(null);
   const [saveError, setSaveError] = useState(null);
-  const [write] = useAction((actualPaid) => payApi.savePayslip(shopId, date, { actualPaid }), {
+  const write = useAction((actualPaid) => payApi.savePayslip(shopId, date, { actualPaid }), {
     onRefusal: (refusal) => setSaveError(refusalText(refusal)),
   });
 

@@ -7,5 +7,5 @@ export default function useAdoptCause(shopId, date) {
   return useAction(async (cause) => {
     await termsApi.adoptCause(shopId, date, cause);
     toast(t("causes.adopted"));
-  })[0];
+  });
 }

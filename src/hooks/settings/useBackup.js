@@ -4,14 +4,14 @@ import { syncApi } from "../../api/backup/syncApi";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
 import { refreshSync } from "../../redux/slice/syncSlice";
-import useAction from "../common/useAction";
 import useRecords from "../common/useRecords";
+import useSlowAction from "../common/useSlowAction";
 
 export default function useBackup() {
   const dispatch = useDispatch();
   const code = useRecords(["recoveryCode"], syncApi.readCode).data;
   const [codeQuestion, setCodeQuestion] = useState(null);
-  const [run, isBusy] = useAction((work) => work().finally(() => dispatch(refreshSync())), {
+  const [run, isBusy] = useSlowAction((work) => work().finally(() => dispatch(refreshSync())), {
     failure: "backupFailed",
   });
 

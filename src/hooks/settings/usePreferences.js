@@ -5,6 +5,6 @@ import useAction from "../common/useAction";
 export default function usePreferences() {
   const dispatch = useDispatch();
   const preferences = useSelector((state) => state.session.preferences);
-  const [setLanguage] = useAction((language) => dispatch(savePreferences({ language })));
+  const setLanguage = useAction((language) => dispatch(savePreferences({ language })));
   return { ...preferences, setLanguage };
 }

@@ -15,5 +15,5 @@ export default function useRecompute(shopId) {
       action: t("settings.recompute"),
     });
     if (agreed) toast(t("settings.moved", { count: await shopApi.recomputeBusinessDates(shopId) }));
-  })[0];
+  });
 }

@@ -6,8 +6,8 @@ import { refusalText } from "../../helpers/errorText";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
 import { loadSession } from "../../redux/slice/sessionSlice";
-import useAction from "../common/useAction";
 import useRecords from "../common/useRecords";
+import useSlowAction from "../common/useSlowAction";
 
 /** `step` holds what is known so far: the `cloudFiles`, then a `file`, then its `contents`. */
 export default function useRestore(offeredFileName) {
@@ -17,7 +17,7 @@ export default function useRestore(offeredFileName) {
   const [step, setStep] = useState({});
   const [refusal, setRefusal] = useState(null);
 
-  const [advance, isBusy] = useAction(
+  const [advance, isBusy] = useSlowAction(
     async (work) => {
       setRefusal(null);
       setStep((await work()) ?? step);

@@ -4,7 +4,7 @@ import { proApi } from "../../api/proApi";
 import { refusalText } from "../../helpers/errorText";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
-import useAction from "../common/useAction";
+import useSlowAction from "../common/useSlowAction";
 import useUpgrade from "./useUpgrade";
 
 export default function useStore() {
@@ -17,7 +17,7 @@ export default function useStore() {
     gcTime: 0,
   });
 
-  const [ask, isBusy] = useAction(
+  const [ask, isBusy] = useSlowAction(
     async (request, ifNotActive) => {
       setProblem(null);
       if ((await request()) !== "active") return setProblem(ifNotActive);

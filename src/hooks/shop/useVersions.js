@@ -10,7 +10,7 @@ export default function useVersions(shopId) {
   const confirm = useConfirm();
   const query = useRecords(["shop", shopId], () => shopApi.get(shopId));
 
-  const [remove] = useAction(async (startsOn) => {
+  const remove = useAction(async (startsOn) => {
     const unpriced = await termsApi.unpricedWithout(shopId, startsOn);
     const warning =
       unpriced.length > 0 ? `\n\n${t("versions.unpriced", { items: itemList(unpriced) })}` : "";

@@ -2,5 +2,5 @@ import { visitApi } from "../../api/visitApi";
 import useAction from "../common/useAction";
 
 export default function useAddDrink() {
-  return useAction(visitApi.addDrink)[0];
+  return useAction(visitApi.addDrink);
 }

@@ -15,13 +15,13 @@ export default function useClock(shop) {
   const dispatch = useDispatch();
   const [extras, setExtras] = useState(null);
 
-  const [clockIn] = useAction(async () => {
+  const clockIn = useAction(async () => {
     const shops = await clockApi.clockIn(shop.id);
     buzz();
     if (shops.length > 0) toastError(t("shift.overlapsShop", { shops: joinList(shops) }));
   });
 
-  const [clockOut] = useAction(async () => {
+  const clockOut = useAction(async () => {
     const offer = await clockApi.clockOut();
     if (!offer) return;
     buzz();

@@ -19,10 +19,11 @@ import Versions from "../../screens/shop/VersionsScreen";
 import ShiftEditor from "../../screens/today/ShiftEditorScreen";
 import VisitEditor from "../../screens/today/VisitEditorScreen";
 import MainTabs from "../bottomtabs/MainTabs";
+import { STACK_OPTIONS } from "../cover";
 import screenLayout from "../screenLayout";
 
 const Stack = createNativeStackNavigator();
-const OPTIONS = { headerShown: false };
+const OPTIONS = { headerShown: false, ...STACK_OPTIONS };
 
 const WITHOUT_SHOP = { FirstRun, Restore };
 const WITH_SHOP = {

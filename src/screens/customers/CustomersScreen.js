@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Plus } from "../../assets/icons";
@@ -14,23 +14,22 @@ import useShops from "../../hooks/shop/useShops";
 export default function CustomersScreen({ navigation }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const [expanded, setExpanded] = useState(null);
-  const isSearching = query.trim() !== "";
+  const [section, setSection] = useState("everyone");
+  const shows = query.trim() === "" ? section : "matches";
   const reminders = useReminders(useShops().shop.id);
   const list = useCustomerList(
-    expanded === "notSeen" && !isSearching
-      ? { notSeenSince: reminders.data?.notSeenSince }
-      : { query },
+    shows,
+    shows === "notSeen" ? { notSeenSince: reminders.data?.notSeenSince } : { query },
   );
+  const { fetchNextPage } = list;
+  const readMore = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
 
-  const results = (customers) => (
+  const results = (found) => (
     <CustomerList
-      customers={customers}
+      {...found}
       reminders={reminders.data}
-      isSearching={isSearching}
-      expanded={expanded}
-      onExpand={setExpanded}
-      onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+      onShow={setSection}
+      onEndReached={readMore}
     />
   );
   return (
