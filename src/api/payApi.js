@@ -15,10 +15,10 @@ import { readShop, todayAt } from "./records/shops";
 
 const PAYSLIP = z.object(payslipFields(stored));
 
-async function readStatement(db, shopId, date) {
+async function readStatement(db, shopId, date, readShifts) {
   const shop = await readShop(db, shopId);
   const today = todayAt(shop);
-  const found = await readPeriodAt(db, shop, date ?? today);
+  const found = await readPeriodAt(db, shop, date ?? today, readShifts);
   const { id, name, cutoffMinutes } = shop;
   return {
     ...found,
@@ -32,12 +32,9 @@ export const payApi = {
   /** The statement of the period that contains `date`, or today with none. */
   statement: (shopId, date) => database.read((db) => readStatement(db, shopId, date)),
 
-  /** The same, with the period's `shifts` in full. */
+  /** The same, with the input's shifts in full and in time order. */
   statementInFull: (shopId, date) =>
-    database.read(async (db) => {
-      const found = await readStatement(db, shopId, date);
-      return { ...found, shifts: await readShiftsInFull(db, shopId, found.period) };
-    }),
+    database.read((db) => readStatement(db, shopId, date, readShiftsInFull)),
 
   day: (shopId, date) =>
     database.read(async (db) => {

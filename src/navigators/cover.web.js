@@ -1,5 +1,6 @@
-import { useNavigationState, useRoute } from "@react-navigation/native";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import useIsCurrent from "../hooks/common/useIsCurrent";
 
 // By default the stack covers a screen with `display: none`. That loses its layout, and a list
 // whose rows then measure 0 draws hundreds of them. This presentation leaves covering to `Cover`.
@@ -7,8 +8,9 @@ export const STACK_OPTIONS = { presentation: "transparentModal" };
 
 /** A covered screen or tab keeps its layout, but isn't painted, and the Tab key passes it by. */
 export function Cover({ children }) {
-  const { key } = useRoute();
-  const isCovered = useNavigationState(({ routes, index }) => routes[index].key !== key);
+  const isCovered = !useIsCurrent();
+  // A caret left in a covered or closed screen is searched for again on every frame.
+  useEffect(() => () => getSelection().removeAllRanges(), [isCovered]);
   return <View style={[styles.frame, isCovered && styles.covered]}>{children}</View>;
 }
 

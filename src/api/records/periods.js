@@ -17,7 +17,7 @@ export const BLANK_PAYSLIP = {
 export const readPayslips = rangeReader(payslips, payslips.periodStart);
 
 /** The engine's input and the payslip of each of some consecutive periods, in three queries. */
-async function readPeriods(db, shop, periods) {
+async function readPeriods(db, shop, periods, readShifts = readShiftsForPay) {
   const looksBack = termsOn(shop, periods[0].start).time.slideFrom === "lastPeriod";
   const before = looksBack ? [periodAt(shop.versions, addDays(periods[0].start, -1))] : [];
   const spans = [...before, ...periods];
@@ -26,7 +26,7 @@ async function readPeriods(db, shop, periods) {
   const bySpan = async (reading, key) =>
     groupBy(await reading, (record) => spans.findIndex((span) => record[key] <= span.end));
   const [shifts, entries, slips] = await Promise.all([
-    bySpan(readShiftsForPay(db, shop.id, range), "businessDate"),
+    bySpan(readShifts(db, shop.id, range), "businessDate"),
     bySpan(readEntries(db, shop.id, range), "date"),
     bySpan(readPayslips(db, shop.id, range), "periodStart"),
   ]);
@@ -44,8 +44,8 @@ async function readPeriods(db, shop, periods) {
   });
 }
 
-export const readPeriodAt = async (db, shop, date) =>
-  (await readPeriods(db, shop, [periodAt(shop.versions, date)]))[0];
+export const readPeriodAt = async (db, shop, date, readShifts) =>
+  (await readPeriods(db, shop, [periodAt(shop.versions, date)], readShifts))[0];
 
 /** The statements of the periods that close in `year` and have any record. */
 export async function readYear(db, shop, year) {

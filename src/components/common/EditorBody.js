@@ -2,12 +2,13 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Trash2 } from "../../assets/icons";
 import Button from "./Button";
+import LeaveGuard from "./LeaveGuard";
 import Notice from "./Notice";
 import { Body } from "./Screen";
 
 /** The frame of every editor: its fields, Delete at their end, and Save always in reach. */
 export default function EditorBody({
-  editor: { form, problem, submit, remove },
+  editor: { form, problem, submit, remove, isFinished },
   summary,
   children,
 }) {
@@ -20,6 +21,7 @@ export default function EditorBody({
   );
   return (
     <FormProvider {...form}>
+      <LeaveGuard isFinished={isFinished} />
       <Body footer={footer}>
         {children}
         {remove && (

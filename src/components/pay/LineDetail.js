@@ -15,12 +15,13 @@ import Notice from "../common/Notice";
 import StripedRow from "../common/StripedRow";
 import { visitRowProps } from "../today/VisitRow";
 
-function recordsBehind(
-  { shiftIds, visitIds, entryIds, unit, deductionId },
-  { input, shifts },
-  open,
-) {
-  const listed = (records, ids = []) => records.filter(({ id }) => ids.includes(id));
+/** `{ key, row }` for each record. `row()` words it, which only those on screen need. */
+function recordsBehind({ shiftIds, visitIds, entryIds, unit, deductionId }, input, open) {
+  const ids = new Set([shiftIds, visitIds, entryIds].flat());
+  const listed = (records, rowOf) =>
+    records
+      .filter(({ id }) => ids.has(id))
+      .map((record) => ({ key: record.id, row: () => rowOf(record) }));
 
   function shiftFigure(shift) {
     const ownPrice = shift.uses.find((use) => use.deductionId === deductionId)?.yen ?? null;
@@ -32,23 +33,19 @@ function recordsBehind(
   }
 
   return [
-    ...listed(shifts, shiftIds).map((shift) => ({
-      key: shift.id,
+    ...listed(input.shifts, (shift) => ({
       title: formatDate(shift.businessDate),
       details: [formatShiftTimes(shift), shiftNotes(shift)],
       figure: shiftFigure(shift),
       onPress: () => open.shift(shift.id),
     })),
-    ...shifts.flatMap((shift) => {
-      const day = formatDate(shift.businessDate);
-      return listed(shift.visits, visitIds).map((visit) => ({
-        key: visit.id,
-        ...visitRowProps(visit, input.terms.backs, day),
+    ...input.shifts.flatMap((shift) =>
+      listed(shift.visits, (visit) => ({
+        ...visitRowProps(visit, input.terms.backs, formatDate(shift.businessDate)),
         onPress: () => open.visit(visit.id),
-      }));
-    }),
-    ...listed(input.entries, entryIds).map((entry) => ({
-      key: entry.id,
+      })),
+    ),
+    ...listed(input.entries, (entry) => ({
       title: entryName(entry),
       details: [formatDate(entry.date)],
       figure: formatYen(entry.yen),
@@ -65,7 +62,7 @@ export default function LineDetail({ view, rowKey }) {
   if (!row) return <Message icon={Wallet} title={t("pay.lineGone")} />;
 
   const { title, sum, working, note, amount, line = {} } = row;
-  const records = recordsBehind(line, view, open);
+  const records = recordsBehind(line, view.input, open);
   const header = (
     <View style={layout.stack}>
       <Hero icon={Wallet} label={title} figure={formatYen(amount)} below={working ?? sum} />
@@ -86,7 +83,7 @@ export default function LineDetail({ view, rowKey }) {
     <List
       data={records}
       ListHeaderComponent={header}
-      renderItem={({ item: { key, ...props } }) => <StripedRow {...props} />}
+      renderItem={({ item }) => <StripedRow {...item.row()} />}
     />
   );
 }

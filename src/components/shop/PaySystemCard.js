@@ -1,7 +1,8 @@
-import { useFormContext, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { withPaySystem } from "../../domain/shop/form";
 import { PAY_SYSTEMS, SLIDE_UNITS } from "../../domain/shop/schema";
+import useReshape from "../../hooks/shop/useReshape";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
 import { FormChoice, FormText } from "../common/FormFields";
@@ -10,9 +11,9 @@ import TierList from "./TierList";
 
 const INPUT_KINDS = { sales: "yen", points: "decimal", mainCount: "count" };
 
-export default function PaySystemCard({ reshape }) {
+export default function PaySystemCard() {
   const { t } = useTranslation();
-  const { getValues } = useFormContext();
+  const reshape = useReshape();
   const [paySystem, paidBy, slideBy] = useWatch({
     name: ["paySystem", "terms.time.paidBy", "terms.time.slideBy"],
   });
@@ -28,7 +29,9 @@ export default function PaySystemCard({ reshape }) {
         options={PAY_SYSTEMS}
         labelOf={(system) => t(`shop.systems.${system}`)}
         value={paySystem}
-        onChange={(system) => system !== paySystem && reshape(withPaySystem(getValues(), system))}
+        onChange={(system) =>
+          system !== paySystem && reshape((form) => withPaySystem(form, system))
+        }
       />
       {isSplit && <ShareFields />}
       <FormText

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../helpers/format";
 import { versionEndAt } from "../../domain/shop/versions";
 import useShopEditor from "../../hooks/shop/useShopEditor";
+import BelowFold from "../common/BelowFold";
 import EditorBody from "../common/EditorBody";
 import Notice from "../common/Notice";
 import BacksCard from "./BacksCard";
@@ -17,8 +18,7 @@ import WithholdingCard from "./WithholdingCard";
 export default function ShopForm({ shop, startsOn, intro }) {
   const { t } = useTranslation();
   const editor = useShopEditor(shop, startsOn);
-  const { form, version, scopeQuestion } = editor;
-  const reshape = (values) => form.reset(values, { keepDefaultValues: true });
+  const { version, scopeQuestion } = editor;
 
   return (
     <EditorBody editor={editor} summary={<SampleNight />}>
@@ -30,13 +30,15 @@ export default function ShopForm({ shop, startsOn, intro }) {
           })}
         />
       )}
-      <PaySystemCard reshape={reshape} />
-      {!shop && <StartingPoints reshape={reshape} />}
-      <BacksCard />
-      <DeductionsCard />
-      <PeriodCard />
-      <WithholdingCard />
-      <MoreRulesCard />
+      <PaySystemCard />
+      {!shop && <StartingPoints />}
+      <BelowFold>
+        <BacksCard />
+        <DeductionsCard />
+        <PeriodCard />
+        <WithholdingCard />
+        <MoreRulesCard />
+      </BelowFold>
       {scopeQuestion && <ScopeSheet {...scopeQuestion} />}
     </EditorBody>
   );

@@ -1,19 +1,20 @@
 import { useState } from "react";
-import { useFormContext } from "react-hook-form";
+
 import { useTranslation } from "react-i18next";
 import { STARTING_POINTS, withStartingPoint } from "../../domain/shop/startingPoints";
+import useReshape from "../../hooks/shop/useReshape";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
 import Fold from "../common/Fold";
 
-export default function StartingPoints({ reshape }) {
+export default function StartingPoints() {
   const { t } = useTranslation();
-  const { getValues } = useFormContext();
+  const reshape = useReshape();
   const [chosen, setChosen] = useState(null);
 
   function choose(key) {
     setChosen(key);
-    reshape(withStartingPoint(getValues(), key, (item) => t(`shop.starters.${item}`)));
+    reshape((form) => withStartingPoint(form, key, (item) => t(`shop.starters.${item}`)));
   }
 
   return (

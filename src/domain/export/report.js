@@ -6,17 +6,10 @@ import { latenessOf } from "../shifts/lateness.js";
  * What she can show the shop. It is built from counts alone, so no customer's name, memo or note
  * is in it to be leaked.
  */
-export function reportOf({
-  shop: { name, cutoffMinutes },
-  period,
-  input,
-  statement,
-  payslip,
-  shifts,
-}) {
+export function reportOf({ shop: { name, cutoffMinutes }, period, input, statement, payslip }) {
   const lateOn = (date, record, shift) => latenessOf(record, { date, cutoffMinutes, shift });
 
-  const nights = shifts.map((shift) => {
+  const nights = input.shifts.map((shift) => {
     const { businessDate, start, end, breakMinutes, standbyMinutes, rate, visits } = shift;
     const alone = buildStatement({ period, terms: input.terms, shifts: [shift] });
     return {

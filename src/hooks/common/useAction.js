@@ -4,7 +4,7 @@ import { refusalOf } from "../../domain/errors";
 import { refusalText } from "../../helpers/errorText";
 import { toastError } from "../../helpers/toast";
 import useUpgrade from "../settings/useUpgrade";
-import { rereadAfterWrite } from "./queryClient";
+import { rereadAfterWrite } from "./reread";
 
 /**
  * A stable function for something that she does. Afterwards the screens read their records again,

@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { t } from "../../locales";
 import useCheckedForm from "./useCheckedForm";
 import useConfirm from "./useConfirm";
 
-/** A form that is a whole screen: it closes once saved, and asks before dropping changes. */
+/** A form that is a whole screen: it closes once saved or deleted. */
 export default function useEditor({ remove, removeQuestion, ...options }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -17,16 +17,6 @@ export default function useEditor({ remove, removeQuestion, ...options }) {
     ...options,
   });
 
-  usePreventRemove(editor.form.formState.isDirty, async ({ data }) => {
-    const question = {
-      title: t("common.discardTitle"),
-      action: t("common.discard"),
-      cancel: t("common.keepEditing"),
-      destructive: true,
-    };
-    if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
-
   const askThenRemove = () =>
     editor.finishWith(
       async () =>
@@ -34,5 +24,5 @@ export default function useEditor({ remove, removeQuestion, ...options }) {
         remove(),
     );
 
-  return { ...editor, remove: remove ? askThenRemove : null };
+  return { ...editor, remove: remove ? askThenRemove : null, isFinished: () => finished.current };
 }

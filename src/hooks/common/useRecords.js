@@ -1,14 +1,15 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 
-/** Tells a reread whether this screen can wait. Only another tab can: the rest lie in her way back. */
+/** A screen is near if she sees it, or will on going back once. The rest are far. */
 export function useScreenMeta() {
   const navigation = useNavigation();
   const { key } = useRoute();
   return {
-    isHidden() {
+    isFar() {
       const { type, routes, index } = navigation.getState();
-      return type === "tab" && routes[index].key !== key;
+      if (type === "stack") return routes.slice(-2).every((route) => route.key !== key);
+      return routes[index].key !== key || navigation.getParent().getState().routes.length > 2;
     },
   };
 }

@@ -7,6 +7,7 @@ import { toastError } from "../../helpers/toast";
 import { t } from "../../locales";
 import { backUpQuietly } from "../../redux/slice/syncSlice";
 import useAction from "../common/useAction";
+import useAfterPaint from "../common/useAfterPaint";
 
 // A phone with no motor is no reason to report a saved shift as failed.
 const buzz = () => impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
@@ -21,17 +22,24 @@ export default function useClock(shop) {
     if (shops.length > 0) toastError(t("shift.overlapsShop", { shops: joinList(shops) }));
   });
 
-  const clockOut = useAction(async () => {
+  const endShift = useAction(async () => {
     const offer = await clockApi.clockOut();
+    if (offer) buzz();
+    return offer;
+  });
+
+  async function clockOut() {
+    const offer = await endShift();
     if (!offer) return;
-    buzz();
     if (!shop.readOnly) setExtras(offer);
     dispatch(backUpQuietly());
-  });
+  }
 
   function closeExtras() {
     setExtras(null);
     dispatch(backUpQuietly());
   }
-  return { clockIn, clockOut, extras, closeExtras };
+  // The end time shows first, and the sheet slides up over it.
+  const isDue = useAfterPaint(extras) === extras;
+  return { clockIn, clockOut, extras: isDue ? extras : null, closeExtras };
 }
