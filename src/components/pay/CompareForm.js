@@ -6,6 +6,7 @@ import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { comparisonWords } from "../../helpers/differenceWords";
 import { formatPeriod, formatYen, withSign } from "../../helpers/format";
+import useAfterPaint from "../../hooks/common/useAfterPaint";
 import useComparison from "../../hooks/pay/useComparison";
 import Card, { Hint } from "../common/Card";
 import Chip from "../common/Chip";
@@ -16,6 +17,7 @@ import Notice from "../common/Notice";
 import Panel from "../common/Panel";
 import Txt from "../common/Txt";
 
+const ROWS_ABOVE_FOLD = 6;
 const INPUT_KINDS = { yen: "yen", minutes: "decimal", count: "count" };
 
 const FigureField = memo(function FigureField({ index, unit, title, mine, theirs, difference }) {
@@ -81,6 +83,7 @@ export default function CompareForm({ view }) {
   const { rows, unexplained, aboveStatutory } = editor.compare(
     useWatch({ control: editor.form.control }),
   );
+  const isWhole = useAfterPaint(true);
   const taxIsTyped = rows.some((row) => row.key === "withheld" && row.theirs !== null);
 
   const summary = unexplained !== null && (
@@ -99,14 +102,14 @@ export default function CompareForm({ view }) {
           label={t("pay.actualPaid")}
           hint={t("compare.mine", { figure: formatYen(view.statement.due) })}
         />
-        {rows.map((row, index) => (
+        {rows.slice(0, isWhole ? rows.length : ROWS_ABOVE_FOLD).map((row, index) => (
           <FigureField key={row.key} index={index} unit={row.unit} {...comparisonWords(row)} />
         ))}
         {taxIsTyped && aboveStatutory > 0 && (
           <Notice text={t("tax.aboveStatutory", { amount: formatYen(aboveStatutory) })} />
         )}
       </Card>
-      <ExtraLines />
+      {isWhole && <ExtraLines />}
     </EditorBody>
   );
 }

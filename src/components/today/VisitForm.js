@@ -48,7 +48,9 @@ export default function VisitForm({ place, visit }) {
           hint={t("visit.salesHint")}
         />
         <FormStepper name="drinks" label={t("backs.drink")} />
-        <ItemFields backs={visit.backs} />
+        <BelowFold>
+          <ItemFields backs={visit.backs} />
+        </BelowFold>
       </Card>
       <BelowFold>
         <Card>
