@@ -11,9 +11,10 @@ const LAYERS = [
   "api",
   "db",
   "services",
+  "helpers",
   "domain",
 ];
-const FOUNDATIONS = ["assets", "locales", "constants", "helpers"];
+const FOUNDATIONS = ["assets", "locales", "constants"];
 const folder = (name) => `./src/${name}`;
 
 const zones = [

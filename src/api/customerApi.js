@@ -22,20 +22,25 @@ const readRows = (db, condition, limit, offset = 0) =>
   db
     .select(ROW)
     .from(customers)
-    .where(and(LISTED, condition))
+    .where(condition)
     .orderBy(desc(customers.lastVisitOn), desc(sql`rowid`))
     .limit(limit)
     .offset(offset);
 
-// `instr` has no wildcards, so % and _ are ordinary characters.
-const matching = (query) => sql`instr(${customers.searchText}, ${foldForSearch(query)}) > 0`;
+const unseenSince = (since) => and(LISTED, lte(customers.lastVisitOn, since));
+
+// `instr` has no wildcards, so % and _ are ordinary characters. Unlike LISTED, this `not` keeps
+// SQLite off the index: reading the table straight through takes a third of the time.
+const matching = (folded) =>
+  sql`not ${customers.deleted} and instr(${customers.searchText}, ${folded}) > 0`;
 
 export const customerApi = {
-  /** A page of those who match `query`, or were last seen by `notSeenSince`, latest visit first. */
+  /** A page of those who match `query`, or else were last seen by `notSeenSince`, latest visit first. */
   list: ({ query = "", notSeenSince = null, limit, offset }) =>
     database.read((db) => {
-      const dormant = notSeenSince ? lte(customers.lastVisitOn, notSeenSince) : undefined;
-      return readRows(db, and(matching(query), dormant), limit, offset);
+      const folded = foldForSearch(query);
+      const unsearched = notSeenSince ? unseenSince(notSeenSince) : LISTED;
+      return readRows(db, folded ? matching(folded) : unsearched, limit, offset);
     }),
 
   /** The two automatic sections, counted from the shop's current business day. */
@@ -44,10 +49,10 @@ export const customerApi = {
       const today = todayAt(await readRecord(db, shops, shopId));
       const { dormantDays } = await readSettings(db);
       const notSeenSince = addDays(today, -dormantDays);
-      const dormant = lte(customers.lastVisitOn, notSeenSince);
+      const dormant = unseenSince(notSeenSince);
       const daysUntil = upcomingBirthdays(today);
       const [{ total }, notSeen, soon] = await Promise.all([
-        db.select({ total: count() }).from(customers).where(and(LISTED, dormant)).get(),
+        db.select({ total: count() }).from(customers).where(dormant).get(),
         readRows(db, dormant, limit),
         db
           .select(ROW)

@@ -1,9 +1,9 @@
 import dayjs from "dayjs";
 import { EARLIEST_DATE } from "../constants/limits";
+import { formatNumber } from "../domain/input/numerals";
 import { i18n, t } from "../locales";
 
-export const formatNumber = (number) =>
-  String(number).replace(/(?<!\.\d*)\B(?=(\d{3})+(?!\d))/g, ",");
+export { formatNumber };
 
 export const formatYen = (yen) => `${yen < 0 ? "−" : ""}¥${formatNumber(Math.abs(yen))}`;
 

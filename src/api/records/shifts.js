@@ -8,17 +8,31 @@ import { newId } from "../../services/random";
 import { rangeReader } from "./prepared";
 import { saveRecord } from "./save";
 
-// SQLite hands over a shift's visits as one JSON text. Parsing that is far quicker than carrying
-// each value of each row across from its thread.
-const visitsAsJson = (moreFields = "") =>
+// SQLite hands over a shift's visits as one JSON text, an array for each. Parsing that is far
+// quicker than carrying each value of each row across from its thread.
+const visitsAsJson = (columns, visitOf) =>
   sql
     .raw(
-      `(select json_group_array(json_object(
-          'id', v.id, 'designation', v.designation, 'douhan', json(iif(v.douhan, 'true', 'false')),
-          'drinks', v.drinks, 'sales', v.sales, 'items', json(v.items)${moreFields}))
-        from visits v where v.shift_id = shifts.id)`,
+      `(select json_group_array(json_array(${columns})) from visits v where v.shift_id = shifts.id)`,
     )
-    .mapWith(JSON.parse);
+    .mapWith((text) => JSON.parse(text).map(visitOf));
+
+const PAY_COLUMNS = "v.id, v.designation, v.douhan, v.drinks, v.sales, v.items";
+const visitForPay = (row) => ({
+  id: row[0],
+  designation: row[1],
+  douhan: row[2] === 1,
+  drinks: row[3],
+  sales: row[4],
+  items: row[5] === "[]" ? [] : JSON.parse(row[5]),
+});
+
+const FULL_COLUMNS = `${PAY_COLUMNS}, v.at, v.note, v.created_at, v.updated_at,
+  (select name from customers where id = v.customer_id)`;
+function visitInFull(row) {
+  const [at, note, createdAt, updatedAt, customerName] = row.slice(-5);
+  return Object.assign(visitForPay(row), { at, note, createdAt, updatedAt, customerName });
+}
 
 const FOR_PAY = {
   id: shifts.id,
@@ -29,15 +43,14 @@ const FOR_PAY = {
   standbyMinutes: shifts.standbyMinutes,
   rate: shifts.rate,
   uses: shifts.uses,
-  visits: visitsAsJson(),
+  visits: visitsAsJson(PAY_COLUMNS, visitForPay),
 };
 
 const IN_FULL = {
   ...FOR_PAY,
   createdAt: shifts.createdAt,
   updatedAt: shifts.updatedAt,
-  visits: visitsAsJson(`, 'at', v.at, 'note', v.note, 'createdAt', v.created_at,
-    'updatedAt', v.updated_at, 'customerName', (select name from customers where id = v.customer_id)`),
+  visits: visitsAsJson(FULL_COLUMNS, visitInFull),
 };
 
 /** Shifts with their visits, as the pay engine takes them. */

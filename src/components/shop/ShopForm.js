@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../helpers/format";
 import { versionEndAt } from "../../domain/shop/versions";
 import useShopEditor from "../../hooks/shop/useShopEditor";
-import BelowFold from "../common/BelowFold";
+import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
 import Notice from "../common/Notice";
 import BacksCard from "./BacksCard";
@@ -21,7 +21,14 @@ export default function ShopForm({ shop, startsOn, intro }) {
   const { version, scopeQuestion } = editor;
 
   return (
-    <EditorBody editor={editor} summary={<SampleNight />}>
+    <EditorBody
+      editor={editor}
+      summary={
+        <DrawnLater>
+          <SampleNight />
+        </DrawnLater>
+      }
+    >
       {intro}
       {shop?.versions.length > 1 && (
         <Notice
@@ -32,13 +39,13 @@ export default function ShopForm({ shop, startsOn, intro }) {
       )}
       <PaySystemCard />
       {!shop && <StartingPoints />}
-      <BelowFold>
+      <DrawnLater>
         <BacksCard />
         <DeductionsCard />
         <PeriodCard />
         <WithholdingCard />
         <MoreRulesCard />
-      </BelowFold>
+      </DrawnLater>
       {scopeQuestion && <ScopeSheet {...scopeQuestion} />}
     </EditorBody>
   );

@@ -4,7 +4,7 @@ import { Plus } from "../../assets/icons";
 import { DESIGNATIONS } from "../../domain/shifts/schema";
 import { formatDate } from "../../helpers/format";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
-import BelowFold from "../common/BelowFold";
+import DrawnLater from "../common/DrawnLater";
 import Card from "../common/Card";
 import EditorBody from "../common/EditorBody";
 import { FormChoice, FormPicker, FormStepper, FormText, FormToggle } from "../common/FormFields";
@@ -48,11 +48,11 @@ export default function VisitForm({ place, visit }) {
           hint={t("visit.salesHint")}
         />
         <FormStepper name="drinks" label={t("backs.drink")} />
-        <BelowFold>
+        <DrawnLater>
           <ItemFields backs={visit.backs} />
-        </BelowFold>
+        </DrawnLater>
       </Card>
-      <BelowFold>
+      <DrawnLater>
         <Card>
           <FormPicker
             mode="time"
@@ -62,7 +62,7 @@ export default function VisitForm({ place, visit }) {
           />
           <FormText name="note" lines={2} label={t("visit.note")} />
         </Card>
-      </BelowFold>
+      </DrawnLater>
     </EditorBody>
   );
 }

@@ -25,3 +25,7 @@ export function readNumeral(text, places) {
   if (fraction.length > places) return { error: places === 2 ? "twoDecimals" : "notWhole" };
   return { value: Number((match[1] ?? "0").replace(/\D/g, "") + fraction.padEnd(places, "0")) };
 }
+
+/** With commas. `toLocaleString` would load the locale data during a tap. */
+export const formatNumber = (number) =>
+  String(number).replace(/(?<!\.\d*)\B(?=(\d{3})+(?!\d))/g, ",");

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_NAME_LENGTH } from "../../constants/limits.js";
 import { parseYen } from "../money/index.js";
+import { formatNumber } from "./numerals.js";
 import { parseClock, parseCount, parseHours, parsePercent, parsePoints } from "./parsers.js";
 import { stored } from "./stored.js";
 
@@ -27,5 +28,5 @@ export const typed = (kind, blank) =>
     .pipe(stored(kind, blank));
 
 /** A saved number as the text of its field, where 0 is usually better left blank. */
-export const textOf = (value) => value?.toLocaleString("en-US") ?? "";
+export const textOf = (value) => formatNumber(value ?? "");
 export const textUnlessZero = (value) => textOf(value || null);
