@@ -40,6 +40,19 @@ function tourRecords(extreme) {
   });
 }
 
+/** Runs in the page. The lower part of a screen is drawn after the rest, and must be looked at too. */
+const settled = () =>
+  new Promise((resolve) => {
+    let timer;
+    const observer = new MutationObserver(wait);
+    function wait() {
+      clearTimeout(timer);
+      timer = setTimeout(() => resolve(observer.disconnect()), 300);
+    }
+    observer.observe(document, { subtree: true, childList: true });
+    wait();
+  });
+
 /** Visits every screen and sheet, and calls `look(name)` on each. */
 export async function tour(app, look, { extreme = false } = {}) {
   const { t, page } = app;
@@ -47,6 +60,7 @@ export async function tour(app, look, { extreme = false } = {}) {
     await expect(landmark.first()).toBeVisible();
     if (await page.getByRole("dialog").count())
       await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport();
+    await page.evaluate(settled);
     await look(name);
   }
   async function peek(name, opener, landmark) {

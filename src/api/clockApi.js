@@ -1,6 +1,7 @@
 import { lt } from "drizzle-orm";
 import { database } from "../db/database";
 import { entries, shifts } from "../db/schema";
+import { businessDateOf } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
 import { nightExtrasSchema } from "../domain/shifts/schema";
@@ -17,7 +18,7 @@ import {
   readEntries,
   readRecentShifts,
 } from "./records/shifts";
-import { readShop, termsOn, todayAt } from "./records/shops";
+import { readShop, termsOn } from "./records/shops";
 
 const EXTRAS = nightExtrasSchema(stored);
 
@@ -39,12 +40,8 @@ async function extrasOf(db, shift) {
   const lastUses = (last?.uses ?? []).filter((use) =>
     items.some(({ id }) => id === use.deductionId),
   );
-  return {
-    shiftId: shift.id,
-    items,
-    uses: shift.uses.length > 0 ? shift.uses : lastUses,
-    advance: advance?.yen ?? 0,
-  };
+  const uses = shift.uses.length > 0 ? shift.uses : lastUses;
+  return { shiftId: shift.id, items, uses, advance: advance?.yen ?? 0 };
 }
 
 export const clockApi = {
@@ -52,10 +49,10 @@ export const clockApi = {
   clockIn: (shopId) =>
     database.write(async (db) => {
       await requireWritable(db, shopId);
-      const open = await findOpenShift(db);
-      if (open?.shopId === shopId && !isForgotten(open, now())) return [];
-      const shop = await readShop(db, shopId);
-      return (await openShift(db, shopId, todayAt(shop), now())).overlappedShops;
+      const [open, start] = [await findOpenShift(db), now()];
+      if (open?.shopId === shopId && !isForgotten(open, start)) return [];
+      const date = businessDateOf(start, (await readShop(db, shopId)).cutoffMinutes);
+      return (await openShift(db, shopId, date, start)).overlappedShops;
     }),
 
   /** Works in a read-only shop too. Returns the extras to offer, or null after a second tap. */

@@ -3,7 +3,7 @@ import { database } from "../db/database";
 import { payslips } from "../db/schema";
 import { check, stored } from "../domain/input/stored";
 import { sumOf } from "../domain/lists";
-import { buildStatement, verdictOf } from "../domain/pay";
+import { buildStatement, grossOn, verdictOf } from "../domain/pay";
 import { payslipFields } from "../domain/shifts/schema";
 import { periodAt, sameValue } from "../domain/shop/versions";
 import { newId } from "../services/random";
@@ -41,7 +41,7 @@ export const payApi = {
       const { input, statement } = await readStatement(db, shopId, date);
       return {
         backs: input.terms.backs,
-        gross: statement.days.find((day) => day.date === date)?.gross ?? 0,
+        gross: grossOn(statement, date),
         shifts: await readShiftsInFull(db, shopId, { start: date, end: date }),
         entries: input.entries.filter((entry) => entry.date === date),
       };

@@ -10,8 +10,8 @@ import { itemsLeftUnpriced } from "../domain/shop/unpricedItems";
 import { periodAt } from "../domain/shop/versions";
 import { requireWritable } from "./records/access";
 import { refreshLastVisits } from "./records/customers";
-import { deleteRecord, findRecord, readRecord, saveRecord } from "./records/save";
-import { checkOverlaps, findOpenShift, readRecentShifts, readShiftsForPay } from "./records/shifts";
+import { deleteRecord, differsFrom, findRecord, readRecord, saveRecord } from "./records/save";
+import { checkOverlaps, findOpenShift, readRecentShifts, readShiftDates } from "./records/shifts";
 import { readShop, readShopList, termsOn, todayAt } from "./records/shops";
 
 const SHIFT = shiftSchema(stored);
@@ -24,7 +24,7 @@ async function unloggedDays(db, shop, date) {
   const today = todayAt(shop);
   const { start, end } = periodAt(shop.versions, date);
   if (today < start) return [];
-  const worked = await readShiftsForPay(db, shop.id, { start, end });
+  const worked = await readShiftDates(db, shop.id, { start, end });
   const logged = new Set(worked.map((shift) => shift.businessDate));
   return datesBetween(start, end < today ? end : today)
     .filter((day) => !logged.has(day))
@@ -45,7 +45,7 @@ async function plan(db, input) {
 
   // She can always clock out: a read-only shop still takes the end of its open shift.
   const onlyEnds =
-    saved?.end === null && shift.end !== null && !moved && shift.start === saved.start;
+    saved?.end === null && shift.end !== null && !differsFrom(saved, { ...shift, end: null });
   if (!onlyEnds) await requireWritable(db, shop.id, oldShop.id);
   if (shift.end === null && saved?.end !== null && (await findOpenShift(db))) {
     throw new Refusal("shiftStillOpen", { field: "endClock" });

@@ -1,7 +1,7 @@
 import { database } from "../db/database";
 import { businessDateOf } from "../domain/calendar";
 import { sumOf } from "../domain/lists";
-import { buildStatement, nextTiers, workedMinutesOf } from "../domain/pay";
+import { buildStatement, grossOn, nextTiers, workedMinutesOf } from "../domain/pay";
 import { isForgotten } from "../domain/shifts/times";
 import { now } from "../services/clock";
 import { readPeriodAt } from "./records/periods";
@@ -25,7 +25,8 @@ export const todayApi = {
       ]);
       const endedNow = (shift) => (shift.id === running?.id ? { ...shift, end: moment } : shift);
       const soFar = { ...input, shifts: input.shifts.map(endedNow) };
-      const { days, gross, net, daysWorked } = buildStatement(soFar);
+      const statement = buildStatement(soFar);
+      const { gross, net, daysWorked } = statement;
 
       return {
         date,
@@ -34,7 +35,7 @@ export const todayApi = {
         shifts,
         backs: input.terms.backs,
         workedMinutes: sumOf(shifts.map(endedNow), workedMinutesOf),
-        estimate: days.find((day) => day.date === date)?.gross ?? 0,
+        estimate: grossOn(statement, date),
         periodSoFar: { period, gross, net, daysWorked },
         nextTiers: nextTiers(soFar),
       };

@@ -106,6 +106,30 @@ test("she can clock out of a read-only shop", async () => {
   expect((await payApi.statement(second)).statement.timePay).toBe(15_000);
 });
 
+test("the editor ends a read-only shop's open shift, and changes nothing else in it", async () => {
+  setPro(true);
+  const [first, second] = [await addShop(), await addShop()];
+  const open = await addShift(second, "2027-06-03", "20:00-");
+  setPro(false);
+  await shopApi.keepWritable(first);
+  setNow("2027-06-05T12:00");
+
+  const ended = { ...open, endClock: 60 };
+  for (const change of [
+    { breakMinutes: 30 },
+    { standbyMinutes: 30 },
+    { rate: 9000 },
+    { uses: [{ deductionId: "ride", yen: 1000 }] },
+    { startClock: 19 * 60 },
+    { businessDate: "2027-06-02" },
+    { shopId: first },
+  ]) {
+    await expect(shiftApi.save({ ...ended, ...change })).rejects.toEqual(refusal("shopReadOnly"));
+  }
+  await shiftApi.save(ended);
+  expect((await payApi.statement(second)).statement.timePay).toBe(15_000);
+});
+
 describe("the year export", () => {
   beforeEach(() => setPro(true));
 

@@ -13,6 +13,9 @@ export async function readRecord(db, table, id) {
 
 export const deleteRecord = (db, table, id) => db.delete(table).where(eq(table.id, id));
 
+export const differsFrom = (saved, values) =>
+  Object.keys(values).some((key) => !sameValue(values[key], saved[key]));
+
 /**
  * Inserts `values`, or writes those that differ from `saved`. Saving with no change leaves
  * `updatedAt` alone, since the shared statement marks records that were changed later.
@@ -21,7 +24,7 @@ export async function saveRecord(db, table, saved, values) {
   const updatedAt = now();
   if (!saved) {
     await db.insert(table).values({ ...values, createdAt: updatedAt, updatedAt });
-  } else if (Object.keys(values).some((key) => !sameValue(values[key], saved[key]))) {
+  } else if (differsFrom(saved, values)) {
     const { id = saved.id, ...changes } = values;
     await db
       .update(table)

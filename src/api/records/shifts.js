@@ -65,6 +65,10 @@ export async function readShiftsInFull(db, shopId, range) {
   return found.sort(byStart);
 }
 
+export const readShiftDates = rangeReader(shifts, shifts.businessDate, {
+  businessDate: shifts.businessDate,
+});
+
 export const readEntries = rangeReader(entries, entries.date);
 
 export const findOpenShift = (db) => db.select().from(shifts).where(isNull(shifts.end)).get();

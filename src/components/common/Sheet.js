@@ -30,6 +30,8 @@ export default function Sheet({ title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  // The library reports a dismissal after its slide, by when another sheet may have opened.
+  const dismissed = () => sheet.current && onClose();
   const close = useEffectEvent(() => {
     onClose();
     return true;
@@ -51,7 +53,7 @@ export default function Sheet({ title, onClose, children }) {
       backgroundComponent={Ground}
       handleComponent={null}
       keyboardBlurBehavior="restore"
-      onDismiss={onClose}
+      onDismiss={dismissed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

@@ -11,10 +11,11 @@ import UseFields from "./UseFields";
 export default function ExtrasSheet({ extras, onClose }) {
   const { t } = useTranslation();
   const { form, problem, submit } = useExtrasForm(extras, onClose);
+  const isFilledIn = extras.uses.length > 0 || extras.advance > 0;
   return (
     <Sheet title={t("today.clockedOut")} onClose={onClose}>
       <FormProvider {...form}>
-        <Hint>{t("today.extrasHint")}</Hint>
+        <Hint>{t(isFilledIn ? "today.extrasFilledIn" : "today.extrasHint")}</Hint>
         <UseFields items={extras.items} inSheet />
         <FormText name="advance" kind="yen" inSheet label={t("today.advance")} />
         {problem && <Notice tone="danger" text={problem} />}

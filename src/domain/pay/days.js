@@ -49,3 +49,5 @@ export function daysOf(rules, facts, earnings) {
 
   return [...days.keys()].sort(compareText).map((date) => ({ date, gross: days.get(date) }));
 }
+
+export const grossOn = ({ days }, date) => days.find((day) => day.date === date)?.gross ?? 0;

@@ -1,4 +1,5 @@
 export { comparePayslip, verdictOf } from "./compare.js";
+export { grossOn } from "./days.js";
 export { explainDifference } from "./explain.js";
 export { workedMinutesOf } from "./facts.js";
 export { nextTiers } from "./nextTiers.js";

@@ -1,9 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import { get, useForm } from "react-hook-form";
-import { refusalText } from "../../helpers/errorText";
+import { fieldErrorText, refusalText } from "../../helpers/errorText";
 import { t } from "../../locales";
 import useAction from "./useAction";
+
+/** The first error with no text field to stand beside, such as a list that is too long. */
+function fieldlessError(errors, values) {
+  if (typeof errors?.message === "string") return typeof values === "string" ? undefined : errors;
+  return Object.entries(errors ?? {})
+    .map(([key, inner]) => fieldlessError(inner, values?.[key]))
+    .find(Boolean);
+}
 
 /**
  * A form whose text `schema` turns into values for `save`. A refusal lands beside its field, or
@@ -37,7 +45,10 @@ export default function useCheckedForm({ schema, defaultValues, save, onSaved, f
   const submit = () =>
     form.handleSubmit(
       (values) => finishWith(() => save(values)),
-      () => setProblem(t("common.checkFields")),
+      (errors) =>
+        setProblem(
+          fieldErrorText(fieldlessError(errors, form.getValues())) ?? t("common.checkFields"),
+        ),
     )();
 
   return { form, problem, submit, finishWith };
