@@ -21,19 +21,19 @@ export default function FigureRow({
   return (
     <Frame style={[layout.row, styles.row, isTotal && styles.total, style]} {...frame}>
       {lead}
-      <View style={layout.fill}>
-        <View style={styles.line}>
-          <Txt variant={isTotal ? "strong" : "body"} style={layout.grow}>
-            {title}
+      <View style={styles.lines}>
+        <Txt variant={isTotal ? "strong" : "body"} style={layout.grow}>
+          {title}
+        </Txt>
+        {figure ? (
+          <Txt variant={isTotal ? "title" : "strong"} tone={tone} style={styles.figure}>
+            {figure}
           </Txt>
-          {figure ? (
-            <Txt variant={isTotal ? "title" : "strong"} tone={tone} style={styles.figure}>
-              {figure}
-            </Txt>
-          ) : null}
-        </View>
+        ) : null}
         {details.filter(Boolean).map((detail, index) => (
-          <Hint key={index}>{detail}</Hint>
+          <Hint key={index} style={styles.detail}>
+            {detail}
+          </Hint>
         ))}
       </View>
       {onPress && <View style={styles.chevron} />}
@@ -44,9 +44,10 @@ export default function FigureRow({
 const useStyles = themedStyles((colors) => ({
   row: { gap: 8, paddingVertical: 6 },
   total: { marginVertical: 4, paddingTop: 10, borderTopWidth: 1, borderColor: colors.divider },
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  lines: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
   figure: { marginLeft: "auto" },
-  // Two borders, since an SVG in every row is a third of what a list costs to draw.
+  detail: { width: "100%" },
+  // Two borders, since an SVG in every row makes a list slow to draw.
   chevron: {
     width: 7,
     height: 7,

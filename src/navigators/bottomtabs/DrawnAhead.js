@@ -1,19 +1,20 @@
 import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import useIsCurrent from "../../hooks/common/useIsCurrent";
+import useShops from "../../hooks/shop/useShops";
 
 /**
- * A tab is drawn before her first tap on it, `delay` ms after launch. A change of language starts
- * that again, so that it redraws only the tab that she is looking at.
+ * A tab is drawn before her first tap on it, `delay` ms after launch. A change of language or shop
+ * starts that again, so that the tap itself redraws only the tab that she is looking at.
  */
 export default function DrawnAhead({ delay, children }) {
-  const { language } = useTranslation().i18n;
-  const [drawnIn, setDrawnIn] = useState(null);
-  if (useIsCurrent() && drawnIn !== language) setDrawnIn(language);
+  const subject = `${useTranslation().i18n.language} ${useShops().shop.id}`;
+  const [drawnFor, setDrawnFor] = useState(null);
+  if (useIsCurrent() && drawnFor !== subject) setDrawnFor(subject);
 
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDrawnIn(language)), delay);
+    const timer = setTimeout(() => startTransition(() => setDrawnFor(subject)), delay);
     return () => clearTimeout(timer);
-  }, [language, delay]);
-  return drawnIn === language && children;
+  }, [subject, delay]);
+  return drawnFor === subject && children;
 }
