@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +6,7 @@ import { layout } from "../../assets/theme";
 import { comparePayslip, nextTiers } from "../../domain/pay";
 import { formatYen, joinParts } from "../../helpers/format";
 import useAfterPaint from "../../hooks/common/useAfterPaint";
+import useDestinations from "../../hooks/pay/useDestinations";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Hero from "../common/Hero";
@@ -18,22 +18,6 @@ import NextTiers from "./NextTiers";
 import PayslipCard from "./PayslipCard";
 import StatementCard from "./StatementCard";
 import TaxCard from "./TaxCard";
-
-function useDestinations({ shop: { id: shopId }, period: { start, end }, today }) {
-  const { navigate } = useNavigation();
-  const date = today < start ? start : today > end ? end : today;
-  return useMemo(() => {
-    const here = { shopId, date };
-    return {
-      addShift: () => navigate("ShiftEditor", here),
-      addEntry: () => navigate("EntryEditor", here),
-      compare: () => navigate("Compare", here),
-      report: () => navigate("Report", here),
-      line: (rowKey) => navigate("StatementLine", { ...here, rowKey }),
-      day: (day) => navigate("Day", { shopId, date: day }),
-    };
-  }, [navigate, shopId, date]);
-}
 
 /** Below the fold, so it is drawn after the tap has been answered. */
 const Details = memo(function Details({ view, go }) {

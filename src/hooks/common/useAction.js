@@ -21,15 +21,16 @@ export default function useAction(
 
   async function run(...args) {
     try {
-      const result = await action(...args);
-      if (reread) await rereadAfterWrite(client);
-      return result;
+      return await action(...args);
     } catch (error) {
       const refusal = refusalOf(error, failure);
       if (refusal.code === "proRequired") offerUpgrade();
       else if (onRefusal) onRefusal(refusal);
       else toastError(refusalText(refusal));
       return undefined;
+    } finally {
+      // Also after a failure, which can follow a write that was saved.
+      if (reread) await rereadAfterWrite(client);
     }
   }
 

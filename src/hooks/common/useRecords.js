@@ -15,6 +15,6 @@ export function useScreenMeta() {
 }
 
 /** A screen's records, kept up to date through every write. */
-export default function useRecords(queryKey, queryFn, options) {
-  return useQuery({ queryKey, queryFn, meta: useScreenMeta(), ...options });
+export default function useRecords(query) {
+  return useQuery({ ...query, meta: useScreenMeta() });
 }

@@ -8,7 +8,10 @@ import useRecords from "../common/useRecords";
 export default function useCustomer(customerId) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const query = useRecords(["customer", customerId], () => customerApi.get(customerId));
+  const query = useRecords({
+    queryKey: ["customer", customerId],
+    queryFn: () => customerApi.get(customerId),
+  });
 
   const remove = useAction(async () => {
     const agreed = await confirm({

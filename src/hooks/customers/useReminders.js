@@ -4,5 +4,8 @@ import useRecords from "../common/useRecords";
 export const SHOWN_PER_SECTION = 5;
 
 export default function useReminders(shopId) {
-  return useRecords(["reminders", shopId], () => customerApi.reminders(shopId, SHOWN_PER_SECTION));
+  return useRecords({
+    queryKey: ["reminders", shopId],
+    queryFn: () => customerApi.reminders(shopId, SHOWN_PER_SECTION),
+  });
 }

@@ -1,6 +1,6 @@
-import { payApi } from "../../api/payApi";
 import useRecords from "../common/useRecords";
+import { historyQuery } from "./queries";
 
 export default function useHistory(shopId, year) {
-  return useRecords(["history", shopId, year], () => payApi.history(shopId, year));
+  return useRecords(historyQuery(shopId, year));
 }

@@ -1,9 +1,10 @@
-import { payApi } from "../../api/payApi";
 import useRecords from "../common/useRecords";
+import { statementQuery } from "./queries";
 
-/** The period that contains `date`, or today's with null. The last stays up while paging. */
+/** The last period stays up while she pages to another. */
 export default function useStatement(shopId, date) {
-  return useRecords(["statement", shopId, date], () => payApi.statement(shopId, date), {
+  return useRecords({
+    ...statementQuery(shopId, date),
     placeholderData: (previous) => (previous?.shop.id === shopId ? previous : undefined),
   });
 }

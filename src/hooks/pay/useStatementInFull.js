@@ -1,9 +1,6 @@
-import { payApi } from "../../api/payApi";
 import useRecords from "../common/useRecords";
+import { statementInFullQuery } from "./queries";
 
-export default function useStatementInFull({ shopId, date }) {
-  // Never from the cache: this is what she copies and shows to the shop.
-  return useRecords(["statementInFull", shopId, date], () => payApi.statementInFull(shopId, date), {
-    gcTime: 0,
-  });
+export default function useStatementInFull(place) {
+  return useRecords(statementInFullQuery(place));
 }

@@ -9,7 +9,7 @@ import useSlowAction from "../common/useSlowAction";
 
 export default function useBackup() {
   const dispatch = useDispatch();
-  const code = useRecords(["recoveryCode"], syncApi.readCode).data;
+  const code = useRecords({ queryKey: ["recoveryCode"], queryFn: syncApi.readCode }).data;
   const [codeQuestion, setCodeQuestion] = useState(null);
   const [run, isBusy] = useSlowAction((work) => work().finally(() => dispatch(refreshSync())), {
     failure: "backupFailed",

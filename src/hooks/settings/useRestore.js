@@ -13,7 +13,8 @@ import useSlowAction from "../common/useSlowAction";
 export default function useRestore(offeredFileName) {
   const client = useQueryClient();
   const dispatch = useDispatch();
-  const safetyCopies = useRecords(["safetyCopies"], restoreApi.safetyCopies).data ?? [];
+  const safetyCopies =
+    useRecords({ queryKey: ["safetyCopies"], queryFn: restoreApi.safetyCopies }).data ?? [];
   const [step, setStep] = useState({});
   const [refusal, setRefusal] = useState(null);
 

@@ -8,7 +8,7 @@ import useRecords from "../common/useRecords";
 
 export default function useVersions(shopId) {
   const confirm = useConfirm();
-  const query = useRecords(["shop", shopId], () => shopApi.get(shopId));
+  const query = useRecords({ queryKey: ["shop", shopId], queryFn: () => shopApi.get(shopId) });
 
   const remove = useAction(async (startsOn) => {
     const unpriced = await termsApi.unpricedWithout(shopId, startsOn);

@@ -8,6 +8,7 @@ import ShopBar from "../../components/shop/ShopBar";
 import { EARLIEST_DATE, LATEST_DATE } from "../../constants/limits";
 import { addDays } from "../../domain/calendar";
 import { formatPeriod } from "../../helpers/format";
+import { closingYearOf } from "../../hooks/pay/useDestinations";
 import useStatement from "../../hooks/pay/useStatement";
 import useShops from "../../hooks/shop/useShops";
 
@@ -23,7 +24,7 @@ export default function PayScreen({ navigation, route }) {
     onPress: () =>
       navigation.navigate("History", {
         shopId: shop.id,
-        year: Number(query.data.period.end.slice(0, 4)),
+        year: closingYearOf(query.data.period),
       }),
   };
 

@@ -17,6 +17,7 @@ import { MenuGroup, MenuItem } from "../../components/common/Menu";
 import Screen, { Body } from "../../components/common/Screen";
 import { clockText } from "../../domain/calendar";
 import { LANGUAGE_CHOICES } from "../../domain/settings";
+import { useYearReadAhead } from "../../hooks/pay/useYearExport";
 import useContact from "../../hooks/settings/useContact";
 import useIsPro from "../../hooks/settings/useIsPro";
 import usePreferences from "../../hooks/settings/usePreferences";
@@ -34,6 +35,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
   const sync = useSyncStatus();
   const contact = useContact();
   const recompute = useRecompute(shop.id);
+  useYearReadAhead(shops, isPro);
 
   return (
     <Screen title={t("tabs.Settings")}>

@@ -1,0 +1,29 @@
+import { exportApi } from "../../api/exportApi";
+import { payApi } from "../../api/payApi";
+
+// These don't depend on the time of day, so only a write can put them out of date.
+const UNTIL_A_WRITE = { staleTime: Infinity };
+
+/** The period that contains `date`, or today's with null. */
+export const statementQuery = (shopId, date) => ({
+  queryKey: ["statement", shopId, date],
+  queryFn: () => payApi.statement(shopId, date),
+});
+
+export const statementInFullQuery = ({ shopId, date }) => ({
+  queryKey: ["statementInFull", shopId, date],
+  queryFn: () => payApi.statementInFull(shopId, date),
+  ...UNTIL_A_WRITE,
+});
+
+export const historyQuery = (shopId, year) => ({
+  queryKey: ["history", shopId, year],
+  queryFn: () => payApi.history(shopId, year),
+  ...UNTIL_A_WRITE,
+});
+
+export const yearQuery = (year, shopIds) => ({
+  queryKey: ["year", year, shopIds],
+  queryFn: () => exportApi.summary(year, shopIds),
+  ...UNTIL_A_WRITE,
+});
