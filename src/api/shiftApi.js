@@ -62,7 +62,20 @@ async function plan(db, input) {
     // That another shop charges other automatic fees is no surprise.
     unpriced: unpriced.filter((item) => item.logged),
   };
-  return { saved, shift, own, warnings };
+  const movedDays = saved ? daysBetween(saved.businessDate, fields.businessDate) : 0;
+  return { saved, shift, own, movedDays, warnings };
+}
+
+async function savePlan(db, { saved, shift, own, movedDays }) {
+  await saveRecord(db, shifts, saved, shift);
+  for (const visit of movedDays === 0 ? [] : own) {
+    await saveRecord(db, visits, visit, { at: addMinutes(visit.at, movedDays * 24 * 60) });
+  }
+  if (shift.businessDate !== saved?.businessDate)
+    await refreshLastVisits(
+      db,
+      own.map((visit) => visit.customerId),
+    );
 }
 
 export const shiftApi = {
@@ -84,22 +97,16 @@ export const shiftApi = {
       return { shops, shop, saved, unlogged, likeliest, usual: usualTimes(recent) };
     }),
 
-  /** Refuses what `save` would, and otherwise says what she should confirm first. */
-  warningsFor: (input) => database.read(async (db) => (await plan(db, input)).warnings),
+  save: (input) => database.write(async (db) => savePlan(db, await plan(db, input))),
 
-  save: (input) =>
+  /** Saves and gives null, or else gives the warnings that she should confirm before `save`. */
+  saveUnlessWarned: (input) =>
     database.write(async (db) => {
-      const { saved, shift, own } = await plan(db, input);
-      await saveRecord(db, shifts, saved, shift);
-
-      const movedDays = saved ? daysBetween(saved.businessDate, input.businessDate) : 0;
-      for (const visit of movedDays === 0 ? [] : own) {
-        await saveRecord(db, visits, visit, { at: addMinutes(visit.at, movedDays * 24 * 60) });
-      }
-      await refreshLastVisits(
-        db,
-        own.map((visit) => visit.customerId),
-      );
+      const planned = await plan(db, input);
+      const { overlappedShops, unpriced } = planned.warnings;
+      if (overlappedShops.length + unpriced.length > 0) return planned.warnings;
+      await savePlan(db, planned);
+      return null;
     }),
 
   remove: (shiftId) =>

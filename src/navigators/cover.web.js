@@ -17,5 +17,5 @@ export function Cover({ children }) {
 const styles = StyleSheet.create({
   // The tabs switch `pointer-events` above this, which would otherwise restyle all that is below.
   frame: { flex: 1, pointerEvents: "auto" },
-  covered: { contentVisibility: "hidden" },
+  covered: { visibility: "hidden" },
 });

@@ -140,12 +140,15 @@ test("a shift moved to another shop takes that shop's cutoff and terms, with war
   });
   const gross = async (id, date) => (await payApi.statement(id, date)).statement.gross;
   expect(await gross(shopId, "2027-06-30")).toBe(12_000);
+  const before = allRows("revision");
   expect(
-    (await shiftApi.warningsFor(shiftInput(other, "2027-07-01", "07:00-09:00"))).overlappedShops,
+    (await shiftApi.saveUnlessWarned(shiftInput(other, "2027-07-01", "07:00-09:00")))
+      .overlappedShops,
   ).toEqual(["Club Ran"]);
 
   const moved = { ...shift, shopId: other };
-  expect((await shiftApi.warningsFor(moved)).unpriced).toMatchObject([{ label: "送り" }]);
+  expect((await shiftApi.saveUnlessWarned(moved)).unpriced).toMatchObject([{ label: "送り" }]);
+  expect(allRows("revision")).toEqual(before);
   await shiftApi.save(moved);
   expect([await gross(shopId, "2027-06-30"), await gross(other, "2027-07-01")]).toEqual([
     0, 16_000,

@@ -16,12 +16,20 @@ import StripedRow from "../common/StripedRow";
 import { visitRowProps } from "../today/VisitRow";
 
 /** `{ key, row }` for each record. `row()` words it, which only those on screen need. */
-function recordsBehind({ shiftIds, visitIds, entryIds, unit, deductionId }, input, open) {
-  const ids = new Set([shiftIds, visitIds, entryIds].flat());
-  const listed = (records, rowOf) =>
+function recordsBehind(line, input, open) {
+  const { unit, deductionId } = line;
+  const ids = {
+    shift: new Set(line.shiftIds),
+    visit: new Set(line.visitIds),
+    entry: new Set(line.entryIds),
+  };
+  const listed = (kind, records, rowOf) =>
     records
-      .filter(({ id }) => ids.has(id))
-      .map((record) => ({ key: record.id, row: () => rowOf(record) }));
+      .filter(({ id }) => ids[kind].has(id))
+      .map((record) => ({
+        key: `${kind}:${record.id}`,
+        row: () => ({ ...rowOf(record), onPress: () => open[kind](record.id) }),
+      }));
 
   function shiftFigure(shift) {
     const ownPrice = shift.uses.find((use) => use.deductionId === deductionId)?.yen ?? null;
@@ -33,23 +41,20 @@ function recordsBehind({ shiftIds, visitIds, entryIds, unit, deductionId }, inpu
   }
 
   return [
-    ...listed(input.shifts, (shift) => ({
+    ...listed("shift", input.shifts, (shift) => ({
       title: formatDate(shift.businessDate),
       details: [formatShiftTimes(shift), shiftNotes(shift)],
       figure: shiftFigure(shift),
-      onPress: () => open.shift(shift.id),
     })),
     ...input.shifts.flatMap((shift) =>
-      listed(shift.visits, (visit) => ({
-        ...visitRowProps(visit, input.terms.backs, formatDate(shift.businessDate)),
-        onPress: () => open.visit(visit.id),
-      })),
+      listed("visit", shift.visits, (visit) =>
+        visitRowProps(visit, input.terms.backs, formatDate(shift.businessDate)),
+      ),
     ),
-    ...listed(input.entries, (entry) => ({
+    ...listed("entry", input.entries, (entry) => ({
       title: entryName(entry),
       details: [formatDate(entry.date)],
       figure: formatYen(entry.yen),
-      onPress: () => open.entry(entry.id),
     })),
   ];
 }

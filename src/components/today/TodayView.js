@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { MoonStar, Plus } from "../../assets/icons";
 import { formatDate, formatPeriod, formatYen, joinParts } from "../../helpers/format";
+import { todayQuery } from "../../hooks/today/useToday";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
@@ -28,7 +29,7 @@ export default memo(function TodayView({ shop, shops, today }) {
   );
   return (
     <Body footer={footer}>
-      {shops.length > 1 && <ShopBar shops={shops} shop={shop} />}
+      {shops.length > 1 && <ShopBar shops={shops} shop={shop} queryFor={todayQuery} />}
       <Hero
         icon={MoonStar}
         above={t("today.businessDay", { date: formatDate(date) })}

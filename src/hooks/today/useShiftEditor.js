@@ -27,13 +27,12 @@ export default function useShiftEditor({ shops, shop, saved, usual, likeliest, v
     versions.flatMap(({ terms }) => perUseItems(terms)),
   );
 
-  async function acceptsWarnings(values) {
-    const { overlappedShops, unpriced } = await shiftApi.warningsFor(values);
+  function accepts({ overlappedShops, unpriced }) {
     const warnings = [
       overlappedShops.length > 0 && t("shift.overlapsShop", { shops: joinList(overlappedShops) }),
       unpriced.length > 0 && t("shift.unpriced", { items: itemList(unpriced) }),
     ].filter(Boolean);
-    if (warnings.length === 0) return true;
+
     return confirm({
       title: t("shift.saveAnyway"),
       message: warnings.join("\n\n"),
@@ -54,7 +53,10 @@ export default function useShiftEditor({ shops, shop, saved, usual, likeliest, v
       rate: textOf(saved?.rate),
       uses: usesAsRows(everyItem, saved?.uses ?? []),
     },
-    save: async (values) => (await acceptsWarnings(values)) && shiftApi.save(values),
+    async save(values) {
+      const warnings = await shiftApi.saveUnlessWarned(values);
+      return !warnings || ((await accepts(warnings)) && shiftApi.save(values));
+    },
     remove: saved ? () => shiftApi.remove(id) : null,
     removeQuestion: {
       title: t("shift.deleteTitle"),

@@ -8,6 +8,7 @@ import ShopBar from "../../components/shop/ShopBar";
 import { EARLIEST_DATE, LATEST_DATE } from "../../constants/limits";
 import { addDays } from "../../domain/calendar";
 import { formatPeriod } from "../../helpers/format";
+import { statementQuery } from "../../hooks/pay/queries";
 import { closingYearOf } from "../../hooks/pay/useDestinations";
 import useStatement from "../../hooks/pay/useStatement";
 import useShops from "../../hooks/shop/useShops";
@@ -15,7 +16,8 @@ import useShops from "../../hooks/shop/useShops";
 export default function PayScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { shop, shops } = useShops();
-  const query = useStatement(shop.id, route.params?.date ?? null);
+  const shown = route.params?.date ?? null;
+  const query = useStatement(shop.id, shown);
   const to = (date) =>
     date >= EARLIEST_DATE && date <= LATEST_DATE ? () => navigation.setParams({ date }) : null;
   const history = query.data && {
@@ -31,7 +33,9 @@ export default function PayScreen({ navigation, route }) {
   return (
     <Screen title={t("tabs.Pay")} action={history}>
       <Body>
-        {shops.length > 1 && <ShopBar shops={shops} shop={shop} />}
+        {shops.length > 1 && (
+          <ShopBar shops={shops} shop={shop} queryFor={(id) => statementQuery(id, shown)} />
+        )}
         <Loaded query={query}>
           {(view) => (
             <>
