@@ -13,7 +13,7 @@ async function seriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/g, "")}`);
 }
 
-/** Text that leaves the screen or its control, and controls too small for a thumb. */
+/** Text that leaves the screen or its control, figures cut off in a field, and controls too small for a thumb. */
 function layoutFaults(fontScale) {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
@@ -44,7 +44,11 @@ function layoutFaults(fontScale) {
     const { width, height } = each.getBoundingClientRect();
     return Math.min(width, height) < 43.5;
   });
+  const cutOff = shown("input[inputmode=numeric]").filter(
+    (each) => each.scrollWidth > each.clientWidth,
+  );
   return [
+    ...cutOff.map((each) => `cut off: ${each.value}`),
     ...clipped.map((each) => `clipped: ${each.textContent}`),
     ...small.map((each) => `small: ${each.ariaLabel ?? each.textContent}`),
   ];

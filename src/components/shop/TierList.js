@@ -17,7 +17,9 @@ export default function TierList({ name, title, from, pay: { key, ...pay }, skip
         const index = position + skip;
         const inputs = (
           <View style={layout.wrap}>
-            <FormText half name={`${name}.${index}.min`} {...from} />
+            <View style={[layout.half, from.kind === "yen" && ROOM_FOR_MILLIONS]}>
+              <FormText name={`${name}.${index}.min`} {...from} />
+            </View>
             <FormText half name={`${name}.${index}.${key}`} {...pay} />
           </View>
         );
@@ -38,3 +40,5 @@ export default function TierList({ name, title, from, pay: { key, ...pay }, skip
     </>
   );
 }
+
+const ROOM_FOR_MILLIONS = { flexBasis: 136 };
