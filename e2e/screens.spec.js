@@ -14,6 +14,7 @@ test("a tab shows a write at once, however soon she opens it", async ({ app, pag
   await app.expectRows({ Gross: 15_000 });
   await app.tab("Today");
   await app.tap("Clock in");
+  await expect(app.button("Clock out")).toBeEnabled();
   await app.setTime("2027-06-03T22:00");
   await app.tap("Clock out");
   await app.dialog.tap("Skip");
@@ -103,4 +104,24 @@ test("the customer list draws only a screenful while another screen covers it", 
   const rows = page.getByRole("button", { name: /No visits yet|Last seen|days?$|today$/ });
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(25);
+});
+
+test("a sheet can be closed by its backdrop, and one that is sliding away doesn't close the next", async ({
+  app,
+  page,
+}) => {
+  await app.seed(oneNight);
+  await app.tab("Settings");
+  const sheet = page.getByRole("dialog");
+  await app.row("Add shop").click();
+  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+  await app.dialog.tap("Close");
+  await app.row("Add shop").dispatchEvent("click");
+  await page.waitForTimeout(1500);
+  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.click(195, 100);
+  await expect(sheet).toHaveCount(0);
+  await app.row("Add shop").click();
+  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
 });

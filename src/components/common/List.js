@@ -5,7 +5,7 @@ import { GUTTER } from "../../assets/theme";
 // Keeping the visible position would make a search's results jump.
 const FROM_THE_TOP = { disabled: true };
 
-// By default the first screen is laid out two rows at a time, in six passes.
+// By default the first screen is laid out two rows at a time.
 const A_SCREENFUL = { initialDrawBatchSize: 10 };
 
 export default function List(props) {

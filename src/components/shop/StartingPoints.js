@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import { useTranslation } from "react-i18next";
 import { STARTING_POINTS, withStartingPoint } from "../../domain/shop/startingPoints";
 import useReshape from "../../hooks/shop/useReshape";

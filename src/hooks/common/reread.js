@@ -13,12 +13,11 @@ let catchUp;
 export function rereadAfterWrite(client) {
   // A closed screen must not open on the figures from before the write.
   client.removeQueries({ type: "inactive" });
+  client.invalidateQueries({ refetchType: "none" });
 
-  // Listed now, since closing an editor brings a far screen near without reading it.
-  const far = client.getQueryCache().findAll({ predicate: isFar });
   clearTimeout(catchUp);
   catchUp = setTimeout(
-    () => client.refetchQueries({ type: "active", predicate: (query) => far.includes(query) }),
+    () => client.refetchQueries({ type: "active", predicate: ({ state }) => state.isInvalidated }),
     PAUSE_MS,
   );
   return rereadNear(client);

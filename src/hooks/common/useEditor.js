@@ -12,7 +12,8 @@ export default function useEditor({ remove, removeQuestion, ...options }) {
   const editor = useCheckedForm({
     onSaved() {
       finished.current = true;
-      if (navigation.canGoBack()) navigation.goBack();
+      // She may have left while it saved.
+      if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
     },
     ...options,
   });

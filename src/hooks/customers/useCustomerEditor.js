@@ -1,6 +1,5 @@
 import { customerApi } from "../../api/customerApi";
 import { customerFormSchema } from "../../domain/customers";
-
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
 import useNewId from "../common/useNewId";

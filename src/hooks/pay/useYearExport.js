@@ -17,6 +17,8 @@ export function useYearReadAhead(shops, isPro) {
 
 export default function useYearExport(year, shopIds) {
   const query = useRecords(yearQuery(year, shopIds));
+  // A tax return is for last year.
+  useReadAhead([yearQuery(year - 1, shopIds)]);
   const [shareCsv, isSharing] = useSlowAction(() => exportApi.shareCsv(year, shopIds, t), {
     failure: "shareFailed",
     reread: false,
