@@ -4,6 +4,7 @@ import { refusalOf } from "../../domain/errors";
 import { refusalText } from "../../helpers/errorText";
 import { toastError } from "../../helpers/toast";
 import useUpgrade from "../settings/useUpgrade";
+import { whileBusy } from "./busy";
 import { rereadAfterWrite } from "./reread";
 
 /**
@@ -36,5 +37,5 @@ export default function useAction(
 
   const latest = useRef(run);
   useLayoutEffect(() => void (latest.current = run));
-  return useCallback((...args) => latest.current(...args), []);
+  return useCallback((...args) => whileBusy(() => latest.current(...args)), []);
 }

@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { whenNotBusy } from "../../hooks/common/busy";
 import useIsCurrent from "../../hooks/common/useIsCurrent";
 import useShops from "../../hooks/shop/useShops";
 
@@ -12,9 +13,9 @@ export default function DrawnAhead({ delay, children }) {
   const [drawnFor, setDrawnFor] = useState(null);
   if (useIsCurrent() && drawnFor !== subject) setDrawnFor(subject);
 
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDrawnFor(subject)), delay);
-    return () => clearTimeout(timer);
-  }, [subject, delay]);
+  useEffect(
+    () => whenNotBusy(delay, () => startTransition(() => setDrawnFor(subject))),
+    [subject, delay],
+  );
   return drawnFor === subject && children;
 }
