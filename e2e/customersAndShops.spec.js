@@ -12,6 +12,20 @@ async function addCustomer(app, fields) {
   await app.save();
 }
 
+test("a customer's main designation comes with a pick, and goes when she types another name", async ({
+  app,
+}) => {
+  const chosen = app.page.getByRole("radio", { checked: true });
+  await app.addVisit({ Customer: "Tanaka" }, () => app.choose("Main"));
+
+  await app.tap("Add visit");
+  await app.fill({ Customer: "tana" });
+  await app.toggle("Tanaka");
+  await expect(chosen).toHaveText("Main");
+  await app.fill({ Customer: "Suzuki" });
+  await expect(chosen).toHaveText("No designation");
+});
+
 test("a customer is added, found, and deleted with the visit kept", async ({ app }) => {
   await addCustomer(app, {
     "Name or nickname": "タナカ",

@@ -5,7 +5,7 @@ import { addDays } from "../domain/calendar";
 import { customerSchema, foldForSearch, upcomingBirthdays } from "../domain/customers";
 import { Refusal } from "../domain/errors";
 import { check } from "../domain/input/stored";
-import { readCustomer, saveCustomer } from "./records/customers";
+import { matching, readCustomer, saveCustomer } from "./records/customers";
 import { findRecord, readRecord } from "./records/save";
 import { readSettings } from "./records/settings";
 import { todayAt } from "./records/shops";
@@ -28,11 +28,6 @@ const readRows = (db, condition, limit, offset = 0) =>
     .offset(offset);
 
 const unseenSince = (since) => and(LISTED, lte(customers.lastVisitOn, since));
-
-// `instr` has no wildcards, so % and _ are ordinary characters. Unlike LISTED, this `not` keeps
-// SQLite off the index: reading the table straight through takes a third of the time.
-const matching = (folded) =>
-  sql`not ${customers.deleted} and instr(${customers.searchText}, ${folded}) > 0`;
 
 export const customerApi = {
   /** A page of those who match `query`, or else were last seen by `notSeenSince`, latest visit first. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { database } from "../db/database";
 import { customers, shifts, visits } from "../db/schema";
 import { clockOf } from "../domain/calendar";
@@ -8,6 +8,7 @@ import { byStart, momentOnBusinessDay, visitMomentIn } from "../domain/shifts/ti
 import { now } from "../services/clock";
 import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
+import { readMatches, readRecentCustomers } from "./records/customerPicks";
 import { refreshLastVisits, saveCustomer } from "./records/customers";
 import { deleteRecord, findRecord, readRecord, saveRecord } from "./records/save";
 import { openShift } from "./records/shifts";
@@ -15,7 +16,6 @@ import { readShop, termsOn, todayAt } from "./records/shops";
 
 const VISIT = visitSchema(stored);
 const DRINKS = VISIT.pick({ drinks: true });
-const RECENT_CUSTOMERS = 8;
 
 /** A visit's place is a shift (`shiftId`), or a business day (`shopId`, `date`) that may have none. */
 async function findShift(db, { shiftId, shopId, date }) {
@@ -34,32 +34,12 @@ async function openShiftAt(db, { shopId, date }, clock) {
 
 /** A name typed but not picked means the customer of that name, or else a new one. */
 async function customerNamed(db, name) {
-  const known = await db
-    .select({ id: customers.id })
-    .from(customers)
-    .where(eq(customers.name, name))
-    .orderBy(desc(customers.lastVisitOn))
-    .limit(1)
-    .get();
-  if (known) return known.id;
+  const { named } = await readMatches(db, name);
+  if (named) return named.id;
   const id = newId();
   await saveCustomer(db, null, { id, name, birthday: null, memo: "" });
   return id;
 }
-
-const readRecentCustomers = (db) =>
-  db
-    .select({
-      id: customers.id,
-      name: customers.name,
-      lastDesignation: sql.raw(
-        "(select designation from visits v where v.customer_id = customers.id order by v.at desc limit 1)",
-      ),
-    })
-    .from(customers)
-    .where(and(eq(customers.deleted, false), isNotNull(customers.lastVisitOn)))
-    .orderBy(desc(customers.lastVisitOn))
-    .limit(RECENT_CUSTOMERS);
 
 const changeVisit = (visitId, work) =>
   database.write(async (db) => {
@@ -86,6 +66,8 @@ export const visitApi = {
         recentCustomers: await readRecentCustomers(db),
       };
     }),
+
+  customersFor: (typedName) => database.read((db) => readMatches(db, typedName)),
 
   /** The editor chooses the id, so a second tap on Save finds the visit already there. */
   save: (place, input) =>

@@ -14,6 +14,7 @@ import { customerApi } from "../customerApi";
 import { draftApi } from "../draftApi";
 import { payApi } from "../payApi";
 import { settingsApi } from "../settingsApi";
+import { visitApi } from "../visitApi";
 
 let shopId;
 const addCustomer = (id, more) =>
@@ -110,5 +111,51 @@ describe("Improve", () => {
     setPro(false);
     await expect(draftApi.improve("golf")).rejects.toEqual(refusal("proRequired"));
     expect(polishService.sent).toEqual([]);
+  });
+});
+
+describe("a name typed in the visit editor", () => {
+  test.each([
+    ["田中　太郎", "田中 太郎"],
+    ["田中太郎", "田中 太郎"],
+    ["ｋｅｎ", "Ken"],
+    ["ﾀｶｼ", "タカシ"],
+  ])("%s is the customer %s", async (typed, name) => {
+    await addCustomer("known", { name });
+    expect((await visitApi.customersFor(typed)).named.id).toBe("known");
+    await addVisit({ shopId, date: "2026-12-31" }, { customerName: typed });
+    expect(await customerApi.list({ limit: 9 })).toMatchObject([
+      { name, lastVisitOn: "2026-12-31" },
+    ]);
+  });
+
+  test("in other kana is offered as a match, and else is a new customer", async () => {
+    await addCustomer("タカシ");
+    const { matches, named } = await visitApi.customersFor("たかし");
+    expect([names(matches), named]).toEqual([["タカシ"], undefined]);
+  });
+
+  test("finds its own customer first, however many others were seen since", async () => {
+    await addCustomer("KEN");
+    await addCustomer("Ken");
+    const { id } = await addShift(shopId, "2026-12-30");
+    for (let n = 0; n < 40; n++) await addVisit({ shiftId: id }, { customerName: `Kenji ${n}` });
+    const { matches, named } = await visitApi.customersFor("Ken");
+    expect([names(matches.slice(0, 2)), named.id]).toEqual([["Ken", "KEN"], "Ken"]);
+  });
+
+  test("brings the last designation, as a recent customer does", async () => {
+    await addCustomer("Ken");
+    const [early, late] = [
+      await addShift(shopId, "2026-12-01"),
+      await addShift(shopId, "2026-12-30"),
+    ];
+    await addVisit({ shiftId: late.id }, { customerId: "Ken", designation: "main", clock: 30 });
+    await addVisit({ shiftId: late.id }, { customerId: "Ken", designation: "inStore" });
+    await addVisit({ shiftId: late.id }, { designation: "none", clock: 45 });
+    await addVisit({ shiftId: early.id }, { customerId: "Ken", designation: "none" });
+    const expected = [{ id: "Ken", name: "Ken", lastDesignation: "main" }];
+    expect((await visitApi.customersFor("ke")).matches).toEqual(expected);
+    expect((await visitApi.forEditor({ shiftId: late.id })).recentCustomers).toEqual(expected);
   });
 });

@@ -9,6 +9,11 @@ const LAST_VISIT = sql.raw(
     where v.customer_id = customers.id)`,
 );
 
+// `instr` has no wildcards, so % and _ are ordinary characters. Unlike `= 0`, the `not` keeps
+// SQLite off the index: reading the table straight through takes a third of the time.
+export const matching = (folded) =>
+  sql`not ${customers.deleted} and instr(${customers.searchText}, ${folded}) > 0`;
+
 export async function readCustomer(db, customerId) {
   const customer = await readRecord(db, customers, customerId);
   if (customer.deleted) throw new Refusal("gone");

@@ -2,11 +2,10 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
-import useCustomerMatches from "../../hooks/customers/useCustomerMatches";
+import useCustomerMatches from "../../hooks/today/useCustomerMatches";
 import Chip from "../common/Chip";
 import { FormText } from "../common/FormFields";
 
-const MOST_MATCHES = 6;
 const DIRTY = { shouldDirty: true };
 
 export default function CustomerField({ recent, deleted, onPick }) {
@@ -15,10 +14,9 @@ export default function CustomerField({ recent, deleted, onPick }) {
   const [customerId, typedName] = useWatch({ name: ["customerId", "customerName"] });
   const query = typedName.trim();
   const isSearching = query !== "" && !recent.some(({ id }) => id === customerId);
-  const matches = useCustomerMatches(query, isSearching);
-  const options = isSearching ? (matches ?? []).slice(0, MOST_MATCHES) : recent;
-  const isNew =
-    query !== "" && !customerId && matches && !matches.some(({ name }) => name === query);
+  const found = useCustomerMatches(query, isSearching);
+  const options = isSearching ? (found?.matches ?? []) : recent;
+  const isNew = query !== "" && !customerId && found && !found.named;
 
   function pick(customer) {
     const { id, name } = customer;
@@ -26,6 +24,12 @@ export default function CustomerField({ recent, deleted, onPick }) {
     setValue("customerId", isUndo ? null : id, DIRTY);
     setValue("customerName", isUndo ? "" : name, DIRTY);
     onPick(isUndo ? null : customer);
+  }
+
+  function typeOver() {
+    if (!customerId) return;
+    setValue("customerId", null, DIRTY);
+    onPick(null);
   }
 
   return (
@@ -37,7 +41,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
           deleted && customerId ? t("customers.deleted") : t("visit.customerPlaceholder")
         }
         hint={isNew && t("visit.newCustomer", { name: query })}
-        onChange={() => setValue("customerId", null, DIRTY)}
+        onChange={typeOver}
       />
       {options.length > 0 && (
         <View style={layout.wrap}>

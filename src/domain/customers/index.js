@@ -28,13 +28,14 @@ export const customerFormSchema = customerSchema
     return { ...customer, birthday: monthDay };
   });
 
-/** Text as search sees it: one width, lower case, hiragana for katakana and no spaces. */
+/** One width, lower case and no spaces. */
+const fold = (text) => text.normalize("NFKC").toLowerCase().replace(/\s+/g, "");
+
+// たかし isn't タカシ: she may use the two spellings to tell two customers apart.
+export const isSameName = (a, b) => fold(a) === fold(b);
+
 export const foldForSearch = (text) =>
-  text
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60))
-    .replace(/\s+/g, "");
+  fold(text).replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
 
 // A folded query has no line break, so it can't match across the name and the memo.
 export const searchTextOf = (customer) =>

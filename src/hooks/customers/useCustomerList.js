@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { customerApi } from "../../api/customerApi";
 import { useScreenMeta } from "../common/useRecords";
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 const flatten = ({ pages }) => ({
   shows: pages[0].shows,

@@ -1,12 +1,11 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { customerApi } from "../../api/customerApi";
-import { PAGE_SIZE } from "./useCustomerList";
+import { visitApi } from "../../api/visitApi";
 
-/** The first customers who match a name that she is typing. Undefined until they are read. */
+/** `{ matches, named }` for a name that she is typing. Undefined until it is read. */
 export default function useCustomerMatches(query, enabled) {
   return useQuery({
     queryKey: ["matches", query],
-    queryFn: () => customerApi.list({ query, limit: PAGE_SIZE }),
+    queryFn: () => visitApi.customersFor(query),
     placeholderData: keepPreviousData,
     enabled,
     // The only write under an open editor is its own save, which closes it.
