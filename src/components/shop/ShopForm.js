@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../helpers/format";
 import { versionEndAt } from "../../domain/shop/versions";
@@ -14,6 +15,22 @@ import SampleNight from "./SampleNight";
 import ScopeSheet from "./ScopeSheet";
 import StartingPoints from "./StartingPoints";
 import WithholdingCard from "./WithholdingCard";
+
+const Cards = memo(function Cards({ isNew }) {
+  return (
+    <>
+      <PaySystemCard />
+      {isNew && <StartingPoints />}
+      <DrawnLater>
+        <BacksCard />
+        <DeductionsCard />
+        <PeriodCard />
+        <WithholdingCard />
+        <MoreRulesCard />
+      </DrawnLater>
+    </>
+  );
+});
 
 export default function ShopForm({ shop, startsOn, intro }) {
   const { t } = useTranslation();
@@ -37,15 +54,7 @@ export default function ShopForm({ shop, startsOn, intro }) {
           })}
         />
       )}
-      <PaySystemCard />
-      {!shop && <StartingPoints />}
-      <DrawnLater>
-        <BacksCard />
-        <DeductionsCard />
-        <PeriodCard />
-        <WithholdingCard />
-        <MoreRulesCard />
-      </DrawnLater>
+      <Cards isNew={!shop} />
       {scopeQuestion && <ScopeSheet {...scopeQuestion} />}
     </EditorBody>
   );

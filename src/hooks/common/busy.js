@@ -1,4 +1,4 @@
-// A save is dozens of trips to SQLite, and each waits behind whatever React is drawing. So drawing
+// A save is dozens of trips to SQLite, and each waits behind whatever React is drawing. So work
 // that she hasn't asked for doesn't start during one.
 
 let running = 0;

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { hashKey, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
+import { whenNotBusy } from "./busy";
 
 const PAUSE_MS = 300;
 
@@ -18,16 +19,16 @@ export default function useReadAhead(queries) {
   });
 
   useEffect(() => {
-    let timer;
+    let cancel;
     function readSoon() {
-      clearTimeout(timer);
-      timer = setTimeout(() => read(), PAUSE_MS);
+      cancel?.();
+      cancel = whenNotBusy(PAUSE_MS, () => read());
     }
     readSoon();
     const stops = [
       navigation.addListener("focus", readSoon),
       client.getQueryCache().subscribe(({ type }) => type === "removed" && readSoon()),
-      () => clearTimeout(timer),
+      () => cancel(),
     ];
     return () => stops.forEach((stop) => stop());
   }, [client, navigation, keys]);

@@ -9,7 +9,7 @@ import Hero from "../../components/common/Hero";
 import Loaded from "../../components/common/Loaded";
 import Message from "../../components/common/Message";
 import Screen, { Body } from "../../components/common/Screen";
-import VisitRow from "../../components/today/VisitRow";
+import VisitList from "../../components/today/VisitList";
 import { formatDate, formatShiftTimes, formatYen } from "../../helpers/format";
 import { entryName, shiftNotes } from "../../helpers/recordWords";
 import useOpen from "../../hooks/common/useOpen";
@@ -36,9 +36,7 @@ export default function DayScreen({ navigation: { navigate }, route: { params } 
               details={[shiftNotes(shift)]}
               onPress={() => open.shift(shift.id)}
             />
-            {shift.visits.map((visit) => (
-              <VisitRow key={visit.id} visit={visit} backs={backs} onOpen={open.visit} />
-            ))}
+            <VisitList visits={shift.visits} backs={backs} />
           </View>
           <Button
             kind="outlined"
