@@ -6,7 +6,7 @@ import { Refusal } from "../domain/errors";
 import { check, date as dateSchema, stored } from "../domain/input/stored";
 import { shiftSchema } from "../domain/shifts/schema";
 import { checkLength, resolveTimes, usualTimes } from "../domain/shifts/times";
-import { itemsLeftUnpriced } from "../domain/shop/unpricedItems";
+import { droppedItems } from "../domain/shop/droppedItems";
 import { periodAt } from "../domain/shop/versions";
 import { requireWritable } from "./records/access";
 import { refreshLastVisits } from "./records/customers";
@@ -52,15 +52,17 @@ async function plan(db, input) {
   }
 
   const own = saved ? await readVisitsOf(db, saved.id) : [];
-  const unpriced = await itemsLeftUnpriced(
+  const dropped = droppedItems(
     termsOn(oldShop, (saved ?? shift).businessDate),
     termsOn(shop, shift.businessDate),
-    () => [{ uses: shift.uses, visits: own }],
   );
+  const isInShift = ({ id }) =>
+    shift.uses.some((use) => use.deductionId === id) ||
+    own.some((visit) => visit.items.some((item) => item.backId === id));
   const warnings = {
     overlappedShops: await checkOverlaps(db, shift),
     // That another shop charges other automatic fees is no surprise.
-    unpriced: unpriced.filter((item) => item.logged),
+    unpriced: dropped.filter((item) => item.logged && isInShift(item)),
   };
   const movedDays = saved ? daysBetween(saved.businessDate, fields.businessDate) : 0;
   return { saved, shift, own, movedDays, warnings };

@@ -4,8 +4,8 @@ import { shops } from "../db/schema";
 import { addDays } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
+import { droppedItems } from "../domain/shop/droppedItems";
 import { shopSchema, termsSchema } from "../domain/shop/schema";
-import { itemsLeftUnpriced } from "../domain/shop/unpricedItems";
 import {
   changeTerms,
   correctAround,
@@ -17,7 +17,7 @@ import {
 } from "../domain/shop/versions";
 import { requireWritable } from "./records/access";
 import { saveRecord } from "./records/save";
-import { readShiftsForPay } from "./records/shifts";
+import { isItemInUse } from "./records/shifts";
 import { readPayslipDates, readShop, saveVersions, todayAt } from "./records/shops";
 
 const SHOP = shopSchema(stored);
@@ -34,7 +34,11 @@ function startsOf(shop, startsOn) {
 async function unpricedFrom(db, shop, from, newTerms) {
   const { terms } = versionAt(shop.versions, from);
   const range = { start: from, end: versionEndAt(shop.versions, from) ?? LATEST_DATE };
-  return itemsLeftUnpriced(terms, newTerms, () => readShiftsForPay(db, shop.id, range));
+  const unpriced = [];
+  for (const item of droppedItems(terms, newTerms)) {
+    if (await isItemInUse(db, shop.id, range, item)) unpriced.push(item);
+  }
+  return unpriced;
 }
 
 async function withoutVersion(db, shop, startsOn) {

@@ -62,6 +62,15 @@ test("removing items warns only for the periods that use them, and earlier ones 
   });
 });
 
+test("an item that she never logged is dropped with no warning", async () => {
+  const { id } = await addShift(shopId, "2027-05-10", "20:00-01:00", {
+    uses: [{ deductionId: "bottle-keep", yen: null }],
+  });
+  await addVisit({ shiftId: id }, { items: [{ backId: "main", quantity: 1, amount: 0 }] });
+  const { unpriced } = (await termsApi.choicesFor(shopId, EARLIEST_DATE, RAISE)).at(-1);
+  expect(unpriced.map((item) => item.label)).toEqual(["厚生費"]);
+});
+
 test("a fee that stops being charged by use warns of the uses it drops", async () => {
   const byUse = shopInput({ terms: { deductions: [{ ...WELFARE, kind: "perUse" }] } });
   await termsApi.save(shopId, EARLIEST_DATE, byUse, "correction");
