@@ -9,7 +9,7 @@ import { now } from "../services/clock";
 import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
 import { readMatches, readRecentCustomers } from "./records/customerPicks";
-import { refreshLastVisits, saveCustomer } from "./records/customers";
+import { noteVisitOn, refreshLastVisits, saveCustomer } from "./records/customers";
 import { deleteRecord, findRecord, readRecord, saveRecord } from "./records/save";
 import { openShift } from "./records/shifts";
 import { readShop, termsOn, todayAt } from "./records/shops";
@@ -87,7 +87,9 @@ export const visitApi = {
         items: visit.items.filter((item) => item.quantity + item.amount > 0),
         at: saved && clockOf(saved.at) === clock ? saved.at : visitMomentIn(shift, clock),
       });
-      await refreshLastVisits(db, [saved?.customerId, customerId]);
+      if (customerId === saved?.customerId) return;
+      await refreshLastVisits(db, [saved?.customerId]);
+      if (customerId) await noteVisitOn(db, customerId, shift.businessDate);
     }),
 
   addDrink: (visitId) =>

@@ -1,4 +1,4 @@
-import { inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, lt, or, sql } from "drizzle-orm";
 import { customers } from "../../db/schema";
 import { searchTextOf } from "../../domain/customers";
 import { Refusal } from "../../domain/errors";
@@ -29,7 +29,19 @@ export const saveCustomer = (db, saved, customer) =>
 
 export const refreshEveryLastVisit = (db) => db.update(customers).set({ lastVisitOn: LAST_VISIT });
 
-/** Call after any write that adds, removes or moves a visit of these customers. */
+/** Call after giving a customer a visit. Unlike a refresh, it doesn't read all their others. */
+export const noteVisitOn = (db, customerId, date) =>
+  db
+    .update(customers)
+    .set({ lastVisitOn: date })
+    .where(
+      and(
+        eq(customers.id, customerId),
+        or(isNull(customers.lastVisitOn), lt(customers.lastVisitOn, date)),
+      ),
+    );
+
+/** Call after any write that removes or moves a visit of these customers. */
 export async function refreshLastVisits(db, customerIds) {
   const ids = [...new Set(customerIds.filter(Boolean))];
   if (ids.length > 0) await refreshEveryLastVisit(db).where(inArray(customers.id, ids));
