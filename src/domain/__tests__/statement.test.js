@@ -120,6 +120,14 @@ describe("line by line", () => {
     });
   });
 
+  test("an advance that only the payslip has stands in a row of its own", () => {
+    const { rows, unexplained } = compare({ actualPaid: 169_580, figures: { advances: 10_000 } });
+    expect(rows.filter((row) => row.difference)).toMatchObject([
+      { key: "advances", mine: 0, theirs: 10_000 },
+    ]);
+    expect(unexplained).toBe(0);
+  });
+
   test("her own figures typed back leave nothing to explain", () => {
     for (const each of generated) {
       const statement = buildStatement(each);

@@ -26,7 +26,7 @@ function rowsOf(rules, statement) {
     { key: "gross", unit: "yen", mine: statement.gross },
     ...lineRows(["deduction", "fine", "charge"], "yen", "amount"),
     { key: "withheld", unit: "yen", mine: statement.withheld },
-    ...(statement.advances > 0 ? [{ key: "advances", unit: "yen", mine: statement.advances }] : []),
+    { key: "advances", unit: "yen", mine: statement.advances },
   ];
 }
 
