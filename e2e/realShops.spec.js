@@ -62,6 +62,28 @@ test.describe(() => {
     });
   });
 
+  test("real shop: a drink back that is a percentage follows the drinks' price", async ({
+    app,
+  }) => {
+    await app.tap("Percentages and tiers for the four backs");
+    await app.within("Drinks").fill({ "% of the price": 20 });
+    await app.setUpShop();
+    await app.addVisit({ Customer: "Tanaka" }, async () => {
+      await app.tap("Drinks: one more");
+      await app.tap("Save");
+      await expect(app.text("Enter the price")).toBeVisible();
+      await app.fill({ "Drinks: total price": 1500 });
+    });
+    const estimate = app.group("Today's estimate");
+    await expect(estimate).toContainText("¥300");
+    await expect(app.button("One more drink for Tanaka")).toHaveCount(0);
+
+    await app.row("Tanaka").click();
+    await app.tap("Drinks: one less");
+    await app.save();
+    await expect(estimate).toContainText("¥0");
+  });
+
   test("real shop: standby-2h", async ({ app }) => {
     await app.tap("More pay rules");
     await app.fill({ "Standby rate": 2000 });

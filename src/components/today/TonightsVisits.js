@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { needsPrice } from "../../domain/shifts/forms";
 import useAddDrink from "../../hooks/today/useAddDrink";
 import Card from "../common/Card";
 import VisitList from "./VisitList";
@@ -7,6 +8,8 @@ import VisitList from "./VisitList";
 export default function TonightsVisits({ shifts, backs, readOnly }) {
   const { t } = useTranslation();
   const addDrink = useAddDrink();
+  // One tap can't say what the drink cost.
+  const isOneTap = !readOnly && !backs.some((back) => back.id === "drink" && needsPrice(back));
   // The table that she is at now comes first.
   const visits = shifts.flatMap((shift) => shift.visits).reverse();
 
@@ -14,7 +17,7 @@ export default function TonightsVisits({ shifts, backs, readOnly }) {
     <Card title={t("today.visits")} hint={visits.length === 0 && t("today.noVisits")}>
       {visits.length > 0 && (
         <View>
-          <VisitList visits={visits} backs={backs} onDrink={readOnly ? null : addDrink} />
+          <VisitList visits={visits} backs={backs} onDrink={isOneTap ? addDrink : null} />
         </View>
       )}
     </Card>

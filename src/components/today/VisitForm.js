@@ -7,10 +7,10 @@ import useVisitEditor from "../../hooks/today/useVisitEditor";
 import Card from "../common/Card";
 import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
-import { FormChoice, FormPicker, FormStepper, FormText, FormToggle } from "../common/FormFields";
+import { FormChoice, FormPicker, FormText, FormToggle } from "../common/FormFields";
 import Notice from "../common/Notice";
 import CustomerField from "./CustomerField";
-import ItemFields from "./ItemFields";
+import ItemFields, { CountStepper } from "./ItemFields";
 
 export default function VisitForm({ place, visit }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export default function VisitForm({ place, visit }) {
           placeholder="0"
           hint={t("visit.salesHint")}
         />
-        <FormStepper name="drinks" label={t("backs.drink")} />
+        <CountStepper backId="drink" name="drinks" label={t("backs.drink")} />
         <DrawnLater>
           <ItemFields backs={visit.backs} />
         </DrawnLater>

@@ -36,14 +36,19 @@ export function itemsAsRows(backs, items) {
 export const needsPrice = (back) =>
   back.rateBp > 0 && !["main", "inStore", "douhan"].includes(back.id);
 
+/** How many of an item a visit has, from its values or its form. Drinks have a field of their own. */
+export const countOf = ({ backId, quantity }, drinks) =>
+  Number(quantity) + (backId === "drink" ? Number(drinks) : 0);
+
 const TYPED_VISIT = visitSchema(typed);
 
 export const visitFormSchema = (backs) =>
-  TYPED_VISIT.superRefine(({ items }, context) => {
-    items.forEach(({ backId, quantity, amount }, index) => {
-      const back = backs.find(({ id }) => id === backId);
+  TYPED_VISIT.superRefine(({ items, drinks }, context) => {
+    items.forEach((item, index) => {
+      const back = backs.find(({ id }) => id === item.backId);
+      const isUnpriced = countOf(item, drinks) > 0 && item.amount === 0;
       // With no price it would pay nothing, and she wouldn't notice until pay day.
-      if (back && needsPrice(back) && back.yen === 0 && quantity > 0 && amount === 0) {
+      if (back && needsPrice(back) && back.yen === 0 && isUnpriced) {
         context.addIssue({
           code: "custom",
           message: "priceNeeded",
