@@ -5,7 +5,7 @@ import { addDays } from "../domain/calendar";
 import { customerSchema, foldForSearch, upcomingBirthdays } from "../domain/customers";
 import { Refusal } from "../domain/errors";
 import { check } from "../domain/input/stored";
-import { matching, readCustomer, saveCustomer } from "./records/customers";
+import { LISTED, matching, readCustomer, saveCustomer } from "./records/customers";
 import { findRecord, readRecord } from "./records/save";
 import { readSettings } from "./records/settings";
 import { todayAt } from "./records/shops";
@@ -16,7 +16,6 @@ const ROW = {
   birthday: customers.birthday,
   lastVisitOn: customers.lastVisitOn,
 };
-const LISTED = eq(customers.deleted, false);
 
 const readRows = (db, condition, limit, offset = 0) =>
   db

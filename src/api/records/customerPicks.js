@@ -1,7 +1,7 @@
 import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
 import { customers } from "../../db/schema";
 import { foldForSearch, isSameName, searchTextOf } from "../../domain/customers";
-import { matching } from "./customers";
+import { LISTED, matching } from "./customers";
 
 // The customers that the visit editor offers.
 
@@ -25,7 +25,7 @@ const readPicks = (db, condition, limit, firstIf = []) =>
     .limit(limit);
 
 export const readRecentCustomers = (db) =>
-  readPicks(db, and(eq(customers.deleted, false), isNotNull(customers.lastVisitOn)), MOST_RECENT);
+  readPicks(db, and(LISTED, isNotNull(customers.lastVisitOn)), MOST_RECENT);
 
 /** Those who match a typed `name`, and the one of them, if any, who is `named` that. */
 export async function readMatches(db, name) {

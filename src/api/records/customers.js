@@ -9,7 +9,9 @@ const LAST_VISIT = sql.raw(
     where v.customer_id = customers.id)`,
 );
 
-// `instr` has no wildcards, so % and _ are ordinary characters. Unlike `= 0`, the `not` keeps
+export const LISTED = eq(customers.deleted, false);
+
+// `instr` has no wildcards, so % and _ are ordinary characters. Unlike LISTED, this `not` keeps
 // SQLite off the index: reading the table straight through takes a third of the time.
 export const matching = (folded) =>
   sql`not ${customers.deleted} and instr(${customers.searchText}, ${folded}) > 0`;

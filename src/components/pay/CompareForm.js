@@ -6,10 +6,11 @@ import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { comparisonWords } from "../../helpers/differenceWords";
 import { formatPeriod, formatYen, withSign } from "../../helpers/format";
-import useAfterPaint from "../../hooks/common/useAfterPaint";
+import useFirstRows from "../../hooks/common/useFirstRows";
 import useComparison from "../../hooks/pay/useComparison";
 import Card, { Hint } from "../common/Card";
 import Chip from "../common/Chip";
+import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
 import FigureRow from "../common/FigureRow";
 import { FormChoice, FormText } from "../common/FormFields";
@@ -83,7 +84,7 @@ export default function CompareForm({ view }) {
   const { rows, unexplained, aboveStatutory } = editor.compare(
     useWatch({ control: editor.form.control }),
   );
-  const isWhole = useAfterPaint(true);
+  const drawnRows = useFirstRows(rows, ROWS_ABOVE_FOLD);
   const taxIsTyped = rows.some((row) => row.key === "withheld" && row.theirs !== null);
 
   const summary = unexplained !== null && (
@@ -102,14 +103,16 @@ export default function CompareForm({ view }) {
           label={t("pay.actualPaid")}
           hint={t("compare.mine", { figure: formatYen(view.statement.due) })}
         />
-        {rows.slice(0, isWhole ? rows.length : ROWS_ABOVE_FOLD).map((row, index) => (
+        {drawnRows.map((row, index) => (
           <FigureField key={row.key} index={index} unit={row.unit} {...comparisonWords(row)} />
         ))}
         {taxIsTyped && aboveStatutory > 0 && (
           <Notice text={t("tax.aboveStatutory", { amount: formatYen(aboveStatutory) })} />
         )}
       </Card>
-      {isWhole && <ExtraLines />}
+      <DrawnLater>
+        <ExtraLines />
+      </DrawnLater>
     </EditorBody>
   );
 }

@@ -1,4 +1,4 @@
-import useAfterPaint from "../../hooks/common/useAfterPaint";
+import useFirstRows from "../../hooks/common/useFirstRows";
 import useOpen from "../../hooks/common/useOpen";
 import VisitRow from "./VisitRow";
 
@@ -6,10 +6,7 @@ const ROWS_ABOVE_FOLD = 10;
 
 export default function VisitList({ visits, backs, onDrink }) {
   const open = useOpen();
-  const isWhole = useAfterPaint(true);
-  return visits
-    .slice(0, isWhole ? visits.length : ROWS_ABOVE_FOLD)
-    .map((visit) => (
-      <VisitRow key={visit.id} visit={visit} backs={backs} onOpen={open.visit} onDrink={onDrink} />
-    ));
+  return useFirstRows(visits, ROWS_ABOVE_FOLD).map((visit) => (
+    <VisitRow key={visit.id} visit={visit} backs={backs} onOpen={open.visit} onDrink={onDrink} />
+  ));
 }
