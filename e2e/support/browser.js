@@ -2,7 +2,7 @@ import { chromium } from "@playwright/test";
 import { launchOptions } from "../../scripts/find-browser.js";
 
 // Not the port of `npm start`, so that both can run at once.
-export const PORT = "8418";
+export const PORT = process.env.TEST_PORT ?? "8418";
 export const BASE_URL = `http://127.0.0.1:${PORT}`;
 
 export const PHONE = {

@@ -2,7 +2,10 @@ import { expect } from "@playwright/test";
 import { createInstance } from "i18next";
 import en from "../../src/locales/en/index.js";
 import ja from "../../src/locales/ja/index.js";
-import { backupOf, RECOVERY_CODE, recordsOf } from "../../test/history.js";
+import backupSteps from "./steps/backup.js";
+import nightSteps from "./steps/night.js";
+import shopSteps from "./steps/shop.js";
+import visitSteps from "./steps/visit.js";
 
 const i18n = createInstance();
 await i18n.init({
@@ -81,56 +84,6 @@ export function drive(page, language = "en") {
       await expect(app.button(t("common.save"))).toHaveCount(0);
     },
 
-    async setUpShop(rate = 3000, name = "Club Ran") {
-      await app.fill({ [t("shop.name")]: name, [t("shop.rate.hour")]: rate });
-      await app.save();
-    },
-
-    /** From Pay. `more` fills in the rest of the editor. */
-    async addShift(date, start, end, more) {
-      await app.tap(t("shift.add"));
-      await app.fill({
-        [t("shift.businessDay")]: date,
-        [t("shift.start")]: start,
-        [t("shift.end")]: end,
-      });
-      await more?.();
-      await app.save();
-    },
-
-    async addVisit(values = {}, more = undefined) {
-      await app.tap(t("visit.add"));
-      await app.fill(values);
-      await more?.();
-      await app.save();
-    },
-
-    async pickBackup(bytes) {
-      const chooser = page.waitForEvent("filechooser");
-      await app.row(t("restore.fromFile")).click();
-      await (
-        await chooser
-      ).setFiles({
-        name: "a.paynote",
-        mimeType: "application/octet-stream",
-        buffer: Buffer.from(bytes),
-      });
-    },
-
-    /** From the first-run screen, as far as the backup's date and counts. */
-    async openBackup(bytes, code = RECOVERY_CODE) {
-      await app.tap(t("restore.firstRun"));
-      await app.pickBackup(bytes);
-      await app.fill({ [t("backup.code")]: code });
-      await app.tap(t("restore.open"));
-    },
-
-    async seed(records) {
-      await app.openBackup(await backupOf(recordsOf(records)));
-      await app.tap(t("restore.confirm"));
-      await expect(app.button(t("today.clockIn"))).toBeVisible({ timeout: 100_000 });
-    },
-
     async download(start) {
       const download = page.waitForEvent("download");
       await start();
@@ -152,7 +105,8 @@ export function drive(page, language = "en") {
       }
     },
   };
-  return app;
+  const steps = [backupSteps, nightSteps, shopSteps, visitSteps];
+  return Object.assign(app, ...steps.map((stepsOf) => stepsOf(app)));
 }
 
 /** 20:00–01:00 on each of `days` in a month, for seeding. */

@@ -98,7 +98,7 @@ export async function tour(app, look, { extreme = false } = {}) {
   );
   await app.fill({ [t("pay.actualPaid")]: extreme ? MOST : due - 2000 });
   await at("pay", app.group(t("causes.title")));
-  await peek("line", app.row(t("backs.main")), app.text(t("pay.behind")));
+  await peek("line", app.row(t("backs.main")), app.text(t("statement.behind")));
   await peek(
     "day",
     page.getByRole("button", { name: t("entry.kinds.bonus") }).last(),

@@ -16,7 +16,7 @@ const lessThenRate = (base, less, rateBp) =>
   `${less > 0 ? `(${yen(base)} − ${yen(less)})` : yen(base)} × ${formatPercent(rateBp)}`;
 
 const timeWords = (line) => ({
-  title: t(`pay.lines.${line.unit === "day" ? "dayPay" : line.kind}`),
+  title: t(`statement.lines.${line.unit === "day" ? "dayPay" : line.kind}`),
   sum: `${line.unit === "day" ? t("units.days", { count: line.quantity }) : formatDuration(line.quantity)} × ${yen(line.rate)}`,
 });
 const entryWords = (line) => ({ title: entryName(line), sum: formatDate(line.date) });
@@ -26,14 +26,14 @@ function deductionSum({ charged, count, yen: price, base, rateBp, amount }) {
   const times = t("units.times", { count });
   return count * price === amount
     ? `${times} × ${yen(price)}`
-    : t("pay.lines.ownPrices", { times });
+    : t("statement.lines.ownPrices", { times });
 }
 
 const WORDS = {
   time: timeWords,
   standby: timeWords,
   share: ({ sales, threshold, rateBp }) => ({
-    title: t(threshold > 0 ? "pay.lines.commission" : "pay.lines.split"),
+    title: t(threshold > 0 ? "statement.lines.commission" : "statement.lines.split"),
     sum: lessThenRate(sales, threshold, rateBp),
   }),
   back: (line) => ({
@@ -47,7 +47,7 @@ const WORDS = {
   }),
   deduction: (line) => ({ title: line.label, sum: deductionSum(line) }),
   withholding: ({ base, allowance, rateBp }) => ({
-    title: t("pay.lines.withholding"),
+    title: t("statement.lines.withholding"),
     sum: lessThenRate(base, allowance, rateBp),
   }),
   bonus: entryWords,
@@ -60,7 +60,8 @@ export const lineTitle = (line) => WORDS[line.kind](line).title;
 
 function rowOf(line) {
   const subtracts = TAKEN_OFF.includes(line.kind) || line.kind === "advance";
-  const note = line.outdone > 0 ? t("pay.lines.outdone", { amount: yen(line.outdone) }) : null;
+  const note =
+    line.outdone > 0 ? t("statement.lines.outdone", { amount: yen(line.outdone) }) : null;
   return {
     key: line.key,
     ...WORDS[line.kind](line),
@@ -79,17 +80,17 @@ function totalRow(key, amount, parts, operator) {
 }
 
 function slideRow({ slide, rate }) {
-  const measure = t(`pay.slide.${slide.from}`, {
+  const measure = t(`statement.slide.${slide.from}`, {
     name: t(`shop.slideBy.${slide.by}`),
     measure: formatMeasure(slide.by, slide.measure),
   });
   const tier =
     slide.min === null
-      ? t("pay.slide.base")
-      : t("pay.slide.tier", { min: formatMeasure(slide.by, slide.min) });
+      ? t("statement.slide.base")
+      : t("statement.slide.tier", { min: formatMeasure(slide.by, slide.min) });
   const sum = `${measure} → ${slide.guaranteed ? t("shop.guaranteedRate") : tier}`;
   const line = { visitIds: slide.visitIds };
-  return { key: "slide", title: t("pay.slide.title"), sum, amount: rate, isRate: true, line };
+  return { key: "slide", title: t("statement.slide.title"), sum, amount: rate, isRate: true, line };
 }
 
 /** Rows of `{ key, title, sum, amount }`: a line's, or a total's with its `working`. */

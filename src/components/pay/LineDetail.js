@@ -64,7 +64,7 @@ export default function LineDetail({ view, rowKey }) {
   const { t } = useTranslation();
   const open = useOpen();
   const row = statementRows(view.statement).find(({ key }) => key === rowKey);
-  if (!row) return <Message icon={Wallet} title={t("pay.lineGone")} />;
+  if (!row) return <Message icon={Wallet} title={t("statement.lineGone")} />;
 
   const { title, sum, working, note, amount, line = {} } = row;
   const records = recordsBehind(line, view.input, open);
@@ -74,14 +74,14 @@ export default function LineDetail({ view, rowKey }) {
       {note && <Notice text={note} />}
       {line.roundedOffMinutes > 0 && (
         <Notice
-          text={t("pay.roundedOff", {
+          text={t("statement.roundedOff", {
             unit: view.input.terms.time.roundingMinutes,
             time: formatDuration(line.roundedOffMinutes),
             amount: formatYen(line.roundedOffYen),
           })}
         />
       )}
-      {records.length > 0 && <Caption>{t("pay.behind")}</Caption>}
+      {records.length > 0 && <Caption>{t("statement.behind")}</Caption>}
     </View>
   );
   return (

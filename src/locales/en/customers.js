@@ -72,4 +72,9 @@ export default {
     improving: "Improving…",
     openApp: "Open messaging app",
   },
+  errors: {
+    notABirthday: "Enter a real month and day, or leave both blank.",
+    needsConnection: "Needs connection; your draft is unchanged",
+    polishNotSetUp: "Improve isn't set up in this version of the app. Nothing was sent.",
+  },
 };

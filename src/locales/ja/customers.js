@@ -69,4 +69,9 @@ export default {
     improving: "整えています…",
     openApp: "メッセージアプリへ",
   },
+  errors: {
+    notABirthday: "正しい月と日を入力するか、両方空欄にしてください。",
+    needsConnection: "通信が必要です。下書きは変わっていません",
+    polishNotSetUp: "このアプリでは「整える」が設定されていません。何も送信していません。",
+  },
 };

@@ -7,7 +7,7 @@ import useStatementInFull from "../../hooks/pay/useStatementInFull";
 export default function StatementLineScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t("pay.howWorkedOut")}>
+    <Screen title={t("statement.howWorkedOut")}>
       <Loaded query={useStatementInFull(params)}>
         {(view) => <LineDetail view={view} rowKey={params.rowKey} />}
       </Loaded>

@@ -1,0 +1,36 @@
+export default {
+  causes: {
+    title: "Possible causes",
+    none: "No usual cause fits this amount",
+    noneHint:
+      "You may have an advance or a fee still to log. Otherwise, compare your payslip line by line.",
+    logForgotten: "Log an advance or fee",
+    onlyPossibilities: "These only fit the amount. They don't show that anyone made a mistake.",
+    single: "{{first}} would explain exactly {{amount}}.",
+    pair: "{{first}}, together with {{second}}, would explain exactly {{amount}}.",
+    alsoFits: "So would: {{list}}.",
+    more: "{{count}} more",
+    withholding: "the shop using {{method}}",
+    lowerTier: "the slide tier below ({{rate}})",
+    rounding: "shifts rounded down to {{minutes}} min",
+    missingShift: "the shift of {{date}} left out",
+    missingBonus: "{{name}} left out",
+    missingBack: "{{count}} × {{name}} not counted",
+    extraDeduction: "{{name}} charged {{count}} more times",
+    extraDeduction_one: "{{name}} charged {{count}} more time",
+    missingTime: "{{time}} not counted",
+    missingVisit: "a visit on {{date}} left out",
+    methods: {
+      flat10: "a flat 10% tax",
+      A: "tax method A",
+      B: "tax method B",
+      C: "tax method C",
+      none: "no withholding",
+    },
+    adopt: {
+      withholding: "Set my shop to {{method}}",
+      rounding: "Set my shop to {{minutes}} min rounding",
+    },
+    adopted: "Setting corrected. Other periods you have checked are unchanged.",
+  },
+};

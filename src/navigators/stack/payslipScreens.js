@@ -1,0 +1,4 @@
+import Compare from "../../screens/pay/CompareScreen";
+import YearExport from "../../screens/pay/YearExportScreen";
+
+export default { Compare, YearExport };

@@ -1,0 +1,3 @@
+import Report from "../../screens/pay/ReportScreen";
+
+export default { Report };
