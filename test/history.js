@@ -1,8 +1,9 @@
 import { EARLIEST_DATE } from "../src/constants/limits.js";
-import { FORMAT, sealBackup } from "../src/domain/backup/envelope.js";
+import { sealBackup } from "../src/domain/backup/envelope.js";
 import { payloadWriter } from "../src/domain/backup/payload.js";
 import { RECORDS } from "../src/domain/backup/records.js";
 import { codeOf } from "../src/domain/backup/recoveryCode.js";
+import { FORMAT } from "../src/domain/backup/upgrades.js";
 import { addDays, addMinutes } from "../src/domain/calendar/index.js";
 import { nodeCipher } from "./nodeCipher.js";
 import { randomShift, randomTerms } from "./periods.js";
@@ -40,7 +41,7 @@ export function recordsOf({
   payslips = [],
   drafts = [],
 }) {
-  const { name, cutoffMinutes, ...version } = shopInput(shop);
+  const { cutoffMinutes, ...version } = shopInput(shop);
   const at = "2017-01-01T12:00+09:00";
   const ofShop = (record) => stamped({ shopId: "shop", ...record }, at);
   const blankVisit = {
@@ -52,13 +53,32 @@ export function recordsOf({
     items: [],
     note: "",
   };
-  const blankShift = { shopId: "shop", breakMinutes: 0, standbyMinutes: 0, rate: null, uses: [] };
+  const blankShift = {
+    shopId: "shop",
+    breakMinutes: 0,
+    standbyMinutes: 0,
+    standbySince: null,
+    rate: null,
+    uses: [],
+  };
+  const blankPayslip = {
+    repays: [],
+    accepted: null,
+    skipped: false,
+    takesCarry: true,
+    actualWithheld: null,
+    figures: {},
+    extraLines: [],
+  };
   return {
     settings: [],
-    shops: [stamped({ id: "shop", name, cutoffMinutes }, at)],
+    shops: [stamped({ id: "shop", cutoffMinutes, payslipLabels: [] }, at)],
     termsVersions: [ofShop({ id: "terms", startsOn: EARLIEST_DATE, ...version })],
     customers: customers.map((each) =>
-      stamped({ birthday: null, memo: "", deleted: false, ...each }, at),
+      stamped(
+        { reading: "", draftsUseReading: false, birthday: null, memo: "", deleted: false, ...each },
+        at,
+      ),
     ),
     shifts: shifts.map(({ visits, ...shift }) => stamped({ ...blankShift, ...shift }, shift.start)),
     visits: shifts.flatMap(({ id, start, visits = [] }) =>
@@ -67,8 +87,12 @@ export function recordsOf({
       ),
     ),
     entries: entries.map(ofShop),
-    payslips: payslips.map((each) =>
-      ofShop({ actualWithheld: null, figures: {}, extraLines: [], ...each }),
+    payslips: payslips.map(({ actualPaid = null, ...each }) =>
+      ofShop({
+        ...blankPayslip,
+        payments: actualPaid === null ? [] : [{ date: null, yen: actualPaid }],
+        ...each,
+      }),
     ),
     drafts: drafts.map((each) => stamped(each, at)),
   };

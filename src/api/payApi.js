@@ -4,25 +4,26 @@ import { payslips } from "../db/schema";
 import { check, stored } from "../domain/input/stored";
 import { sumOf } from "../domain/lists";
 import { buildStatement, grossOn, verdictOf } from "../domain/pay";
-import { payslipFields } from "../domain/shifts/schema";
+import { paymentFields } from "../domain/payday/schema";
+import { payslipFields } from "../domain/payslip/schema";
 import { periodAt, sameValue } from "../domain/shop/versions";
 import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
 import { BLANK_PAYSLIP, readPayslips, readPeriodAt, readYear } from "./records/periods";
 import { deleteRecord, saveRecord } from "./records/save";
 import { readShiftsInFull } from "./records/shifts";
-import { readShop, todayAt } from "./records/shops";
+import { nameOn, readShop, todayAt } from "./records/shops";
 
-const PAYSLIP = z.object(payslipFields(stored));
+const PAYSLIP = z.object({ ...paymentFields(stored), ...payslipFields(stored) });
 
 async function readStatement(db, shopId, date, readShifts) {
   const shop = await readShop(db, shopId);
   const today = todayAt(shop);
   const found = await readPeriodAt(db, shop, date ?? today, readShifts);
-  const { id, name, cutoffMinutes } = shop;
+  const { id, cutoffMinutes, payslipLabels } = shop;
   return {
     ...found,
-    shop: { id, name, cutoffMinutes },
+    shop: { id, name: nameOn(shop, found.period.start), cutoffMinutes, payslipLabels },
     today,
     statement: buildStatement(found.input),
   };
@@ -59,11 +60,14 @@ export const payApi = {
     }),
 
   /** Changes the given fields of the payslip of the period that contains `date`. */
-  savePayslip: (shopId, date, changes) =>
+  savePayslip: (shopId, date, { actualPaid, ...changes }) =>
     database.write(async (db) => {
       await requireWritable(db, shopId);
       const period = periodAt((await readShop(db, shopId)).versions, date);
       const [saved] = await readPayslips(db, shopId, period);
+      if (actualPaid !== undefined) {
+        changes.payments = actualPaid === null ? [] : [{ date: null, yen: actualPaid }];
+      }
       const figures = check(PAYSLIP, { ...BLANK_PAYSLIP, ...saved, ...changes });
 
       // A payslip pins its period's dates, so one with nothing left in it goes.

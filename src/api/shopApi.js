@@ -57,10 +57,10 @@ export const shopApi = {
   /** The form chooses the id, so a second tap on Save finds the shop already there. */
   create: (id, input) =>
     database.write(async (db) => {
-      const { name, cutoffMinutes, ...version } = check(SHOP, input);
+      const { cutoffMinutes, ...version } = check(SHOP, input);
       if (await findRecord(db, shops, id)) return;
       if ((await readShopList(db)).length > 0) await requirePro();
-      await saveRecord(db, shops, null, { id, name, cutoffMinutes });
+      await saveRecord(db, shops, null, { id, cutoffMinutes });
       await saveVersions(db, { id, versions: [] }, [{ ...version, startsOn: EARLIEST_DATE }]);
     }),
 

@@ -61,11 +61,10 @@ export const termsApi = {
   /** The ways to save an edit of the version that starts on `startsOn`; none if it is unchanged. */
   choicesFor: (shopId, startsOn, input) =>
     database.read(async (db) => {
-      const change = check(SHOP, input);
+      const { cutoffMinutes, ...change } = check(SHOP, input);
       const shop = await readShop(db, shopId);
       const saved = versionAt(shop.versions, startsOn);
-      if (["paySystem", "cycle", "terms"].every((key) => sameValue(saved[key], change[key])))
-        return [];
+      if (Object.keys(change).every((key) => sameValue(saved[key], change[key]))) return [];
 
       const payslips = await readPayslipDates(db, shopId);
       const choices = [];
@@ -83,7 +82,7 @@ export const termsApi = {
 
   save: (shopId, startsOn, input, scope) =>
     changeShop(shopId, async (db, shop) => {
-      const { name, cutoffMinutes, ...change } = check(SHOP, input);
+      const { cutoffMinutes, ...change } = check(SHOP, input);
       const from = startsOf(shop, startsOn)[scope];
       if (!from) throw new Refusal("invalid");
       const { versions } = changeTerms(
@@ -92,7 +91,7 @@ export const termsApi = {
         change,
         await readPayslipDates(db, shopId),
       );
-      await saveRecord(db, shops, shop, { name, cutoffMinutes });
+      await saveRecord(db, shops, shop, { cutoffMinutes });
       await saveVersions(db, shop, versions);
     }),
 

@@ -3,7 +3,7 @@ import { database } from "../db/database";
 import { customers, shifts, visits } from "../db/schema";
 import { clockOf } from "../domain/calendar";
 import { check, stored } from "../domain/input/stored";
-import { visitSchema } from "../domain/shifts/schema";
+import { visitSchema } from "../domain/shifts/visitSchema";
 import { byStart, momentOnBusinessDay, visitMomentIn } from "../domain/shifts/times";
 import { now } from "../services/clock";
 import { newId } from "../services/random";

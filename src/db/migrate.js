@@ -1,7 +1,5 @@
 import { Refusal } from "../domain/errors";
-import generated from "./migrations/migrations";
-
-const STEPS = Object.values(generated.migrations);
+import { STEPS } from "./upgrades";
 
 export async function inTransaction(sqlite, work) {
   await sqlite.execAsync("begin immediate");
@@ -22,8 +20,9 @@ export async function migrate(sqlite, steps = STEPS) {
   if (version > steps.length) throw new Refusal("databaseNewer");
 
   for (let step = version; step < steps.length; step++) {
-    await inTransaction(sqlite, () =>
-      sqlite.execAsync(`${steps[step]};\npragma user_version = ${step + 1}`),
-    );
+    await inTransaction(sqlite, async () => {
+      await steps[step](sqlite);
+      await sqlite.execAsync(`pragma user_version = ${step + 1}`);
+    });
   }
 }

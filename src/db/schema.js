@@ -9,7 +9,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 
 // Dates and moments are text, and money is whole yen. A column added here needs a migration
-// (`npm run db:generate`) and a place in domain/backup/records.js.
+// (`npm run db:generate`), a place in domain/backup/records.js and a value in upgrades.js.
 
 const json = (name) => text(name, { mode: "json" }).notNull();
 const flag = (name) => integer(name, { mode: "boolean" }).notNull();
@@ -32,11 +32,15 @@ export const settings = sqliteTable("settings", {
   id: text("id").primaryKey(),
   language: text("language").notNull(),
   dormantDays: integer("dormant_days").notNull(),
+  ownName: text("own_name").notNull().default(""),
 });
 
 export const shops = sqliteTable(
   "shops",
-  record({ name: text("name").notNull(), cutoffMinutes: integer("cutoff_minutes").notNull() }),
+  record({
+    cutoffMinutes: integer("cutoff_minutes").notNull(),
+    payslipLabels: json("payslip_labels").default([]),
+  }),
 );
 
 export const termsVersions = sqliteTable(
@@ -44,8 +48,12 @@ export const termsVersions = sqliteTable(
   record({
     shopId: childOf("shop_id", shops),
     startsOn: text("starts_on").notNull(),
+    // Dated, so that a move to another shop leaves the old name on the old statements.
+    name: text("name").notNull().default(""),
+    address: text("address").notNull().default(""),
     paySystem: text("pay_system").notNull(),
     cycle: json("cycle"),
+    payDays: json("pay_days").default([]),
     terms: json("terms"),
   }),
   (table) => [uniqueIndex("terms_versions_by_shop").on(table.shopId, table.startsOn)],
@@ -55,6 +63,8 @@ export const customers = sqliteTable(
   "customers",
   record({
     name: text("name").notNull(),
+    reading: text("reading").notNull().default(""),
+    draftsUseReading: flag("drafts_use_reading").default(false),
     birthday: text("birthday"),
     memo: text("memo").notNull(),
     deleted: flag("deleted"),
@@ -78,8 +88,10 @@ export const shifts = sqliteTable(
     end: text("ended_at"),
     breakMinutes: integer("break_minutes").notNull(),
     standbyMinutes: integer("standby_minutes").notNull(),
+    standbySince: text("standby_since"),
     rate: integer("rate"),
     uses: json("uses"),
+    totals: text("totals", { mode: "json" }),
   }),
   (table) => [
     index("shifts_by_shop").on(table.shopId, table.businessDate),
@@ -100,12 +112,14 @@ export const visits = sqliteTable(
     drinks: integer("drinks").notNull(),
     sales: integer("sales").notNull(),
     items: json("items"),
+    priceIds: json("price_ids").default({}),
     at: text("at").notNull(),
     note: text("note").notNull(),
   }),
   (table) => [
     index("visits_by_shift").on(table.shiftId),
-    index("visits_by_customer").on(table.customerId),
+    // With the sales, a regular's totals are read from the index alone.
+    index("visits_by_customer").on(table.customerId, table.sales),
   ],
 );
 
@@ -116,9 +130,15 @@ export const entries = sqliteTable(
     date: text("date").notNull(),
     kind: text("kind").notNull(),
     label: text("label").notNull(),
-    yen: integer("yen").notNull(),
+    yen: integer("yen"),
+    shiftId: text("shift_id").references(() => shifts.id, { onDelete: "cascade" }),
+    fineId: text("fine_id"),
+    minutes: integer("minutes").notNull().default(0),
   }),
-  (table) => [index("entries_by_shop").on(table.shopId, table.date)],
+  (table) => [
+    index("entries_by_shop").on(table.shopId, table.date),
+    index("entries_by_shift").on(table.shiftId),
+  ],
 );
 
 export const payslips = sqliteTable(
@@ -127,7 +147,11 @@ export const payslips = sqliteTable(
     shopId: childOf("shop_id", shops),
     periodStart: text("period_start").notNull(),
     periodEnd: text("period_end").notNull(),
-    actualPaid: integer("actual_paid"),
+    payments: json("payments").default([]),
+    repays: json("repays").default([]),
+    accepted: integer("accepted"),
+    skipped: flag("skipped").default(false),
+    takesCarry: flag("takes_carry").default(true),
     actualWithheld: integer("actual_withheld"),
     figures: json("figures"),
     extraLines: json("extra_lines"),
@@ -149,6 +173,8 @@ export const drafts = sqliteTable(
 export const safetyCopies = sqliteTable("safety_copies", {
   id: integer("id").primaryKey(),
   savedAt: text("saved_at").notNull(),
+  format: integer("format").notNull().default(1),
+  summary: text("summary", { mode: "json" }),
   payload: bytes("payload").notNull(),
 });
 

@@ -12,6 +12,14 @@ export async function openDatabaseAsync() {
       const [{ columns, values }] = sqlite.exec(source);
       return Object.fromEntries(columns.map((column, index) => [column, values[0][index]]));
     },
+    async getAllAsync(source) {
+      const [{ columns, values } = { values: [] }] = sqlite.exec(source);
+      return values.map((row) => Object.fromEntries(columns.map((name, at) => [name, row[at]])));
+    },
+    async runAsync(source, params) {
+      step(source);
+      sqlite.run(source, params);
+    },
     async isInTransactionAsync() {
       try {
         sqlite.exec("begin; rollback");

@@ -16,6 +16,7 @@ import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
 import * as tables from "../../db/schema";
 import { RECORDS } from "../../domain/backup/records";
+import { FORMAT } from "../../domain/backup/upgrades";
 import { addDays } from "../../domain/calendar";
 import { restoreApi } from "../backup/restoreApi";
 import { syncApi } from "../backup/syncApi";
@@ -100,7 +101,7 @@ describe("a file that can't be restored says why and changes nothing", () => {
       ["a cut-off header", "backupCutOff", async () => (await good()).slice(0, 5)],
       ["an empty file", "backupEmpty", () => new Uint8Array()],
       ["some other file", "notABackup", () => Buffer.from("shop,gross\r\n")],
-      ["a newer format", "backupNewer", () => backupOf(recordsOf(LIFE), 2)],
+      ["a newer format", "backupNewer", () => backupOf(recordsOf(LIFE), FORMAT + 1)],
       ["a file over the limit", "backupTooLarge", good, RECOVERY_CODE, 33 * 2 ** 20],
       ["a negative amount", "backupInvalid", spoiled(({ visits }) => (visits[5].sales = -1))],
       ["a visit with no shift", "backupInvalid", spoiled(({ shifts }) => shifts.pop())],

@@ -1,11 +1,18 @@
 import { desc, notInArray } from "drizzle-orm";
 import { database } from "../../db/database";
 import { safetyCopies } from "../../db/schema";
-import { checkEnvelope, checkSize, opensWith, unsealBackup } from "../../domain/backup/envelope";
+import {
+  checkEnvelope,
+  checkSize,
+  formatOf,
+  opensWith,
+  unsealBackup,
+} from "../../domain/backup/envelope";
 import { stampOf, syncFilesAmong } from "../../domain/backup/fileNames";
 import { readPayload } from "../../domain/backup/payload";
 import { countsOf } from "../../domain/backup/records";
 import { codeOf, keyOf } from "../../domain/backup/recoveryCode";
+import { FORMAT } from "../../domain/backup/upgrades";
 import { Refusal, refusalOf } from "../../domain/errors";
 import { cipher } from "../../services/cipher";
 import { cloudFolder } from "../../services/cloud/folder";
@@ -27,8 +34,8 @@ async function load(source) {
   return bytes;
 }
 
-function contentsOf(payload) {
-  const { savedAt, records } = readPayload(payload);
+function contentsOf({ payload, format }) {
+  const { savedAt, records } = readPayload(payload, format);
   return { savedAt, records, counts: countsOf(records) };
 }
 
@@ -38,7 +45,7 @@ const selectCopies = (db, fields) =>
 async function keepSafetyCopy(db) {
   const snapshot = await takeSnapshot((work) => work(db));
   if (!snapshot) return;
-  await db.insert(safetyCopies).values(snapshot);
+  await db.insert(safetyCopies).values({ ...snapshot, format: FORMAT });
   await db
     .delete(safetyCopies)
     .where(notInArray(safetyCopies.id, selectCopies(db, { id: safetyCopies.id })));
@@ -82,14 +89,15 @@ export const restoreApi = {
     const code = typedCode ?? (await readCode());
     if (typedCode === null && (!code || !opensWith(bytes, keyOf(code)))) return null;
     const key = keyOf(code);
-    return { ...contentsOf(await unsealBackup(bytes, key, cipher)), code: codeOf(key), fromCloud };
+    const payload = await unsealBackup(bytes, key, cipher);
+    return { ...contentsOf({ payload, format: formatOf(bytes) }), code: codeOf(key), fromCloud };
   },
 
   safetyCopies: () =>
     database.read((db) => selectCopies(db, { id: safetyCopies.id, savedAt: safetyCopies.savedAt })),
 
   openSafetyCopy: async (id) =>
-    contentsOf((await database.read((db) => readRecord(db, safetyCopies, id))).payload),
+    contentsOf(await database.read((db) => readRecord(db, safetyCopies, id))),
 
   apply: (contents) =>
     exclusively(async () => {

@@ -1,5 +1,5 @@
 import { database, readRevision } from "../../db/database";
-import { FORMAT, sealBackup, unsealBackup } from "../../domain/backup/envelope";
+import { sealBackup, unsealBackup } from "../../domain/backup/envelope";
 import {
   namesToKeep,
   savedFileName,
@@ -7,6 +7,7 @@ import {
   syncFilesAmong,
 } from "../../domain/backup/fileNames";
 import { keyOf } from "../../domain/backup/recoveryCode";
+import { FORMAT } from "../../domain/backup/upgrades";
 import { Refusal, refusalOf } from "../../domain/errors";
 import { cipher } from "../../services/cipher";
 import { cloudFolder } from "../../services/cloud/folder";

@@ -2,13 +2,18 @@ import { payslips } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
 import { groupBy } from "../../domain/lists";
 import { buildStatement } from "../../domain/pay";
+import { paidOf } from "../../domain/payday/schema";
 import { periodAt, periodsClosingIn } from "../../domain/shop/versions";
 import { rangeReader } from "./prepared";
 import { readEntries, readShiftsForPay } from "./shifts";
 import { termsOn } from "./shops";
 
 export const BLANK_PAYSLIP = {
-  actualPaid: null,
+  payments: [],
+  repays: [],
+  accepted: null,
+  skipped: false,
+  takesCarry: true,
   actualWithheld: null,
   figures: {},
   extraLines: [],
@@ -40,7 +45,8 @@ async function readPeriods(db, shop, periods, readShifts = readShiftsForPay) {
       entries: entries.get(index) ?? [],
       previousShifts: shifts.get(index - 1) ?? [],
     };
-    return { period, input, payslip: slips.get(index)?.[0] ?? BLANK_PAYSLIP };
+    const payslip = slips.get(index)?.[0] ?? BLANK_PAYSLIP;
+    return { period, input, payslip: { ...payslip, actualPaid: paidOf(payslip) } };
   });
 }
 

@@ -2,6 +2,6 @@ import { settings } from "../../db/schema";
 import { DEFAULT_SETTINGS } from "../../domain/settings";
 
 export async function readSettings(db) {
-  const { language, dormantDays } = (await db.select().from(settings).get()) ?? DEFAULT_SETTINGS;
-  return { language, dormantDays };
+  const { id, ...values } = (await db.select().from(settings).get()) ?? DEFAULT_SETTINGS;
+  return values;
 }

@@ -1,38 +1,20 @@
-import { and, between, desc, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
-import { entries, shifts, shops } from "../../db/schema";
+import { and, between, desc, eq, getTableColumns, isNotNull, isNull, ne, sql } from "drizzle-orm";
+import { entries, shifts, visits } from "../../db/schema";
 import { addDays, minutesBetween } from "../../domain/calendar";
 import { Refusal } from "../../domain/errors";
 import { byStart, overlap } from "../../domain/shifts/times";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
 import { rangeReader } from "./prepared";
+import { rowsAsJson } from "./rowsAsJson";
 import { saveRecord } from "./save";
+import { readShopList } from "./shops";
 
-// SQLite hands over a shift's visits as one JSON text, an array for each. Parsing that is far
-// quicker than carrying each value of each row across from its thread.
-const visitsAsJson = (columns, visitOf) =>
-  sql
-    .raw(
-      `(select json_group_array(json_array(${columns})) from visits v where v.shift_id = shifts.id)`,
-    )
-    .mapWith((text) => JSON.parse(text).map(visitOf));
+const VISIT_FOR_PAY = ["id", "designation", "douhan", "drinks", "sales", "items", "priceIds", "at"];
+const CUSTOMER_NAME = sql.raw("(select name from customers where id = visits.customer_id)");
 
-const PAY_COLUMNS = "v.id, v.designation, v.douhan, v.drinks, v.sales, v.items";
-const visitForPay = (row) => ({
-  id: row[0],
-  designation: row[1],
-  douhan: row[2] === 1,
-  drinks: row[3],
-  sales: row[4],
-  items: row[5] === "[]" ? [] : JSON.parse(row[5]),
-});
-
-const FULL_COLUMNS = `${PAY_COLUMNS}, v.at, v.note, v.created_at, v.updated_at,
-  (select name from customers where id = v.customer_id)`;
-function visitInFull(row) {
-  const [at, note, createdAt, updatedAt, customerName] = row.slice(-5);
-  return Object.assign(visitForPay(row), { at, note, createdAt, updatedAt, customerName });
-}
+const visitsOfShift = (fields) =>
+  rowsAsJson(visits, fields, sql.raw("visits.shift_id = shifts.id"));
 
 const FOR_PAY = {
   id: shifts.id,
@@ -43,14 +25,13 @@ const FOR_PAY = {
   standbyMinutes: shifts.standbyMinutes,
   rate: shifts.rate,
   uses: shifts.uses,
-  visits: visitsAsJson(PAY_COLUMNS, visitForPay),
+  totals: shifts.totals,
+  visits: visitsOfShift(Object.fromEntries(VISIT_FOR_PAY.map((key) => [key, visits[key]]))),
 };
 
 const IN_FULL = {
-  ...FOR_PAY,
-  createdAt: shifts.createdAt,
-  updatedAt: shifts.updatedAt,
-  visits: visitsAsJson(FULL_COLUMNS, visitInFull),
+  ...getTableColumns(shifts),
+  visits: visitsOfShift({ ...getTableColumns(visits), customerName: CUSTOMER_NAME }),
 };
 
 /** Shifts with their visits, as the pay engine takes them. */
@@ -105,16 +86,18 @@ export async function checkOverlaps(db, shift) {
   // Two days either side, because shops have different cutoffs.
   const [from, to] = [addDays(shift.businessDate, -2), addDays(shift.businessDate, 2)];
   const nearby = await db
-    .select({ shopId: shifts.shopId, start: shifts.start, end: shifts.end, shopName: shops.name })
+    .select({ shopId: shifts.shopId, start: shifts.start, end: shifts.end })
     .from(shifts)
-    .innerJoin(shops, eq(shops.id, shifts.shopId))
     .where(and(between(shifts.businessDate, from, to), ne(shifts.id, shift.id)));
 
   const clashes = nearby.filter((other) => overlap(shift, other, now()));
   if (clashes.some((other) => other.shopId === shift.shopId)) {
     throw new Refusal("shiftsOverlap", { field: "startClock" });
   }
-  return [...new Set(clashes.map((other) => other.shopName))];
+  if (clashes.length === 0) return [];
+  return (await readShopList(db))
+    .filter(({ id }) => clashes.some((other) => other.shopId === id))
+    .map((shop) => shop.name);
 }
 
 export async function openShift(db, shopId, businessDate, start) {

@@ -2,17 +2,34 @@ import { asc, eq, sql } from "drizzle-orm";
 import { payslips, shops, termsVersions } from "../../db/schema";
 import { businessDateOf } from "../../domain/calendar";
 import { Refusal } from "../../domain/errors";
-import { versionAt } from "../../domain/shop/versions";
+import { groupBy } from "../../domain/lists";
+import { contentOf, versionAt } from "../../domain/shop/versions";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
 import { prepared } from "./prepared";
 import { deleteRecord, saveRecord } from "./save";
 
-export const readShopList = (db) =>
+const shopsWithNames = prepared((db) =>
   db
-    .select({ id: shops.id, name: shops.name, cutoffMinutes: shops.cutoffMinutes })
+    .select({
+      id: shops.id,
+      cutoffMinutes: shops.cutoffMinutes,
+      startsOn: termsVersions.startsOn,
+      name: termsVersions.name,
+    })
     .from(shops)
-    .orderBy(shops.createdAt, sql`rowid`);
+    .innerJoin(termsVersions, eq(termsVersions.shopId, shops.id))
+    .orderBy(shops.createdAt, sql`shops.rowid`, termsVersions.startsOn),
+);
+
+/** Her shops in the order that she added them, each under today's name. */
+export async function readShopList(db) {
+  const byShop = groupBy(await shopsWithNames(db).all(), (row) => row.id);
+  return [...byShop.values()].map((versions) => {
+    const { startsOn, ...shop } = versionAt(versions, todayAt(versions[0]));
+    return shop;
+  });
+}
 
 const shopWithVersions = prepared((db) =>
   db
@@ -23,14 +40,17 @@ const shopWithVersions = prepared((db) =>
     .orderBy(asc(termsVersions.startsOn)),
 );
 
-/** A shop with its `versions`, oldest first. */
+/** A shop under today's name, with its `versions`, oldest first. */
 export async function readShop(db, shopId) {
   const rows = await shopWithVersions(db).all({ shopId });
   if (rows.length === 0) throw new Refusal("gone");
-  return { ...rows[0].shop, versions: rows.map((row) => row.version) };
+  const shop = { ...rows[0].shop, versions: rows.map((row) => row.version) };
+  return { ...shop, name: nameOn(shop, todayAt(shop)) };
 }
 
 export const todayAt = (shop) => businessDateOf(now(), shop.cutoffMinutes);
+
+export const nameOn = (shop, date) => versionAt(shop.versions, date).name;
 
 export const termsOn = (shop, date) => versionAt(shop.versions, date).terms;
 
@@ -47,9 +67,9 @@ export async function saveVersions(db, shop, versions) {
     if (!versions.some(({ id }) => id === saved.id))
       await deleteRecord(db, termsVersions, saved.id);
   }
-  for (const { id = newId(), startsOn, paySystem, cycle, terms } of versions) {
+  for (const { id = newId(), startsOn, ...version } of versions) {
     const saved = shop.versions.find((version) => version.id === id);
-    const values = { id, shopId: shop.id, startsOn, paySystem, cycle, terms };
+    const values = { id, shopId: shop.id, startsOn, ...contentOf(version) };
     await saveRecord(db, termsVersions, saved, values);
   }
 }

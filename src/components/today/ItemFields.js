@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { STANDARD_BACKS } from "../../domain/pay";
-import { countOf, needsPrice } from "../../domain/shifts/forms";
+import { countOf, needsPrice } from "../../domain/shifts/visitForm";
 import { backName } from "../../helpers/recordWords";
 import { FormStepper, FormText } from "../common/FormFields";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { needsPrice } from "../../domain/shifts/forms";
+import { needsPrice } from "../../domain/shifts/visitForm";
 import useAddDrink from "../../hooks/today/useAddDrink";
 import Card from "../common/Card";
 import VisitList from "./VisitList";

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Plus } from "../../assets/icons";
-import { DESIGNATIONS } from "../../domain/shifts/schema";
+import { DESIGNATIONS } from "../../domain/shifts/visitSchema";
 import { formatDate } from "../../helpers/format";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
 import Card from "../common/Card";

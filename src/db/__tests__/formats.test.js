@@ -57,7 +57,8 @@ test("a migration that fails part way leaves nothing behind", async () => {
   const version = await sqlite.getFirstAsync("pragma user_version");
   const before = allRows();
 
-  const steps = [...Array(version.user_version), "delete from shifts; select no_such_column"];
+  const fails = () => sqlite.execAsync("delete from shifts; select no_such_column");
+  const steps = [...Array(version.user_version), fails];
   await expect(migrate(sqlite, steps)).rejects.toThrow("no_such_column");
   expect([allRows(), await sqlite.getFirstAsync("pragma user_version")]).toEqual([before, version]);
 });

@@ -2,11 +2,10 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import { MAX_BACKUP_MEGABYTES } from "../../constants/limits.js";
 import { Refusal } from "../errors.js";
+import { FORMAT } from "./upgrades.js";
 
 // The layout is in docs/backup.md. The header has a check of its own so that damage, a cut-off
 // file, a wrong code and a newer format can each be told apart.
-
-export const FORMAT = 1;
 
 const MAGIC = utf8ToBytes("PAYNOTE\0");
 const AT = { format: 8, length: 10, keyId: 14, check: 18, body: 22 };
@@ -49,6 +48,8 @@ export function checkEnvelope(file) {
   if (view.getUint16(AT.format) > FORMAT) throw new Refusal("backupNewer");
   if (file.length < AT.body + view.getUint32(AT.length)) throw new Refusal("backupCutOff");
 }
+
+export const formatOf = (file) => new DataView(file.buffer, file.byteOffset).getUint16(AT.format);
 
 export const opensWith = (file, key) => sameBytes(file.subarray(AT.keyId, AT.check), keyIdOf(key));
 

@@ -3,6 +3,7 @@ import { concatBytes } from "@noble/hashes/utils.js";
 import { Refusal } from "../errors.js";
 import { moment } from "../input/stored.js";
 import { checkTogether, RECORDS } from "./records.js";
+import { upgradeRecords } from "./upgrades.js";
 
 const LINE_FEED = 10;
 
@@ -31,13 +32,15 @@ function* linesOf(bytes) {
 }
 
 /** `{ savedAt, records }`, with every record checked. */
-export function readPayload(payload) {
+export function readPayload(payload, format) {
   try {
     const lines = linesOf(gunzipSync(payload));
     const savedAt = moment.parse(lines.next().value.savedAt);
-    const records = Object.fromEntries(Object.keys(RECORDS).map((table) => [table, []]));
-    for (const { table, rows } of lines) {
-      for (const row of rows) records[table].push(RECORDS[table].parse(row));
+    const saved = Object.fromEntries(Object.keys(RECORDS).map((table) => [table, []]));
+    for (const { table, rows } of lines) saved[table].push(...rows);
+    const records = upgradeRecords(saved, format);
+    for (const [table, schema] of Object.entries(RECORDS)) {
+      records[table] = records[table].map((row) => schema.parse(row));
     }
     checkTogether(records);
     return { savedAt, records };

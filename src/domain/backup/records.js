@@ -4,25 +4,46 @@ import { birthday } from "../customers/index.js";
 import { draftSchema } from "../drafts/index.js";
 import { date, id, label, longText, moment, stored } from "../input/stored.js";
 import { compareText, groupBy } from "../lists.js";
+import { paymentFields } from "../payday/schema.js";
+import { payslipFields, payslipLabelsSchema } from "../payslip/schema.js";
 import { settingsSchema } from "../settings.js";
-import { entryFields, payslipFields, shiftFields, visitFields } from "../shifts/schema.js";
+import { entryFields, shiftFields } from "../shifts/schema.js";
 import { checkLength } from "../shifts/times.js";
+import { visitFields } from "../shifts/visitSchema.js";
 import { shopSchema } from "../shop/schema.js";
 import { keepsDates } from "../shop/versions.js";
 
 const record = (fields) => z.object({ id, ...fields, createdAt: moment, updatedAt: moment });
-const { name, cutoffMinutes, paySystem, cycle, terms } = shopSchema(stored).shape;
+const { cutoffMinutes, ...versionFields } = shopSchema(stored).shape;
 
 /** What a backup holds of each table. Parents come before their children. */
 export const RECORDS = {
   settings: settingsSchema(stored).extend({ id }),
-  shops: record({ name, cutoffMinutes }),
-  termsVersions: record({ shopId: id, startsOn: date, paySystem, cycle, terms }),
-  customers: record({ name: label, birthday, memo: longText, deleted: z.boolean() }),
-  shifts: record({ ...shiftFields(stored), start: moment, end: moment.nullable() }),
+  shops: record({ cutoffMinutes, payslipLabels: payslipLabelsSchema }),
+  termsVersions: record({ shopId: id, startsOn: date, ...versionFields }),
+  customers: record({
+    name: label,
+    reading: label,
+    draftsUseReading: z.boolean(),
+    birthday,
+    memo: longText,
+    deleted: z.boolean(),
+  }),
+  shifts: record({
+    ...shiftFields(stored),
+    start: moment,
+    end: moment.nullable(),
+    standbySince: moment.nullable(),
+  }),
   visits: record({ ...visitFields(stored), shiftId: id, at: moment }),
   entries: record(entryFields(stored)),
-  payslips: record({ shopId: id, periodStart: date, periodEnd: date, ...payslipFields(stored) }),
+  payslips: record({
+    shopId: id,
+    periodStart: date,
+    periodEnd: date,
+    ...paymentFields(stored),
+    ...payslipFields(stored),
+  }),
   drafts: record(draftSchema.shape),
 };
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { date, id, label, listOf, longText, name, stored } from "../input/stored.js";
+import { date, id, label, listOf } from "../input/stored.js";
+import { itemsSchema } from "./visitSchema.js";
 
-export const DESIGNATIONS = ["main", "inStore", "none"];
 export const ENTRY_KINDS = ["advance", "bonus", "fine", "charge"];
 
 const usesSchema = (number) => listOf(z.object({ deductionId: id, yen: number("yen", null) }));
@@ -14,6 +14,10 @@ export const shiftFields = (number) => ({
   standbyMinutes: number("minutes", 0),
   rate: number("yen", null),
   uses: usesSchema(number),
+  totals: z
+    .object({ sales: number("yen", 0), items: itemsSchema(number) })
+    .nullable()
+    .default(null),
 });
 
 export const shiftSchema = (number) =>
@@ -23,20 +27,6 @@ export const shiftSchema = (number) =>
     endClock: number("clock", null),
   });
 
-export const visitFields = (number) => ({
-  id,
-  customerId: id.nullable(),
-  designation: z.enum(DESIGNATIONS),
-  douhan: z.boolean(),
-  drinks: number("count", 0),
-  sales: number("yen", 0),
-  items: listOf(z.object({ backId: id, quantity: number("count", 0), amount: number("yen", 0) })),
-  note: longText,
-});
-
-export const visitSchema = (number) =>
-  z.object({ ...visitFields(number), clock: number("clock"), customerName: label });
-
 export const entryFields = (number) => ({
   id,
   shopId: id,
@@ -44,18 +34,12 @@ export const entryFields = (number) => ({
   kind: z.enum(ENTRY_KINDS),
   label,
   yen: number("yen"),
+  shiftId: id.nullable().default(null),
+  fineId: id.nullable().default(null),
+  minutes: number("minutes", 0).default(0),
 });
 
 export const entrySchema = (number) => z.object(entryFields(number));
 
 export const nightExtrasSchema = (number) =>
   z.object({ uses: usesSchema(number), advance: number("yen", 0) });
-
-export const payslipFields = (number) => ({
-  actualPaid: number("yen", null),
-  actualWithheld: number("yen", null),
-  figures: z.record(z.string().max(100), stored("total")),
-  extraLines: listOf(
-    z.object({ label: name, kind: z.enum(["deduction", "earning"]), yen: number("yen") }),
-  ),
-});

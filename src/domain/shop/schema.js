@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { id, label, listOf, name } from "../input/stored.js";
 import { ROUNDING_UNITS, STANDARD_BACKS } from "../pay/index.js";
+import { payDaysSchema } from "../payday/schema.js";
 
 export const PAY_SYSTEMS = ["fixed", "slide", "split", "overThreshold"];
 export const PERIOD_TYPES = ["monthly", "twiceMonthly", "weekly", "daily"];
@@ -93,8 +94,10 @@ const cycleSchema = (number) =>
 export const shopSchema = (number) =>
   z.object({
     name,
+    address: label.default(""),
     cutoffMinutes: number("cutoff"),
     paySystem: z.enum(PAY_SYSTEMS),
     cycle: cycleSchema(number),
+    payDays: payDaysSchema(number).default([]),
     terms: termsSchema(number),
   });

@@ -6,6 +6,16 @@ import { Refusal } from "../errors.js";
 
 export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
+/** What a version says, without its place in time or in the database. */
+export const contentOf = ({ name, address, paySystem, cycle, payDays, terms }) => ({
+  name,
+  address,
+  paySystem,
+  cycle,
+  payDays,
+  terms,
+});
+
 const indexAt = (versions, date) =>
   Math.max(
     0,
@@ -46,9 +56,8 @@ export function periodsClosingIn(versions, year) {
 /** The same terms on every date, with a version that starts on `date`. */
 function splitAt(versions, date) {
   const index = indexAt(versions, date);
-  const { startsOn, paySystem, cycle, terms } = versions[index];
-  if (startsOn >= date) return versions;
-  const added = { startsOn: date, paySystem, cycle, terms };
+  if (versions[index].startsOn >= date) return versions;
+  const added = { startsOn: date, ...contentOf(versions[index]) };
   return [...versions.slice(0, index + 1), added, ...versions.slice(index + 1)];
 }
 
@@ -77,11 +86,11 @@ function changeCycle(versions, from, cycle, payslips) {
 }
 
 /** The versions after new terms come into force on `from`, which must start a period. */
-export function changeTerms(versions, from, { paySystem, terms, cycle }, payslips) {
+export function changeTerms(versions, from, { cycle, ...change }, payslips) {
   const current = versionAt(versions, from);
-  const same = current.paySystem === paySystem && sameValue(current.terms, terms);
+  const same = Object.keys(change).every((key) => sameValue(current[key], change[key]));
   const until = nextStartAfter(versions, from);
-  const changed = same ? versions : changeBetween(versions, from, until, { paySystem, terms });
+  const changed = same ? versions : changeBetween(versions, from, until, change);
   return changeCycle(changed, from, cycle, payslips);
 }
 

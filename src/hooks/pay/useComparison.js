@@ -3,12 +3,13 @@ import { z } from "zod";
 import { payApi } from "../../api/payApi";
 import { textOf, typed } from "../../domain/input/typed";
 import { comparePayslip } from "../../domain/pay";
-import { payslipFields } from "../../domain/shifts/schema";
+import { payslipFields } from "../../domain/payslip/schema";
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
 
 const NUMBER_KINDS = { yen: "yen", minutes: "hours", count: "total" };
-const { actualPaid, extraLines } = payslipFields(typed);
+const actualPaid = typed("yen", null);
+const { extraLines } = payslipFields(typed);
 
 const figureText = ({ unit, theirs }) =>
   unit === "minutes" && theirs !== null

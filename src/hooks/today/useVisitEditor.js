@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { visitApi } from "../../api/visitApi";
 import { clockText } from "../../domain/calendar";
 import { textOf, textUnlessZero } from "../../domain/input/typed";
-import { itemsAsRows, visitFormSchema } from "../../domain/shifts/forms";
+import { itemsAsRows, visitFormSchema } from "../../domain/shifts/visitForm";
 import { t } from "../../locales";
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
