@@ -7,21 +7,22 @@ const closingDateIn = (month, closingDay) =>
 
 function periodClosingOn(date, closingDays) {
   const month = dayjs(date).startOf("month");
-  const closings = [-1, 0, 1].flatMap((offset) =>
-    closingDays.map((day) => closingDateIn(month.add(offset, "month"), day)),
-  );
+  const closings = [-1, 0, 1]
+    .flatMap((offset) => closingDays.map((day) => closingDateIn(month.add(offset, "month"), day)))
+    .sort();
   const index = closings.findIndex((closing) => closing >= date);
   return { start: addDays(closings[index - 1], 1), end: closings[index] };
 }
 
 const PERIODS = {
-  monthly: (date, closingDay) => periodClosingOn(date, [closingDay]),
+  monthly: (date, { anchor }) => periodClosingOn(date, [anchor]),
+  closingDays: (date, { days }) => periodClosingOn(date, days),
   twiceMonthly: (date) => periodClosingOn(date, [15, 31]),
-  weekly(date, closingWeekday) {
+  weekly(date, { anchor: closingWeekday }) {
     const end = addDays(date, (closingWeekday - dayjs(date).day() + 7) % 7);
     return { start: addDays(end, -6), end };
   },
   daily: (date) => ({ start: date, end: date }),
 };
 
-export const periodContaining = (date, { type, anchor }) => PERIODS[type](date, anchor);
+export const periodContaining = (date, cycle) => PERIODS[cycle.type](date, cycle);

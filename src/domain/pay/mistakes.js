@@ -1,6 +1,7 @@
 import { nightFacts } from "./facts.js";
 import { backYenAt } from "./price.js";
-import { rateAtTier, ROUNDING_UNITS, tierReached } from "./rules.js";
+import { rateAtTier, tierReached } from "./rules.js";
+import { ROUNDING_UNITS } from "./terms.js";
 import { combine, tallyVisits, withCount } from "./tally.js";
 import { timesheetOf } from "./timesheet.js";
 

@@ -1,4 +1,4 @@
-import { STANDARD_BACKS } from "./rules.js";
+import { STANDARD_BACKS } from "./terms.js";
 
 // A tally is the sales of some visits, with each back's count and amount by slot. These loops run
 // for every visit on an engine with no JIT, which is why they index arrays.
