@@ -38,6 +38,13 @@ export const date = z
   .refine((value) => isDate(value) && value >= EARLIEST_DATE && value <= LATEST_DATE, "notADate");
 export const listOf = (item) => z.array(item).max(MAX_LIST_LENGTH, `tooMany:${MAX_LIST_LENGTH}`);
 
+const hundredths = (max) =>
+  z
+    .number()
+    .min(0, "negative")
+    .max(max, `tooLarge:${max}`)
+    .refine((value) => Math.round(value * 100) / 100 === value, "twoDecimals");
+
 const NUMBERS = {
   yen: whole(MAX_YEN, "amountTooLarge"),
   percent: whole(10_000, "rateOutOfRange"),
@@ -48,11 +55,14 @@ const NUMBERS = {
   clock: whole(24 * 60 - 1, "notATime"),
   cutoff: whole(MAX_CUTOFF_MINUTES, "cutoffTooLate"),
   dormantDays: whole(MAX_DORMANT_DAYS).min(1, "atLeastOne"),
-  points: z
-    .number()
-    .min(0, "negative")
-    .max(MAX_POINTS, `tooLarge:${MAX_POINTS}`)
-    .refine((value) => Math.round(value * 100) / 100 === value, "twoDecimals"),
+  points: hundredths(MAX_POINTS),
+  dayOfMonth: whole(31, "notAClosingDay").min(1, "notAClosingDay"),
+  /** Where a tier starts, in whichever unit it goes by. */
+  level: hundredths(MAX_YEN),
+  /** A rate that may pass 100%: a fine of up to a hundred hours' pay. */
+  multiple: whole(100 * 10_000, "tooLarge:10000"),
+  /** Minutes from the business date's midnight, so 25:30 is 1530. */
+  nightClock: whole(24 * 60 + MAX_CUTOFF_MINUTES, "notATime"),
 };
 
 /**

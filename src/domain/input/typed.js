@@ -8,6 +8,7 @@ import { stored } from "./stored.js";
 const PARSERS = {
   yen: parseYen,
   percent: parsePercent,
+  multiple: parsePercent,
   points: parsePoints,
   hours: parseHours,
   clock: parseClock,

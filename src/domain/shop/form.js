@@ -19,6 +19,10 @@ export const blankBack = (id, label = "") => ({
   rateBp: "",
   tiers: [],
   points: "",
+  tierBy: null,
+  prices: [],
+  outsideSales: false,
+  paidNightly: false,
 });
 export const blankDeduction = (id, label, kind) => ({ id, label, kind, yen: "", rateBp: "" });
 
@@ -44,6 +48,7 @@ export function formOf({ name, cutoffMinutes, paySystem, cycle, terms }) {
       weekday: cycle.type === "weekly" ? cycle.anchor : 0,
     },
     terms: {
+      ...terms,
       time: {
         ...time,
         baseRate: paySystem === "split" ? textUnlessZero(time.baseRate) : textOf(time.baseRate),
@@ -57,6 +62,7 @@ export function formOf({ name, cutoffMinutes, paySystem, cycle, terms }) {
         threshold:
           paySystem === "overThreshold" ? textOf(share.threshold) : textUnlessZero(share.threshold),
         combine: share.combine,
+        tierBy: share.tierBy,
       },
       salesCounted: terms.salesCounted,
       backs: terms.backs.map((back) => ({
@@ -114,13 +120,19 @@ function shownFields(form) {
       },
       share: hasShare(form)
         ? { ...share, threshold: thresholds[paySystem] ?? orZero(share.threshold) }
-        : { tiers: [], threshold: "0", combine: "add" },
+        : { tiers: [], threshold: "0", combine: "add", tierBy: "sales" },
       withholding: usual ? { ...usual, rateBp: percentText(usual.rateBp) } : terms.withholding,
     },
   };
 }
 
-export const shopFormSchema = z.preprocess(shownFields, shopSchema(typed));
+const asTyped = (kind, blank) =>
+  z.preprocess(
+    (value) => (typeof value === "string" ? value : textOf(value)),
+    kind === "level" ? z.union([typed("yen"), typed("points")]) : typed(kind, blank),
+  );
+
+export const shopFormSchema = z.preprocess(shownFields, shopSchema(asTyped));
 
 /** The form after she picks a pay system. Her figures stay, in case she picks the old one again. */
 export function withPaySystem(form, paySystem) {

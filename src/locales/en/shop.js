@@ -133,6 +133,7 @@ export default {
     sampleWaiting: "Fill in the figures to see a sample night.",
   },
   errors: {
+    aboveZero: "Enter more than 0.",
     duplicateTier: "Another tier starts at the same figure.",
     notAClosingDay: "Enter a day from 1 to 31.",
     shopInUse: "A shop with records, or your only shop, can't be deleted.",

@@ -133,6 +133,7 @@ export default {
     sampleWaiting: "金額を入れると、1日分の例が出ます。",
   },
   errors: {
+    aboveZero: "0より大きい数を入力してください。",
     duplicateTier: "同じ条件の段階がすでにあります。",
     notAClosingDay: "1〜31で入力してください。",
     shopInUse: "記録のあるお店や、最後の1店は削除できません。",
