@@ -26,6 +26,30 @@ const zones = [
   { target: ["navigators", "screens", "components"].map(folder), from: ["api", "db"].map(folder) },
 ];
 
+const NOT_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  ...["Segmenter", "ListFormat", "RelativeTimeFormat", "DisplayNames", "PluralRules"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  ...[
+    "union",
+    "intersection",
+    "symmetricDifference",
+    "isSubsetOf",
+    "isSupersetOf",
+    "isDisjointFrom",
+  ].map((property) => ({ property, allowObjects: ["z"] })),
+];
+
+const BY_THE_COMPILER = {
+  name: "react",
+  importNames: ["memo", "useMemo", "useCallback"],
+  message: "React Compiler does this.",
+};
+
 const TESTS = ["**/__tests__/**", "test/**"];
 
 export default [
@@ -66,6 +90,38 @@ export default [
         {
           selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
           message: "Use a theme colour.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...NOT_IN_HERMES.map((missing) => ({
+          ...missing,
+          message: "Hermes lacks it, so it fails only on a phone.",
+        })),
+      ],
+      "no-restricted-imports": ["error", { paths: [BY_THE_COMPILER] }],
+    },
+  },
+  {
+    // These outlive a change of language, and React Compiler would keep a helper's old words.
+    files: ["src/screens/*/{Today,Pay,Customers,Settings}Screen.js"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [BY_THE_COMPILER],
+          patterns: [
+            {
+              group: ["**/helpers/*", "**/locales"],
+              message: "Word it in a component inside Body or Loaded.",
+            },
+          ],
         },
       ],
     },

@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { reportUncaught } from "./src/services/uncaught";
 
+reportUncaught();
 registerRootComponent(App);

@@ -31,7 +31,21 @@ export default {
     {
       displayName: "app",
       preset: "jest-expo",
-      testMatch: ["<rootDir>/src/{api,db,screens,services}/**/*.test.js"],
+      testMatch: ["<rootDir>/src/{api,components,db,helpers,hooks,screens,services}/**/*.test.js"],
+      // As in the app's own build, React Compiler is on.
+      transform: {
+        "\\.[jt]sx?$": [
+          "babel-jest",
+          {
+            caller: {
+              name: "metro",
+              bundler: "metro",
+              platform: "ios",
+              supportsReactCompiler: true,
+            },
+          },
+        ],
+      },
       resolver: "react-native-worklets/jest/resolver.js",
       setupFiles: ["react-native-gesture-handler/jestSetup.js"],
       setupFilesAfterEnv: ["<rootDir>/test/setup.js"],

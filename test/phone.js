@@ -11,6 +11,7 @@ import { device } from "./standIns/device";
 let engine;
 
 export async function switchTo(phone) {
+  await database.forget();
   Object.assign(device, phone, { failWhen: null });
   await database.open();
 }

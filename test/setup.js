@@ -1,4 +1,5 @@
 import { cloud } from "./standIns/cloudFolder";
+import { takeErrors } from "./unexpected";
 
 jest.mock("expo-sqlite", () => require("./standIns/sqlite"));
 jest.mock("expo-crypto", () => require("./standIns/nativeModules"));
@@ -13,4 +14,5 @@ jest.mock("../src/services/files", () => ({
 }));
 
 beforeEach(() => cloud.reset());
+afterEach(() => expect(takeErrors()).toEqual([]));
 afterAll(() => cloud.dispose());

@@ -4,11 +4,15 @@ import { drive } from "./driver.js";
 export { expect };
 
 export const test = base.extend({
-  /** The app on a fresh phone. An uncaught error fails the test. */
+  /** The app on a fresh phone. An unexpected error fails the test, unless the test takes it. */
   app: async ({ page, locale }, use) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
-    await use(drive(page, locale.slice(0, 2)));
+    page.on("console", (message) => {
+      if (message.text().startsWith("Unexpected error")) errors.push(message.text());
+    });
+    const takeErrors = () => errors.splice(0);
+    await use(Object.assign(drive(page, locale.slice(0, 2)), { takeErrors }));
     expect(errors).toEqual([]);
   },
 });

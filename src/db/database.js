@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createQueue } from "../services/queue";
+import { createSignal } from "../services/signal";
 import { inTransaction, migrate } from "./migrate";
 import { revision } from "./schema";
 import { statementRunner } from "./statements";
@@ -11,13 +12,22 @@ const COUNT_WRITE =
 // One connection: a write made during another caller's transaction would be rolled back with it.
 // So every read and write is a whole job in this queue, and must not start another inside itself.
 const enqueue = createQueue();
+const commits = createSignal();
 let sqlite = null;
 let db = null;
 
+const countChanges = async () =>
+  (await sqlite.getFirstAsync("select total_changes() as rows_changed")).rows_changed;
+
 export const database = {
+  /**
+   * Connects once, even if a failed start is tried again. Android hands a second caller the same
+   * connection, and closes it when the first caller's wrapper is collected.
+   */
   open: () =>
     enqueue(async () => {
-      sqlite = await openDatabaseAsync("pay-note.db");
+      if (db) return;
+      sqlite ??= await openDatabaseAsync("pay-note.db");
       await migrate(sqlite);
       // Secure delete overwrites an erased customer's name in the file, not only in the table.
       // Emptying the journal is as safe as deleting it, and quicker.
@@ -33,13 +43,23 @@ export const database = {
 
   /** All of `work` is saved, or none of it. */
   write: (work) =>
-    enqueue(() =>
-      inTransaction(sqlite, async () => {
+    enqueue(async () => {
+      const { result, changed } = await inTransaction(sqlite, async () => {
+        const before = await countChanges();
         const result = await work(db);
-        await sqlite.execAsync(COUNT_WRITE);
-        return result;
-      }),
-    ),
+        const changed = (await countChanges()) > before;
+        if (changed) await sqlite.execAsync(COUNT_WRITE);
+        return { result, changed };
+      });
+      if (changed) commits.announce();
+      return result;
+    }),
+
+  /** Calls `listener` after each commit that changed a row. Gives a function that stops it. */
+  onCommit: commits.subscribe,
+
+  /** Lets go of the connection, as the end of the process does, so that a test can change phones. */
+  forget: () => enqueue(() => void (sqlite = db = null)),
 };
 
 export const readRevision = async (tx) => (await tx.select().from(revision).get())?.value ?? 0;

@@ -19,3 +19,10 @@ export function refusalOf(error, code) {
   if (error instanceof Refusal) return error;
   return new Refusal(isDiskFull(error) ? "diskFull" : code, { cause: error });
 }
+
+const isBug = (error) =>
+  Boolean(error) && (["TypeError", "ReferenceError"].includes(error.name) || isBug(error.cause));
+
+/** Anything but a refusal or a full disk. A refusal counts too when a bug caused it. */
+export const isUnexpected = (error) =>
+  error instanceof Refusal ? isBug(error.cause) : !isDiskFull(error);

@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useColors } from "../assets/theme";
 import FullPageMessage from "../components/common/FullPageMessage";
-import Loaded from "../components/common/Loaded";
+import { Outcome } from "../components/common/Loaded";
 import UpgradeSheet from "../components/settings/UpgradeSheet";
 import useLaunch from "../hooks/common/useLaunch";
 import useShops from "../hooks/shop/useShops";
@@ -17,23 +16,20 @@ function Upgrade() {
 function Navigation() {
   const { t } = useTranslation();
   const { page, scheme } = useColors();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === "dark",
-      colors: { ...DefaultTheme.colors, background: page },
-    }),
-    [page, scheme],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === "dark",
+    colors: { ...DefaultTheme.colors, background: page },
+  };
   return (
-    <Loaded query={useShops().query}>
+    <Outcome query={useShops().query}>
       {(shops) => (
         <NavigationContainer theme={theme} documentTitle={{ formatter: () => t("app.name") }}>
           <AppStack hasShop={shops.length > 0} />
           <Upgrade />
         </NavigationContainer>
       )}
-    </Loaded>
+    </Outcome>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 import { themedStyles } from "../../assets/theme";
@@ -11,14 +11,18 @@ export default function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [question, setQuestion] = useState(null);
-  const confirm = useCallback(
-    (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
-    [],
-  );
+  const confirm = (asked) =>
+    new Promise((resolve) =>
+      setQuestion((open) => {
+        // A second question counts as a no to the first, whose asker would otherwise wait for ever.
+        open?.resolve(false);
+        return { ...asked, resolve };
+      }),
+    );
 
   function answer(agreed) {
     setQuestion(null);
-    question.resolve(agreed);
+    question?.resolve(agreed);
   }
 
   return (

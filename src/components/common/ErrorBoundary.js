@@ -1,5 +1,6 @@
 import { Component } from "react";
 import { t } from "../../locales";
+import { reportError } from "../../services/errorLog";
 import FullPageMessage from "./FullPageMessage";
 
 /** A screen that fails to draw offers a way on. Her records are never touched by it. */
@@ -8,6 +9,10 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    reportError(error, "draw");
   }
 
   render() {

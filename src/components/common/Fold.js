@@ -9,6 +9,8 @@ import Txt from "./Txt";
 
 /** Form fields kept out of the way until wanted. An error in one of `fields` opens it. */
 export default function Fold({ label, fields, startsOpen = false, children }) {
+  // The form changes `errors` in place, which a memo would miss.
+  "use no memo";
   const { errors } = useFormState({ name: fields });
   const [isOpen, setOpen] = useState(startsOpen);
   if (!isOpen && fields.some((name) => get(errors, name))) setOpen(true);

@@ -1,4 +1,3 @@
-import { memo, useCallback } from "react";
 import { useController } from "react-hook-form";
 import { fieldErrorText } from "../../helpers/errorText";
 import Chip from "./Chip";
@@ -9,22 +8,16 @@ import TextField from "./TextField";
 
 /** Ties a control to the field `name` of the form around it. `onChange` runs after the change. */
 function inForm(Control, { takesText = false } = {}) {
-  // Save tells every field that there are no errors, and the write would wait behind their drawing.
-  const Drawn = memo(Control);
   return function FormField({ name, onChange, ...props }) {
     const { field, fieldState } = useController({ name });
-    const setValue = field.onChange;
-    const change = useCallback(
-      (value) => {
-        setValue(value);
-        onChange?.(value);
-      },
-      [setValue, onChange],
-    );
+    function change(value) {
+      field.onChange(value);
+      onChange?.(value);
+    }
     const textProps = takesText
       ? { ref: field.ref, error: fieldErrorText(fieldState.error) }
       : null;
-    return <Drawn value={field.value} onChange={change} {...textProps} {...props} />;
+    return <Control value={field.value} onChange={change} {...textProps} {...props} />;
   };
 }
 

@@ -1,5 +1,4 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles, useColors } from "../../assets/theme";
 import Icon from "./Icon";
@@ -7,7 +6,7 @@ import Txt from "./Txt";
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
-export default memo(function Hero({ above, label, figure, below, icon }) {
+export default function Hero({ above, label, figure, below, icon }) {
   const styles = useStyles();
   const { heroFrom, heroTo } = useColors();
   const line = (variant, text) =>
@@ -36,7 +35,7 @@ export default memo(function Hero({ above, label, figure, below, icon }) {
       {line("label", below)}
     </LinearGradient>
   );
-});
+}
 
 const useStyles = themedStyles(() => ({
   hero: { minHeight: 150, justifyContent: "center", gap: 8, padding: 20, borderRadius: 28 },

@@ -1,8 +1,7 @@
-import { memo } from "react";
 import { useColors } from "../../assets/theme";
 
-export default memo(function Icon({ glyph: Glyph, size = 20, tone = "accent" }) {
+export default function Icon({ glyph: Glyph, size = 20, tone = "accent" }) {
   return <Glyph size={size} color={useColors()[tone]} aria-hidden style={FIXED} />;
-});
+}
 
 const FIXED = { flexShrink: 0 };

@@ -1,11 +1,10 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../assets/theme";
 import Icon from "./Icon";
 import Txt from "./Txt";
 
 /** A tinted circle, or `square`, holding an icon or a few letters. */
-export default memo(function IconBadge({ icon, text, size, square }) {
+export default function IconBadge({ icon, text, size, square }) {
   const styles = useStyles();
   return (
     <View
@@ -20,7 +19,7 @@ export default memo(function IconBadge({ icon, text, size, square }) {
       )}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   badge: {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, layout, themedStyles } from "../../assets/theme";
 import Header from "./Header";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
+import Reworded from "./Reworded";
 
 const useIsTab = () => useContext(BottomTabBarHeightContext) !== undefined;
 
@@ -37,7 +38,7 @@ export function Body({ footer, children }) {
         tabIndex={0}
         contentContainerStyle={[layout.page, layout.stack, !footer && { marginBottom: homeBar }]}
       >
-        {children}
+        <Reworded>{children}</Reworded>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView
@@ -45,7 +46,7 @@ export function Body({ footer, children }) {
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: homeBar + 8 }]}
         >
-          {footer}
+          <Reworded>{footer}</Reworded>
         </KeyboardStickyView>
       )}
     </>

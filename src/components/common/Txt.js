@@ -1,15 +1,14 @@
-import { memo } from "react";
 import { Text } from "react-native";
 import { themedStyles } from "../../assets/theme";
 
 const TONES = ["text", "muted", "accent", "danger", "success", "onHero", "onButton"];
 
-export default memo(function Txt({ variant = "body", tone = "text", center, style, ...props }) {
+export default function Txt({ variant = "body", tone = "text", center, style, ...props }) {
   const styles = useStyles();
   return (
     <Text style={[styles[variant], styles[tone], center && styles.center, style]} {...props} />
   );
-});
+}
 
 const type = (fontSize, fontWeight) => ({ fontSize, fontWeight, fontVariant: ["tabular-nums"] });
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Cake, Plus, Users } from "../../assets/icons";
 import { daysBetween } from "../../domain/calendar";
@@ -63,7 +62,7 @@ function itemsOf(shows, customers, reminders, t) {
   ];
 }
 
-const CustomerRow = memo(function CustomerRow({ section, today, onOpen, ...customer }) {
+function CustomerRow({ section, today, onOpen, ...customer }) {
   const { t } = useTranslation();
   const { id, name, lastVisitOn, birthday, daysUntil } = customer;
 
@@ -91,10 +90,10 @@ const CustomerRow = memo(function CustomerRow({ section, today, onOpen, ...custo
       onPress={() => onOpen(id)}
     />
   );
-});
+}
 
 /** `shows` is "everyone", "matches", or one whole section: "notSeen" or "birthdays". */
-export default memo(function CustomerList({ shows, customers, reminders, onShow, onEndReached }) {
+export default function CustomerList({ shows, customers, reminders, onShow, onEndReached }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const open = useOpen();
@@ -132,4 +131,4 @@ export default memo(function CustomerList({ shows, customers, reminders, onShow,
       onEndReached={onEndReached}
     />
   );
-});
+}

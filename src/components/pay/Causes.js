@@ -1,4 +1,3 @@
-import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Plus } from "../../assets/icons";
@@ -21,9 +20,9 @@ const fixesOf = ({ causes }) =>
       ...alternatives.map((each) => ({ ...cause, ...each })),
     ]);
 
-export default memo(function Causes({ input, actualPaid, difference, onAdopt, onAddEntry }) {
+export default function Causes({ input, actualPaid, difference, onAdopt, onAddEntry }) {
   const { t } = useTranslation();
-  const explanations = useMemo(() => explainDifference(input, actualPaid), [input, actualPaid]);
+  const explanations = explainDifference(input, actualPaid);
   const fixLabel = ({ kind, name, roundingMinutes }) =>
     t(`causes.adopt.${kind}`, {
       method: name && t(`causes.methods.${name}`),
@@ -57,4 +56,4 @@ export default memo(function Causes({ input, actualPaid, difference, onAdopt, on
       )}
     </View>
   );
-});
+}

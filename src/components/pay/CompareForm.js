@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,11 +5,9 @@ import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { comparisonWords } from "../../helpers/differenceWords";
 import { formatPeriod, formatYen, withSign } from "../../helpers/format";
-import useFirstRows from "../../hooks/common/useFirstRows";
 import useComparison from "../../hooks/pay/useComparison";
 import Card, { Hint } from "../common/Card";
 import Chip from "../common/Chip";
-import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
 import FigureRow from "../common/FigureRow";
 import { FormChoice, FormText } from "../common/FormFields";
@@ -18,10 +15,9 @@ import Notice from "../common/Notice";
 import Panel from "../common/Panel";
 import Txt from "../common/Txt";
 
-const ROWS_ABOVE_FOLD = 6;
 const INPUT_KINDS = { yen: "yen", minutes: "decimal", count: "count" };
 
-const FigureField = memo(function FigureField({ index, unit, title, mine, theirs, difference }) {
+function FigureField({ index, unit, title, mine, theirs, difference }) {
   const { t } = useTranslation();
   return (
     <Panel label={title}>
@@ -46,7 +42,7 @@ const FigureField = memo(function FigureField({ index, unit, title, mine, theirs
       </View>
     </Panel>
   );
-});
+}
 
 function ExtraLines() {
   const { t } = useTranslation();
@@ -84,7 +80,6 @@ export default function CompareForm({ view }) {
   const { rows, unexplained, aboveStatutory } = editor.compare(
     useWatch({ control: editor.form.control }),
   );
-  const drawnRows = useFirstRows(rows, ROWS_ABOVE_FOLD);
   const taxIsTyped = rows.some((row) => row.key === "withheld" && row.theirs !== null);
 
   const summary = unexplained !== null && (
@@ -103,16 +98,15 @@ export default function CompareForm({ view }) {
           label={t("pay.actualPaid")}
           hint={t("compare.mine", { figure: formatYen(view.statement.due) })}
         />
-        {drawnRows.map((row, index) => (
+        {rows.map((row, index) => (
           <FigureField key={row.key} index={index} unit={row.unit} {...comparisonWords(row)} />
         ))}
         {taxIsTyped && aboveStatutory > 0 && (
           <Notice text={t("tax.aboveStatutory", { amount: formatYen(aboveStatutory) })} />
         )}
       </Card>
-      <DrawnLater>
-        <ExtraLines />
-      </DrawnLater>
+
+      <ExtraLines />
     </EditorBody>
   );
 }

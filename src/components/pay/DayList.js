@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { groupBy, sumOf } from "../../domain/lists";
@@ -9,7 +8,7 @@ import IconBadge from "../common/IconBadge";
 import { Caption } from "../common/Menu";
 import StripedRow from "../common/StripedRow";
 
-export default memo(function DayList({ input, days, onOpen }) {
+export default function DayList({ input, days, onOpen }) {
   const { t } = useTranslation();
   const shiftsOn = groupBy([...input.shifts].sort(byStart), (shift) => shift.businessDate);
   const entriesOn = groupBy(input.entries, (entry) => entry.date);
@@ -47,4 +46,4 @@ export default memo(function DayList({ input, days, onOpen }) {
       })}
     </View>
   );
-});
+}

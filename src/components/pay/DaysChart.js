@@ -1,4 +1,4 @@
-import { memo, startTransition, useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
@@ -9,7 +9,7 @@ import Card, { Hint } from "../common/Card";
 
 const HEIGHT = 96;
 
-export default memo(function DaysChart({ period, days }) {
+export default function DaysChart({ period, days }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -61,7 +61,7 @@ export default memo(function DaysChart({ period, days }) {
       </View>
     </Card>
   );
-});
+}
 
 const useStyles = themedStyles(() => ({
   plot: { height: HEIGHT + 12, overflow: "hidden" },

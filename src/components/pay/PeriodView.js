@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarPlus, Plus, Wallet } from "../../assets/icons";
@@ -14,7 +13,7 @@ import PayslipCard from "./PayslipCard";
 import PeriodDetails from "./PeriodDetails";
 import StatementCard from "./StatementCard";
 
-export default memo(function PeriodView({ view, readOnly }) {
+export default function PeriodView({ view, readOnly }) {
   const { t } = useTranslation();
   const { period, input, statement } = view;
   const go = useDestinations(view);
@@ -62,4 +61,4 @@ export default memo(function PeriodView({ view, readOnly }) {
       {!isEmpty && <PeriodDetails view={view} go={go} />}
     </>
   );
-});
+}

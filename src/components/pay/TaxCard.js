@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout, themedStyles } from "../../assets/theme";
@@ -8,7 +7,7 @@ import Card, { Hint } from "../common/Card";
 import Notice from "../common/Notice";
 import Txt from "../common/Txt";
 
-export default memo(function TaxCard({ statement, withholding, aboveStatutory }) {
+export default function TaxCard({ statement, withholding, aboveStatutory }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const chosen = withholdingNameOf(withholding);
@@ -46,7 +45,7 @@ export default memo(function TaxCard({ statement, withholding, aboveStatutory })
       <Hint>{t("tax.refund")}</Hint>
     </Card>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Cloud, CloudOff } from "../../assets/icons";
 import useSyncStatus from "../../hooks/settings/useSyncStatus";
@@ -7,7 +6,7 @@ import FigureRow from "../common/FigureRow";
 import Icon from "../common/Icon";
 
 /** One quiet line, leading to the backup settings. */
-export default memo(function SyncBanner() {
+export default function SyncBanner() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const status = useSyncStatus();
@@ -19,4 +18,4 @@ export default memo(function SyncBanner() {
       onPress={() => navigate("Backup")}
     />
   );
-});
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FileSpreadsheet, Sparkles, Store } from "../../assets/icons";
-import useStore from "../../hooks/settings/useStore";
+import useBilling from "../../hooks/settings/useBilling";
 import useUpgrade from "../../hooks/settings/useUpgrade";
 import Button from "../common/Button";
 import { MenuItem } from "../common/Menu";
@@ -14,7 +14,7 @@ const BENEFITS = { shops: Store, export: FileSpreadsheet, improve: Sparkles };
 export default function UpgradeSheet() {
   const { t } = useTranslation();
   const { closeUpgrade } = useUpgrade();
-  const { price, problem, isBusy, buy, restore } = useStore();
+  const { price, problem, isBusy, buy, restore } = useBilling();
   return (
     <Sheet title={t("pro.title")} onClose={closeUpgrade}>
       <View>

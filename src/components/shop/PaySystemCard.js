@@ -2,7 +2,6 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { withPaySystem } from "../../domain/shop/form";
 import { PAY_SYSTEMS, SLIDE_UNITS } from "../../domain/shop/schema";
-import useAfterPaint from "../../hooks/common/useAfterPaint";
 import useReshape from "../../hooks/shop/useReshape";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
@@ -19,7 +18,6 @@ export default function PaySystemCard() {
     name: ["paySystem", "terms.time.paidBy", "terms.time.slideBy"],
   });
   const rateLabel = t(`shop.rate.${paidBy}`);
-  const isWhole = useAfterPaint(true);
   const isSplit = paySystem === "split";
 
   return (
@@ -53,14 +51,13 @@ export default function PaySystemCard() {
             options={Object.keys(SLIDE_UNITS)}
             labelOf={(unit) => t(`shop.slideBy.${unit}`)}
           />
-          {isWhole && (
-            <TierList
-              name="terms.time.tiers"
-              title={t("shop.slideTier")}
-              from={{ kind: INPUT_KINDS[slideBy], label: t(`shop.from.${slideBy}`) }}
-              pay={{ key: "rate", kind: "yen", label: t("shop.tierRate") }}
-            />
-          )}
+
+          <TierList
+            name="terms.time.tiers"
+            title={t("shop.slideTier")}
+            from={{ kind: INPUT_KINDS[slideBy], label: t(`shop.from.${slideBy}`) }}
+            pay={{ key: "rate", kind: "yen", label: t("shop.tierRate") }}
+          />
         </>
       )}
     </Card>

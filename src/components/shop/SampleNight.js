@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SAMPLE_NIGHT, sampleNightOf } from "../../domain/shop/sampleNight";
@@ -9,7 +9,7 @@ import Txt from "../common/Txt";
 export default function SampleNight() {
   const { t } = useTranslation();
   const form = useDeferredValue(useWatch());
-  const night = useMemo(() => sampleNightOf(form), [form]);
+  const night = sampleNightOf(form);
   if (!night) return <Hint center>{t("shop.sampleWaiting")}</Hint>;
   return (
     <Hint center role="status">

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Check, ChevronDown, Lock, Store } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import useReadAhead from "../../hooks/common/useReadAhead";
 import useUpgrade from "../../hooks/settings/useUpgrade";
 import useShopChoice from "../../hooks/shop/useShopChoice";
 import Button from "../common/Button";
@@ -12,13 +11,12 @@ import { MenuItem } from "../common/Menu";
 import Notice from "../common/Notice";
 import Sheet from "../common/Sheet";
 
-/** Heads Today and Pay when she has several shops. `queryFor(shopId)` is what the tab shows. */
-export default function ShopBar({ shops, shop, queryFor }) {
+/** Heads Today and Pay when she has several shops. */
+export default function ShopBar({ shops, shop }) {
   const { t } = useTranslation();
   const { choose, keepWritable } = useShopChoice();
   const { offerUpgrade } = useUpgrade();
   const [isPicking, setPicking] = useState(false);
-  useReadAhead(isPicking ? shops.map(({ id }) => queryFor(id)) : []);
 
   function pick(shopId) {
     setPicking(false);

@@ -1,9 +1,8 @@
-import { memo } from "react";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../helpers/format";
 import { versionEndAt } from "../../domain/shop/versions";
 import useShopEditor from "../../hooks/shop/useShopEditor";
-import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
 import Notice from "../common/Notice";
 import BacksCard from "./BacksCard";
@@ -16,21 +15,26 @@ import ScopeSheet from "./ScopeSheet";
 import StartingPoints from "./StartingPoints";
 import WithholdingCard from "./WithholdingCard";
 
-const Cards = memo(function Cards({ isNew }) {
+function Cards({ isNew }) {
+  // The cards below the fold are drawn after her tap has been answered.
+  const isWhole = useDeferredValue(true, false);
   return (
     <>
       <PaySystemCard />
       {isNew && <StartingPoints />}
-      <DrawnLater>
-        <BacksCard />
-        <DeductionsCard />
-        <PeriodCard />
-        <WithholdingCard />
-        <MoreRulesCard />
-      </DrawnLater>
+
+      {isWhole && (
+        <>
+          <BacksCard />
+          <DeductionsCard />
+          <PeriodCard />
+          <WithholdingCard />
+          <MoreRulesCard />
+        </>
+      )}
     </>
   );
-});
+}
 
 export default function ShopForm({ shop, startsOn, intro }) {
   const { t } = useTranslation();
@@ -38,14 +42,7 @@ export default function ShopForm({ shop, startsOn, intro }) {
   const { version, scopeQuestion } = editor;
 
   return (
-    <EditorBody
-      editor={editor}
-      summary={
-        <DrawnLater>
-          <SampleNight />
-        </DrawnLater>
-      }
-    >
+    <EditorBody editor={editor} summary={<SampleNight />}>
       {intro}
       {shop?.versions.length > 1 && (
         <Notice

@@ -6,7 +6,7 @@ import { Hint } from "../common/Card";
 import { FormText } from "../common/FormFields";
 import Notice from "../common/Notice";
 import Sheet from "../common/Sheet";
-import UseFields from "./UseFields";
+import PerUseFields from "./PerUseFields";
 
 export default function ExtrasSheet({ extras, onClose }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function ExtrasSheet({ extras, onClose }) {
     <Sheet title={t("today.clockedOut")} onClose={onClose}>
       <FormProvider {...form}>
         <Hint>{t(isFilledIn ? "today.extrasFilledIn" : "today.extrasHint")}</Hint>
-        <UseFields items={extras.items} inSheet />
+        <PerUseFields items={extras.items} inSheet />
         <FormText name="advance" kind="yen" inSheet label={t("today.advance")} />
         {problem && <Notice tone="danger" text={problem} />}
         <Button label={t("common.save")} onPress={submit} />

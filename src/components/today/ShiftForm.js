@@ -10,7 +10,7 @@ import Card from "../common/Card";
 import EditorBody from "../common/EditorBody";
 import Fold from "../common/Fold";
 import { FormChoice, FormPicker, FormText } from "../common/FormFields";
-import UseFields from "./UseFields";
+import PerUseFields from "./PerUseFields";
 
 export default function ShiftForm({ shift }) {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ export default function ShiftForm({ shift }) {
             <FormText name="standbyMinutes" label={t("shift.standby")} {...minutes} />
           )}
         </View>
-        <UseFields items={perUseItems(terms)} />
+        <PerUseFields items={perUseItems(terms)} />
         <Fold
           label={t("shift.ownRateFold")}
           fields={["rate"]}

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { MoonStar, Plus } from "../../assets/icons";
 import { formatDate, formatPeriod, formatYen, joinParts } from "../../helpers/format";
-import { todayQuery } from "../../hooks/today/useToday";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
@@ -15,7 +13,7 @@ import ShopBar from "../shop/ShopBar";
 import ClockPanel from "./ClockPanel";
 import TonightsVisits from "./TonightsVisits";
 
-export default memo(function TodayView({ shop, shops, today }) {
+export default function TodayView({ shop, shops, today }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { date, estimate, periodSoFar, shifts, backs, nextTiers } = today;
@@ -29,7 +27,7 @@ export default memo(function TodayView({ shop, shops, today }) {
   );
   return (
     <Body footer={footer}>
-      {shops.length > 1 && <ShopBar shops={shops} shop={shop} queryFor={todayQuery} />}
+      {shops.length > 1 && <ShopBar shops={shops} shop={shop} />}
       <Hero
         icon={MoonStar}
         above={t("today.businessDay", { date: formatDate(date) })}
@@ -57,4 +55,4 @@ export default memo(function TodayView({ shop, shops, today }) {
       <NextTiers tiers={nextTiers} />
     </Body>
   );
-});
+}

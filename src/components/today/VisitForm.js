@@ -5,7 +5,6 @@ import { DESIGNATIONS } from "../../domain/shifts/visitSchema";
 import { formatDate } from "../../helpers/format";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
 import Card from "../common/Card";
-import DrawnLater from "../common/DrawnLater";
 import EditorBody from "../common/EditorBody";
 import { FormChoice, FormPicker, FormText, FormToggle } from "../common/FormFields";
 import Notice from "../common/Notice";
@@ -48,21 +47,19 @@ export default function VisitForm({ place, visit }) {
           hint={t("visit.salesHint")}
         />
         <CountStepper backId="drink" name="drinks" label={t("backs.drink")} />
-        <DrawnLater>
-          <ItemFields backs={visit.backs} />
-        </DrawnLater>
+
+        <ItemFields backs={visit.backs} />
       </Card>
-      <DrawnLater>
-        <Card>
-          <FormPicker
-            mode="time"
-            name="clock"
-            label={t("visit.time")}
-            hint={t("today.businessDay", { date: formatDate(visit.date) })}
-          />
-          <FormText name="note" lines={2} label={t("visit.note")} />
-        </Card>
-      </DrawnLater>
+
+      <Card>
+        <FormPicker
+          mode="time"
+          name="clock"
+          label={t("visit.time")}
+          hint={t("today.businessDay", { date: formatDate(visit.date) })}
+        />
+        <FormText name="note" lines={2} label={t("visit.note")} />
+      </Card>
     </EditorBody>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Wine } from "../../assets/icons";
@@ -16,7 +15,7 @@ export const visitRowProps = (visit, backs, when = formatTime(visit.at)) => ({
   details: [joinParts([when, visitSummary(visit, backs)]), visit.note],
 });
 
-export default memo(function VisitRow({ visit, backs, onOpen, onDrink }) {
+export default function VisitRow({ visit, backs, onOpen, onDrink }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const row = visitRowProps(visit, backs);
@@ -37,7 +36,7 @@ export default memo(function VisitRow({ visit, backs, onOpen, onDrink }) {
       )}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   drink: {

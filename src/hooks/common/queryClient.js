@@ -1,8 +1,25 @@
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryCache, QueryClient } from "@tanstack/react-query";
+import { appApi } from "../../api/appApi";
+import { reportError } from "../../services/errorLog";
 
 // By default each result waits for a timer, which can push it past the next frame.
 notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
 
-// Records are local: without "always", React Query would hold reads back while offline.
 export const createQueryClient = () =>
-  new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
+  new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => reportError(error, "read") }),
+    // Records are local: without "always", React Query would hold reads back while offline.
+    defaultOptions: { queries: { networkMode: "always", retry: false } },
+  });
+
+/** The one subscriber that keeps screens fresh. Gives a function that stops it. */
+export const followChanges = (client) =>
+  appApi.onChange(() => {
+    // A closed screen must not open on the figures from before the write.
+    client.removeQueries({ type: "inactive" });
+    client.invalidateQueries();
+  });
+
+/** Resolves once the reads under way have ended. It starts none. */
+export const readsDone = (client) =>
+  client.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false });

@@ -1,17 +1,20 @@
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { launch } from "../../redux/slice/sessionSlice";
 import { backUpQuietly, refreshSync } from "../../redux/slice/syncSlice";
+import { followChanges } from "./queryClient";
 
 /** Opens the database, then follows the app in and out of the foreground. */
 export default function useLaunch() {
+  const client = useQueryClient();
   const dispatch = useDispatch();
   const phase = useSelector((state) => state.session.phase);
   const failure = useSelector((state) => state.session.failure);
   const loads = useSelector((state) => state.session.loads);
 
+  useEffect(() => followChanges(client), [client]);
   useEffect(() => void dispatch(launch()), [dispatch]);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import useAction from "./useAction";
 export default function usePassText() {
   const pass = useAction(
     async (how, text) => (await how(text)) === "copied" && toast(t("common.copied")),
-    { failure: "shareFailed", reread: false },
+    { failure: "shareFailed" },
   );
   return {
     copy: (text) => pass(copyText, text),

@@ -1,20 +1,15 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 
-/** A screen is near if she sees it, or will on going back once. The rest are far. */
-export function useScreenMeta() {
+/** A screen's query. It is also read when she comes back, since the business day may have turned. */
+export default function useRecords(options) {
   const navigation = useNavigation();
-  const { key } = useRoute();
-  return {
-    isFar() {
-      const { type, routes, index } = navigation.getState();
-      if (type === "stack") return routes.slice(-2).every((route) => route.key !== key);
-      return routes[index].key !== key || navigation.getParent().getState().routes.length > 2;
-    },
-  };
-}
-
-/** A screen's records, kept up to date through every write. */
-export default function useRecords(query) {
-  return useQuery({ ...query, meta: useScreenMeta() });
+  const query = useQuery(options);
+  const readAgain = useEffectEvent(() => {
+    if (options.enabled !== false && options.staleTime === undefined)
+      query.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => navigation.addListener("focus", () => readAgain()), [navigation]);
+  return query;
 }

@@ -1,6 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { customerApi } from "../../api/customerApi";
-import { useScreenMeta } from "../common/useRecords";
 
 const PAGE_SIZE = 30;
 
@@ -25,6 +24,5 @@ export default function useCustomerList(shows, filter) {
       customers.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
     select: flatten,
     placeholderData: keepPreviousData,
-    meta: useScreenMeta(),
   });
 }

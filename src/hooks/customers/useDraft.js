@@ -26,9 +26,7 @@ export default function useDraft({ customer, texts: saved }) {
     : t("draft.addressee", { name: customer.name });
   const fresh = t(`draft.texts.${template}`, { name });
   const showUnder = (field) => (refusal) => setErrors({ [field]: refusalText(refusal) });
-  const save = useAutosave(
-    useAction(draftApi.save, { onRefusal: showUnder("text"), reread: false }),
-  );
+  const save = useAutosave(useAction(draftApi.save, { onRefusal: showUnder("text") }));
 
   function change(text) {
     latest.current = { ...latest.current, [template]: text };
@@ -44,7 +42,7 @@ export default function useDraft({ customer, texts: saved }) {
       insert(await draftApi.improve(line));
       return true;
     },
-    { onRefusal: showUnder("line"), reread: false },
+    { onRefusal: showUnder("line") },
   );
 
   async function startOver() {

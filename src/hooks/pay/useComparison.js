@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { z } from "zod";
 import { payApi } from "../../api/payApi";
 import { textOf, typed } from "../../domain/input/typed";
@@ -42,11 +41,8 @@ export const useStatementForEditor = ({ shopId, date }) =>
   useEditorRecord(() => payApi.statement(shopId, date));
 
 export default function useComparison({ shop, period, input, statement, payslip }) {
-  const { rows } = useMemo(
-    () => comparePayslip(input, statement, payslip),
-    [input, statement, payslip],
-  );
-  const [strict, lenient] = useMemo(() => [schemaFor(rows, false), schemaFor(rows, true)], [rows]);
+  const { rows } = comparePayslip(input, statement, payslip);
+  const [strict, lenient] = [schemaFor(rows, false), schemaFor(rows, true)];
 
   const editor = useEditor({
     schema: strict,

@@ -9,7 +9,10 @@ import useSlowAction from "../common/useSlowAction";
 
 export default function useBackup() {
   const dispatch = useDispatch();
-  const code = useRecords({ queryKey: ["recoveryCode"], queryFn: syncApi.readCode }).data;
+  const { data: code, refetch: readCode } = useRecords({
+    queryKey: ["recoveryCode"],
+    queryFn: syncApi.readCode,
+  });
   const [codeQuestion, setCodeQuestion] = useState(null);
   const [run, isBusy] = useSlowAction((work) => work().finally(() => dispatch(refreshSync())), {
     failure: "backupFailed",
@@ -21,7 +24,7 @@ export default function useBackup() {
     const fresh = syncApi.newCode();
     const saved = await new Promise((answer) => setCodeQuestion({ code: fresh, answer }));
     setCodeQuestion(null);
-    if (saved) await syncApi.keepCode(fresh);
+    if (saved) await syncApi.keepCode(fresh).then(() => readCode());
     return saved;
   }
   const withCode = (work) => () => run(async () => (await hasSavedCode()) && work());

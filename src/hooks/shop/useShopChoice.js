@@ -5,7 +5,7 @@ import useAction from "../common/useAction";
 
 export default function useShopChoice() {
   const dispatch = useDispatch();
-  const choose = useAction((shopId) => dispatch(chooseShop(shopId)), { reread: false });
+  const choose = useAction((shopId) => dispatch(chooseShop(shopId)));
   const keepWritable = useAction(shopApi.keepWritable);
   return { choose, keepWritable };
 }

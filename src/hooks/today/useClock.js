@@ -7,7 +7,6 @@ import { toastError } from "../../helpers/toast";
 import { t } from "../../locales";
 import { backUpQuietly } from "../../redux/slice/syncSlice";
 import useAction from "../common/useAction";
-import useAfterPaint from "../common/useAfterPaint";
 
 // A phone with no motor is no reason to report a saved shift as failed.
 const buzz = () => impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
@@ -39,7 +38,5 @@ export default function useClock(shop) {
     setExtras(null);
     dispatch(backUpQuietly());
   }
-  // The end time shows first, and the sheet slides up over it.
-  const isDue = useAfterPaint(extras) === extras;
-  return { clockIn, clockOut, extras: isDue ? extras : null, closeExtras };
+  return { clockIn, clockOut, extras, closeExtras };
 }

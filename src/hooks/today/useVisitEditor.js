@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { visitApi } from "../../api/visitApi";
 import { clockText } from "../../domain/calendar";
 import { textOf, textUnlessZero } from "../../domain/input/typed";
@@ -13,7 +12,7 @@ export const useVisitForEditor = (place) => useEditorRecord(() => visitApi.forEd
 export default function useVisitEditor(place, { saved, customer, backs, clock }) {
   const id = useNewId(saved?.id);
   return useEditor({
-    schema: useMemo(() => visitFormSchema(backs), [backs]),
+    schema: visitFormSchema(backs),
     defaultValues: {
       id,
       customerId: customer?.id ?? null,

@@ -26,6 +26,10 @@ export default {
     privacy: "Privacy",
     privacyNote:
       "There is no account. Your records stay on this phone and in your own cloud, and never go to the maker. Only the one line you write for Improve is sent, and it isn't stored.",
+    errorLog: "Error log",
+    errorLogHint: "Copy {{count}} errors to send to the maker. They hold none of your records.",
+    errorLogHint_one: "Copy {{count}} error to send to the maker. It holds none of your records.",
+    noErrors: "No errors so far.",
     contact: "Contact",
     noContact: "This version has no contact address.",
   },

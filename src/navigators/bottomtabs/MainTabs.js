@@ -1,33 +1,30 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useQueryClient } from "@tanstack/react-query";
-import { rereadNear } from "../../hooks/common/reread";
+import { useEffect, useEffectEvent } from "react";
 import screenLayout from "../screenLayout";
-import DrawnAhead from "./DrawnAhead";
 import PillTabBar from "./PillTabBar";
 import { TABS } from "./tabs";
 
 const Tabs = createBottomTabNavigator();
-const OPTIONS = { headerShown: false, lazy: false };
+const OPTIONS = { headerShown: false };
 const NAMES = Object.keys(TABS);
-const BETWEEN_TABS_MS = 80;
 
+/** The first tab is drawn alone, and the others before she taps them. */
+function Preloaded({ navigation, children }) {
+  const preload = useEffectEvent(() => NAMES.slice(1).forEach((name) => navigation.preload(name)));
+  useEffect(() => preload(), []);
+  return children;
+}
+
+const layout = (props) => <Preloaded {...props} />;
 const tabBar = (props) => <PillTabBar {...props} />;
-const tabLayout = (props) => (
-  <DrawnAhead delay={(NAMES.indexOf(props.route.name) + 1) * BETWEEN_TABS_MS}>
-    {screenLayout(props)}
-  </DrawnAhead>
-);
 
 export default function MainTabs() {
-  const client = useQueryClient();
-  // She can reach a tab before it has caught up with a write, or after the business day has turned.
-  const listeners = { state: () => rereadNear(client, { cancelRefetch: false }) };
   return (
     <Tabs.Navigator
+      layout={layout}
       tabBar={tabBar}
       screenOptions={OPTIONS}
-      screenLayout={tabLayout}
-      screenListeners={listeners}
+      screenLayout={screenLayout}
     >
       {NAMES.map((name) => (
         <Tabs.Screen key={name} name={name} component={TABS[name].screen} />

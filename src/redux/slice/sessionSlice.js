@@ -5,6 +5,7 @@ import { shopApi } from "../../api/shopApi";
 import { refusalOf } from "../../domain/errors";
 import { DEFAULT_SETTINGS } from "../../domain/settings";
 import { applyLanguage } from "../../locales";
+import { reportError } from "../../services/errorLog";
 
 /** Reads her settings, at launch and after a restore. The screens then start afresh. */
 export const loadSession = createAsyncThunk("session/load", async () => {
@@ -52,6 +53,7 @@ export const launch = () => async (dispatch) => {
     await appApi.open(() => dispatch(waiting()));
     await dispatch(loadSession()).unwrap();
   } catch (error) {
+    reportError(error, "launch");
     dispatch(failed(refusalOf(error, "databaseFailed").code));
   }
 };

@@ -1,11 +1,12 @@
 import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
 import { syncApi } from "../../api/backup/syncApi";
+import { reportError } from "../../services/errorLog";
 
 export const refreshSync = createAsyncThunk("sync/refresh", () => syncApi.status());
 
 /** Never interrupts her: a failure is kept in the status, and tried again at the next chance. */
 export const backUpQuietly = () => async (dispatch) => {
-  await syncApi.backUpIfChanged().catch(() => {});
+  await syncApi.backUpIfChanged().catch((error) => reportError(error, "backup"));
   dispatch(refreshSync());
 };
 

@@ -5,6 +5,7 @@ import { turnSyncOn } from "../../../test/backups";
 import { addShift, addShop, allRows, newPhone, setNow } from "../../../test/phone";
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
+import { takeErrors } from "../../../test/unexpected";
 import { payApi } from "../../api/payApi";
 
 // The phone's own files (its pickers, keyboard handling and cloud folder), which the browser skips.
@@ -62,6 +63,7 @@ test("a failed write says so, keeps her text and changes nothing", async () => {
   await tap("Save");
   await find(/Couldn't save, and nothing was changed/);
   expect(allRows()).toEqual(before);
+  expect(takeErrors()).toEqual([new Error("disk I/O error")]);
 
   device.failWhen = null;
   await tap("Save");
@@ -109,4 +111,5 @@ test("a screen that fails to draw offers a way on, and the other tabs still work
   expect(screen.getByText("Try again")).toBeTruthy();
   await tap("Settings");
   expect(await find("Backup and sync")).toBeTruthy();
+  expect(takeErrors()).toContainEqual(expect.any(TypeError));
 });

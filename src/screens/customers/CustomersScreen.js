@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Plus } from "../../assets/icons";
@@ -21,8 +21,7 @@ export default function CustomersScreen({ navigation }) {
     shows,
     shows === "notSeen" ? { notSeenSince: reminders.data?.notSeenSince } : { query },
   );
-  const { fetchNextPage } = list;
-  const readMore = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  const readMore = () => list.fetchNextPage({ cancelRefetch: false });
 
   const results = (found) => (
     <CustomerList

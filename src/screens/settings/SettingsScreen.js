@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import {
+  Bug,
   Clock,
   Cloud,
   Crown,
@@ -17,8 +18,8 @@ import { MenuGroup, MenuItem } from "../../components/common/Menu";
 import Screen, { Body } from "../../components/common/Screen";
 import { clockText } from "../../domain/calendar";
 import { LANGUAGE_CHOICES } from "../../domain/settings";
-import { useYearReadAhead } from "../../hooks/pay/useYearExport";
 import useContact from "../../hooks/settings/useContact";
+import useErrorLog from "../../hooks/settings/useErrorLog";
 import useIsPro from "../../hooks/settings/useIsPro";
 import usePreferences from "../../hooks/settings/usePreferences";
 import useRecompute from "../../hooks/settings/useRecompute";
@@ -35,7 +36,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
   const sync = useSyncStatus();
   const contact = useContact();
   const recompute = useRecompute(shop.id);
-  useYearReadAhead(shops, isPro);
+  const errorLog = useErrorLog();
 
   return (
     <Screen title={t("tabs.Settings")}>
@@ -123,6 +124,16 @@ export default function SettingsScreen({ navigation: { navigate } }) {
             label={t("settings.contact")}
             hint={contact?.address ?? t("settings.noContact")}
             onPress={contact?.open}
+          />
+          <MenuItem
+            icon={Bug}
+            label={t("settings.errorLog")}
+            hint={
+              errorLog.count > 0
+                ? t("settings.errorLogHint", { count: errorLog.count })
+                : t("settings.noErrors")
+            }
+            onPress={errorLog.count > 0 ? errorLog.copy : null}
           />
         </MenuGroup>
       </Body>

@@ -7,7 +7,7 @@ import { formatNumber, formatYen } from "../../helpers/format";
 import { FormText, FormToggle } from "../common/FormFields";
 
 /** The form's `uses`: a switch for each of `items`, and a price where tonight's differs. */
-export default function UseFields({ items, inSheet }) {
+export default function PerUseFields({ items, inSheet }) {
   const { t } = useTranslation();
   const rows = useWatch({ name: "uses" });
 

@@ -7,7 +7,7 @@ import { t } from "../../locales";
 import useSlowAction from "../common/useSlowAction";
 import useUpgrade from "./useUpgrade";
 
-export default function useStore() {
+export default function useBilling() {
   const { closeUpgrade } = useUpgrade();
   const [problem, setProblem] = useState(null);
   const price = useQuery({
