@@ -169,6 +169,22 @@ export const drafts = sqliteTable(
   (table) => [uniqueIndex("drafts_by_customer").on(table.customerId, table.template)],
 );
 
+/**
+ * Each closed period's amount due and payments, so that what is owed never prices ten years. It is
+ * in no backup: ledgerTriggers.js deletes a row when anything that it came from changes.
+ */
+export const ledgerRows = sqliteTable(
+  "ledger_rows",
+  {
+    shopId: childOf("shop_id", shops),
+    until: text("until").notNull(),
+    readsFrom: text("reads_from").notNull(),
+    appVersion: text("app_version").notNull(),
+    entry: text("entry").notNull(),
+  },
+  (table) => [uniqueIndex("ledger_rows_by_shop").on(table.shopId, table.until)],
+);
+
 /** What was on the phone before a restore. It is written in the restore's own transaction. */
 export const safetyCopies = sqliteTable("safety_copies", {
   id: integer("id").primaryKey(),

@@ -1,4 +1,5 @@
 import { payslipIn2, versionIn2 } from "../domain/backup/upgrades";
+import { LEDGER_TRIGGERS } from "./ledgerTriggers";
 import generated from "./migrations/migrations";
 
 // A step speaks plain SQL, since schema.js describes only the latest version.
@@ -28,6 +29,7 @@ async function toVersion2(sqlite) {
       [JSON.stringify(payments), Number(takesCarry), JSON.stringify(figures), row.id],
     );
   }
+  await sqlite.execAsync(LEDGER_TRIGGERS);
 }
 
 /** Step n takes the database from version n to n + 1. */

@@ -1,3 +1,13 @@
+CREATE TABLE `ledger_rows` (
+	`shop_id` text NOT NULL,
+	`until` text NOT NULL,
+	`reads_from` text NOT NULL,
+	`app_version` text NOT NULL,
+	`entry` text NOT NULL,
+	FOREIGN KEY (`shop_id`) REFERENCES `shops`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `ledger_rows_by_shop` ON `ledger_rows` (`shop_id`,`until`);--> statement-breakpoint
 DROP INDEX `visits_by_customer`;--> statement-breakpoint
 ALTER TABLE `visits` ADD `price_ids` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 CREATE INDEX `visits_by_customer` ON `visits` (`customer_id`,`sales`);--> statement-breakpoint
