@@ -1,0 +1,1 @@
+export { readPayslip } from "./read.js";
