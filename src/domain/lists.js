@@ -16,3 +16,6 @@ export function groupBy(list, keyOf) {
 
 /** Code-unit order, which is the order in time for dates and never depends on a locale. */
 export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** 1, 2, … `most`. */
+export const upTo = (most) => Array.from({ length: Math.max(0, most) }, (_, index) => index + 1);

@@ -61,7 +61,7 @@ export const lineTitle = (line) => WORDS[line.kind](line).title;
 function rowOf(line) {
   const subtracts = TAKEN_OFF.includes(line.kind) || line.kind === "advance";
   const note =
-    line.outdone > 0 ? t("statement.lines.outdone", { amount: yen(line.outdone) }) : null;
+    line.wouldPay > 0 ? t("statement.lines.outdone", { amount: yen(line.wouldPay) }) : null;
   return {
     key: line.key,
     ...WORDS[line.kind](line),
@@ -79,17 +79,17 @@ function totalRow(key, amount, parts, operator) {
   return { key, title: t(`pay.${key}`), amount, working, isTotal: true };
 }
 
-function slideRow({ slide, rate }) {
+function slideRow({ slide, rate, guarantee }) {
   const measure = t(`statement.slide.${slide.from}`, {
     name: t(`shop.slideBy.${slide.by}`),
-    measure: formatMeasure(slide.by, slide.measure),
+    measure: formatMeasure(slide.by, slide.value),
   });
   const tier =
     slide.min === null
       ? t("statement.slide.base")
       : t("statement.slide.tier", { min: formatMeasure(slide.by, slide.min) });
-  const sum = `${measure} → ${slide.guaranteed ? t("shop.guaranteedRate") : tier}`;
-  const line = { visitIds: slide.visitIds };
+  const sum = `${measure} → ${guarantee ? t("shop.guaranteedRate") : tier}`;
+  const line = {};
   return { key: "slide", title: t("statement.slide.title"), sum, amount: rate, isRate: true, line };
 }
 

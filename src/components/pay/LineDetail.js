@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Wallet } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { paidMinutesOf, workedMinutesOf } from "../../domain/pay";
+import { paidMinutesOf } from "../../domain/pay";
 import { formatDate, formatDuration, formatShiftTimes, formatYen } from "../../helpers/format";
 import { entryName, shiftNotes } from "../../helpers/recordWords";
 import { statementRows } from "../../helpers/statementRows";
@@ -18,14 +18,10 @@ import { visitRowProps } from "../today/VisitRow";
 /** `{ key, row }` for each record. `row()` words it, which only those on screen need. */
 function recordsBehind(line, input, open) {
   const { unit, deductionId } = line;
-  const ids = {
-    shift: new Set(line.shiftIds),
-    visit: new Set(line.visitIds),
-    entry: new Set(line.entryIds),
-  };
+  const ids = new Set(line.records?.map(({ id }) => id));
   const listed = (kind, records, rowOf) =>
     records
-      .filter(({ id }) => ids[kind].has(id))
+      .filter(({ id }) => ids.has(id))
       .map((record) => ({
         key: `${kind}:${record.id}`,
         row: () => ({ ...rowOf(record), onPress: () => open[kind](record.id) }),
@@ -34,10 +30,7 @@ function recordsBehind(line, input, open) {
   function shiftFigure(shift) {
     const ownPrice = shift.uses.find((use) => use.deductionId === deductionId)?.yen ?? null;
     if (ownPrice !== null) return formatYen(ownPrice);
-    return (
-      unit === "minute" &&
-      formatDuration(paidMinutesOf(workedMinutesOf(shift), input.terms.time.roundingMinutes))
-    );
+    return unit === "minute" && formatDuration(paidMinutesOf(shift, input.terms.time));
   }
 
   return [

@@ -24,7 +24,7 @@ export default memo(function NextTiers({ tiers }) {
         <View key={tier.backId ?? tier.kind} style={layout.tight}>
           <Txt variant="strong">
             {t(`tiers.${tier.kind}`, {
-              gap: formatMeasure(tier.by, tier.gap),
+              gap: formatMeasure(tier.kind === "back" ? "count" : tier.by, tier.gap),
               ...TARGETS[tier.kind](tier),
             })}
           </Txt>

@@ -65,13 +65,19 @@ test("a line carries its figures, its records and the minutes lost to rounding",
     rate: 3000,
     roundedOffMinutes: 28,
     roundedOffYen: 1400,
-    shiftIds: ["2027-06-01", "2027-06-02"],
+    records: [
+      { type: "shift", id: "2027-06-01", quantity: 300, amount: 15_000 },
+      { type: "shift", id: "2027-06-02", quantity: 300, amount: 15_000 },
+    ],
   });
   const { lines } = buildStatement(caseNamed("a back tier prices"));
   expect(lines.find((line) => line.kind === "back")).toMatchObject({
     count: 3,
     yen: 2000,
-    visitIds: ["2027-06-01/1"],
+    records: [
+      { type: "visit", id: "2027-06-01/1", count: 1, amount: 2000 },
+      { type: "visit", id: "2027-06-01/1", count: 2, amount: 4000 },
+    ],
   });
 });
 

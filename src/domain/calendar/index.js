@@ -3,6 +3,7 @@ export {
   addMinutes,
   businessDateOf,
   clockOf,
+  clockOn,
   clockText,
   dateOf,
   epochMinuteOf,

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { addDays, isDate } from "./dates.js";
+import { addDays, daysBetween, isDate } from "./dates.js";
 
 // A moment is `2027-06-03T20:00+09:00`. Its own wall clock is read straight from the text, so
 // the phone's time zone never changes it. A clock is minutes after midnight.
@@ -12,6 +12,10 @@ export const dateOf = (moment) => moment.slice(0, 10);
 export const clockOf = (moment) => Number(moment.slice(11, 13)) * 60 + Number(moment.slice(14, 16));
 export const offsetOf = (moment) => moment.slice(16);
 export const clockText = (clock) => `${twoDigits(Math.floor(clock / 60))}:${twoDigits(clock % 60)}`;
+
+/** Minutes from the midnight that starts `date`: 01:30 the next morning is 1530. */
+export const clockOn = (date, moment) =>
+  clockOf(moment) + (moment.startsWith(date) ? 0 : daysBetween(date, dateOf(moment)) * DAY_MINUTES);
 
 export const isMoment = (text) =>
   /^.{10}T([01]\d|2[0-3]):[0-5]\d[+-](0\d|1[0-4]):[0-5]\d$/.test(text) && isDate(dateOf(text));

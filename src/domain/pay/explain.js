@@ -1,8 +1,8 @@
 import { factsOf } from "./facts.js";
 import { MISTAKES } from "./mistakes.js";
-import { priceDeductions, priceEarnings, settle } from "./price.js";
+import { price } from "./price.js";
 import { rulesOf } from "./rules.js";
-import { USUAL_WITHHOLDING, withholdingNameOf } from "./withholding.js";
+import { USUAL_WITHHOLDING, withheldFrom, withholdingNameOf } from "./withholding.js";
 
 const MOST_EXPLANATIONS = 5;
 
@@ -12,37 +12,31 @@ const causeOf = (kind, [first, ...alternatives]) => ({ kind, ...first, alternati
 // A kind with few guesses that fits is likelier than one that had hundreds of chances to.
 const ranked = (found) =>
   found
-    .sort((a, b) => b.share - a.share)
+    .sort((a, b) => b.likelihood - a.likelihood)
     .slice(0, MOST_EXPLANATIONS)
     .map(({ causes }) => ({ causes }));
 
 export function explainDifference(input, actualPaid) {
   if (actualPaid === null || actualPaid === undefined) return [];
   const rules = rulesOf(input.terms);
-  const facts = factsOf(rules, input);
+  const hers = price(rules, factsOf(rules, input));
+  const fits = ({ facts, totals: { gross, withheld, due } }, withholding) =>
+    due + withheld - withheldFrom(gross, facts, withholding) === actualPaid;
+  if (fits(hers, rules.withholding)) return [];
 
-  function outcomeOf(details, change) {
-    const changed = { ...facts, ...change };
-    const { gross } = priceEarnings(rules, changed);
-    return { details, changed, gross, deducted: priceDeductions(rules, changed, gross) };
-  }
-  const fits = ({ changed, gross, deducted }, withholding) =>
-    settle(changed, gross, deducted, withholding).due === actualPaid;
-
-  const asLogged = outcomeOf(null, {});
-  if (fits(asLogged, rules.withholding)) return [];
-
-  const earnings = priceEarnings(rules, facts);
   const kinds = Object.entries(MISTAKES).map(([kind, guess]) => ({
     kind,
-    outcomes: guess(rules, facts, earnings).map(([details, change]) => outcomeOf(details, change)),
+    outcomes: guess(hers).map(({ details, change, amounts }) => ({
+      details,
+      work: price(rules, { ...hers.facts, ...change }, amounts),
+    })),
   }));
   const mistakesUnder = (withholding, otherCauses) =>
     kinds.flatMap(({ kind, outcomes }) => {
-      const found = outcomes.filter((each) => fits(each, withholding)).map((each) => each.details);
+      const found = outcomes.filter(({ work }) => fits(work, withholding)).map((it) => it.details);
       if (found.length === 0) return [];
       return {
-        share: found.length / outcomes.length,
+        likelihood: found.length / outcomes.length,
         causes: [...otherCauses, causeOf(kind, found)],
       };
     });
@@ -50,12 +44,12 @@ export function explainDifference(input, actualPaid) {
   const otherMethods = Object.entries(USUAL_WITHHOLDING)
     .filter(([name]) => name !== withholdingNameOf(rules.withholding))
     .map(([name, withholding]) => ({ name, ...withholding }));
-  const methods = otherMethods.filter((withholding) => fits(asLogged, withholding));
+  const methods = otherMethods.filter((withholding) => fits(hers, withholding));
 
   const single = mistakesUnder(rules.withholding, []);
   if (methods.length > 0) {
     // Her own setting being wrong is the commonest cause of all, so it leads.
-    single.unshift({ share: 1, causes: [causeOf("withholding", methods)] });
+    single.unshift({ likelihood: 1, causes: [causeOf("withholding", methods)] });
   }
   if (single.length > 0) return ranked(single);
 

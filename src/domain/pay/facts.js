@@ -1,75 +1,95 @@
-import { daysBetween, minutesBetween } from "../calendar/index.js";
-import { compareText, sumOf } from "../lists.js";
-import { combine, tallyVisits } from "./tally.js";
+import { addDays, daysBetween } from "../calendar/index.js";
+import { compareText } from "../lists.js";
+import { paidTimeOf, workedMinutesOf } from "./paidTime.js";
+import { measureIn } from "./price.js";
+import { checkChoice } from "./rules.js";
+import { combine, emptyTally, tallyVisits } from "./tally.js";
 import { timesheetOf } from "./timesheet.js";
 
 // Facts are a period's records, counted once. Pricing them is cheap, so the statement, each guess
 // at a difference and the payslip comparison all change a fact and price again.
 
+const ENTRY_KINDS = ["bonus", "fine", "charge", "advance"];
+
 const byDateThenId = (dateKey) => (a, b) =>
   compareText(a[dateKey], b[dateKey]) || compareText(a.id, b.id);
 
-export const workedMinutesOf = ({ start, end, breakMinutes }) =>
-  end ? Math.max(0, minutesBetween(start, end) - (breakMinutes ?? 0)) : 0;
+const inVisitOrder = (a, b) =>
+  (a.at === b.at ? a.id < b.id : (a.at ?? "") < (b.at ?? "")) ? -1 : 1;
 
-const nightOf = (rules, shift, trail) => ({
-  id: shift.id,
-  date: shift.businessDate,
-  open: !shift.end,
-  workedMinutes: workedMinutesOf(shift),
-  standbyMinutes: shift.standbyMinutes ?? 0,
-  rate: shift.rate ?? null,
-  uses: shift.uses ?? [],
-  visits: shift.visits ?? [],
-  tally: tallyVisits(rules, shift.visits, trail),
-});
+// A record's share depends on what came before it, so the order is fixed where shares are wanted.
+function visitsOf({ id, visits, totals }, sorted) {
+  const list = visits ? visits.slice() : [];
+  if (sorted) list.sort(inVisitOrder);
+  if (totals) list.push({ id, isTotals: true, sales: totals.sales, items: totals.items });
+  return list;
+}
 
-function usesOf(rules, nights) {
+function countShift(rules, record, trail) {
+  const workedMinutes = workedMinutesOf(record);
+  const shift = {
+    record,
+    id: record.id,
+    date: record.businessDate,
+    workedMinutes,
+    paidTime: paidTimeOf(record, rules.time, workedMinutes),
+    standby: record.standbyMinutes ?? 0,
+    rate: record.rate ?? null,
+    visits: visitsOf(record, trail !== null),
+    tally: null,
+  };
+  shift.tally = tallyVisits(rules, shift.visits, shift, trail);
+  return shift;
+}
+
+/** For each fee charged per use: its uses, and what they come to. */
+export function usesOf({ deductions }, shifts) {
   const used = new Map();
-  for (const { id, kind, yen } of rules.deductions) {
-    if (kind === "perUse") used.set(id, { yen: yen ?? 0, amount: 0, count: 0, shiftIds: [] });
+  for (const { id, kind, yen } of deductions) {
+    if (kind === "perUse") used.set(id, { yen: yen ?? 0, amount: 0, uses: [] });
   }
-  for (const night of nights) {
-    for (const use of night.uses) {
-      const item = used.get(use.deductionId);
-      if (!item) continue;
-      item.amount += use.yen ?? item.yen;
-      item.count += 1;
-      if (!item.shiftIds.includes(night.id)) item.shiftIds.push(night.id);
+  for (const shift of shifts) {
+    for (const use of shift.record.uses ?? []) {
+      const fee = used.get(use.deductionId);
+      if (!fee) continue;
+      const yen = use.yen ?? fee.yen;
+      fee.amount += yen;
+      fee.uses.push({ shift, yen });
     }
   }
   return used;
 }
 
-/** The facts that follow from a list of nights. */
-export const nightFacts = (rules, nights) => ({
-  nights,
-  tally: combine(
-    tallyVisits(rules),
-    nights.map((night) => night.tally),
-  ),
-  sheet: timesheetOf(nights, rules.time),
-  uses: usesOf(rules, nights),
-});
-
-export function factsOf(rules, input, trail) {
-  const shifts = [...(input.shifts ?? [])].sort(byDateThenId("businessDate"));
-  const entries = [...(input.entries ?? [])].sort(byDateThenId("date"));
-  const totalOf = (kind) => sumOf(entries, (entry) => (entry.kind === kind ? entry.yen : 0));
-  const previousVisits = () => (input.previousShifts ?? []).flatMap((shift) => shift.visits ?? []);
-
+export function countShifts(rules, records, lastDay, trail = null) {
+  const shifts = [...(records ?? [])]
+    .sort(byDateThenId("businessDate"))
+    .map((record) => countShift(rules, record, trail));
   return {
-    ...nightFacts(
-      rules,
-      shifts.map((shift) => nightOf(rules, shift, trail)),
+    shifts,
+    shiftCount: shifts.length,
+    lastDay,
+    tally: combine(
+      emptyTally(rules),
+      shifts.map((shift) => shift.tally),
     ),
-    previousTally:
-      rules.time.slideFrom === "lastPeriod" ? tallyVisits(rules, previousVisits()) : null,
+    sheet: timesheetOf(shifts, rules.time, lastDay),
+    lastPeriodMeasure: null,
     rateOverride: null,
-    calendarDays: daysBetween(input.period.start, input.period.end) + 1,
-    entries,
-    bonusPay: totalOf("bonus"),
-    charges: totalOf("fine") + totalOf("charge"),
-    advances: totalOf("advance"),
+    assumed: null,
   };
+}
+
+/** @returns {import("./shapes.js").Facts} */
+export function factsOf(rules, { period, shifts, entries, previousShifts }, trail = null) {
+  const { slideFrom, measure } = rules.time;
+  for (const { kind } of entries ?? []) checkChoice("entry kind", kind, ENTRY_KINDS);
+  const facts = countShifts(rules, shifts, period.end, trail);
+  if (slideFrom === "lastPeriod") {
+    const previous = countShifts(rules, previousShifts, addDays(period.start, -1));
+    facts.lastPeriodMeasure = measureIn(rules, previous, measure);
+  }
+  facts.uses = usesOf(rules, facts.shifts);
+  facts.entries = [...(entries ?? [])].sort(byDateThenId("date"));
+  facts.calendarDays = daysBetween(period.start, period.end) + 1;
+  return facts;
 }

@@ -1,9 +1,12 @@
 export { comparePayslip, verdictOf } from "./compare.js";
-export { grossOn } from "./days.js";
 export { explainDifference } from "./explain.js";
-export { workedMinutesOf } from "./facts.js";
+export { backCountedBy, countMeasureOf, isMeasure, MEASURES, unitOfMeasure } from "./measures.js";
 export { nextTiers } from "./nextTiers.js";
-export { completeTerms, STANDARD_BACKS, ROUNDING_UNITS } from "./terms.js";
+export { paidMinutesOf, workedMinutesOf } from "./paidTime.js";
+export { ratioOutlook, ratiosUsed } from "./ratioOutlook.js";
+export { backsEarned, entryAmount, grossOn, nightIn } from "./readings.js";
+export { repricer } from "./reprice.js";
+export { priceOfUnit } from "./slots.js";
 export { buildStatement } from "./statement.js";
-export { paidMinutesOf } from "./timesheet.js";
+export { completeTerms, ROUNDING_UNITS, STANDARD_BACKS, TERM_CHOICES } from "./terms.js";
 export { USUAL_WITHHOLDING, withholdingNameOf } from "./withholding.js";

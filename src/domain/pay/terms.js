@@ -3,6 +3,18 @@ import { USUAL_WITHHOLDING } from "./withholding.js";
 export const STANDARD_BACKS = ["main", "inStore", "douhan", "drink"];
 export const ROUNDING_UNITS = [1, 5, 10, 15, 20, 30, 60];
 
+export const TERM_CHOICES = {
+  paidBy: ["hour", "day", "period"],
+  slideFrom: ["thisPeriod", "lastPeriod"],
+  combine: ["add", "higher", "higherWithBacks"],
+  salesCounted: ["all", "mainOnly"],
+  ratioPay: ["timeAndBacks", "time"],
+  effect: ["add", "cut", "deduct"],
+  of: ["pay", "sales"],
+  deductionKind: ["perShift", "perUse", "perPeriod", "percentOfGross"],
+  method: ["A", "B", "C"],
+};
+
 const completeEarly = (early) => ({
   minutes: early.minutes ?? null,
   until: early.until ?? null,

@@ -12,6 +12,15 @@ export const USUAL_WITHHOLDING = {
   none: { method: "A", rateBp: 0 },
 };
 
+/** What else a shop has been seen to withhold. Only tried as the cause of a difference. */
+export const RARER_WITHHOLDING = {
+  flat5: { method: "A", rateBp: 500 },
+  flat15: { method: "A", rateBp: 1500 },
+  flat20: { method: "A", rateBp: 2000 },
+  B10: { method: "B", rateBp: 1000 },
+  C10: { method: "C", rateBp: 1000 },
+};
+
 export const withholdingNameOf = ({ method, rateBp }) =>
   Object.keys(USUAL_WITHHOLDING).find(
     (name) =>
