@@ -61,7 +61,11 @@ function numeralAt(line, index, isCsv) {
   const smudge = matchAt(isCsv ? SMUDGE_IN_CSV : SMUDGE, line, end);
   const value = Number(grouped ? digits.replace(/\.00?$|\D/g, "") : digits);
   if (smudge || value > MAX_YEN || /^0\d\d/.test(digits)) {
-    return { unit: "blank", end: end + (smudge?.[0].length ?? 0) };
+    return {
+      unit: "blank",
+      isRemnant: /^0\d\d$/.test(digits),
+      end: end + (smudge?.[0].length ?? 0),
+    };
   }
   for (const [name, pattern] of value < 1000 ? [...UNITS, ...SMALL_UNITS] : UNITS) {
     if (matchAt(pattern, line, end)) return { value, unit: name, end: pattern.lastIndex };

@@ -22,7 +22,7 @@ const cellsOf = (figures) => split(figures, (figure) => !figure.continues);
 function countsThenYen(figures, items) {
   const backs = items.filter(({ label }) => label.meaning?.key?.startsWith("back:"));
   const [counts, amounts] = [figures.slice(0, backs.length), figures.slice(backs.length)];
-  if (counts.some(isAmount) || amounts.length !== items.length) return [];
+  if (counts.some(({ unit }) => unit !== "count") || amounts.length !== items.length) return [];
   const countOf = new Map(backs.map((back, at) => [back, [counts[at]]]));
   return items.map((item, at) => [...(countOf.get(item) ?? []), amounts[at]]);
 }
@@ -43,7 +43,7 @@ function dealings(rows, items) {
   const startsSum = (figure, before) =>
     !figure.continues && (isAmount(before) || !isAmount(figure));
   const sums = split(withoutGaps, startsSum);
-  return [rows, ...cells, sums, ...columns, countsThenYen(withoutGaps, items)].filter(
+  return [rows, ...cells, countsThenYen(withoutGaps, items), sums, ...columns].filter(
     ({ length }) => length === count,
   );
 }

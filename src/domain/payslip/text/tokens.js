@@ -69,6 +69,8 @@ function tokensOf(line, ownNames) {
       if (figure) {
         index = figure.end;
         const previous = tokens.at(-1);
+        // "88;000" was one number, and its first half is no figure.
+        if (figure.isRemnant && previous?.unit === null) previous.unit = "blank";
         const follows = operator !== null && previous !== undefined && !previous.word;
         if (follows && operator === "×") previous.isFactor = true;
         add({
