@@ -1,45 +1,68 @@
-import { z } from "zod";
 import { database } from "../db/database";
-import { payslips } from "../db/schema";
-import { check, stored } from "../domain/input/stored";
-import { sumOf } from "../domain/lists";
-import { buildStatement, grossOn, verdictOf } from "../domain/pay";
-import { paymentFields } from "../domain/payday/schema";
-import { payslipFields } from "../domain/payslip/schema";
-import { periodAt, sameValue } from "../domain/shop/versions";
-import { newId } from "../services/random";
+import { addDays } from "../domain/calendar";
+import { buildStatement, grossOn } from "../domain/pay";
+import { accountOf, accountsOf, closingYearOf, owingAmong } from "../domain/payday/account";
+import { accountToCheck, likeliestPaid, nextToBePaid } from "../domain/payday/expecting";
+import { periodAt } from "../domain/shop/versions";
 import { requireWritable } from "./records/access";
-import { BLANK_PAYSLIP, readPayslips, readPeriodAt, readYear } from "./records/periods";
-import { deleteRecord, saveRecord } from "./records/save";
+import { entryOf, readLedger } from "./records/ledger";
+import { changePeriodRecord } from "./records/periodRecord";
+import { readAllAccounts, readPeriodAt } from "./records/periods";
 import { readShiftsInFull } from "./records/shifts";
 import { nameOn, readShop, todayAt } from "./records/shops";
 
-const PAYSLIP = z.object({ ...paymentFields(stored), ...payslipFields(stored) });
+/** The closed period that an amount typed into a running one may be for, unless it has its own. */
+function otherPeriodMeant(shop, accounts, today) {
+  const likeliest = likeliestPaid(accounts, today);
+  if (likeliest) return { period: likeliest.period, hasRecords: true };
+  const period = periodAt(shop.versions, addDays(periodAt(shop.versions, today).start, -1));
+  const account = accountOf(accounts, period);
+  return account && account.received !== null ? null : { period, hasRecords: Boolean(account) };
+}
 
-async function readStatement(db, shopId, date, readShifts) {
+async function readView(db, shopId, pickDate, readShifts) {
   const shop = await readShop(db, shopId);
   const today = todayAt(shop);
-  const found = await readPeriodAt(db, shop, date ?? today, readShifts);
+  const entries = await readLedger(db, shop);
+  const accounts = accountsOf(entries, today);
+  const toCheck = accountToCheck(accounts, today)?.period ?? null;
+  const found = await readPeriodAt(db, shop, pickDate(toCheck) ?? today, readShifts);
+  const { period } = found;
+  const statement = buildStatement(found.input);
+
+  // A period with no records isn't in the ledger, but advances may be carried through it.
+  const emptyAccount = () => {
+    const earlier = entries.filter((entry) => entry.period.end < period.start);
+    return accountsOf([...earlier, entryOf(shop, found, statement)], today).at(-1);
+  };
+  const account = accountOf(accounts, period) ?? emptyAccount();
   const { id, cutoffMinutes, payslipLabels } = shop;
   return {
     ...found,
-    shop: { id, name: nameOn(shop, found.period.start), cutoffMinutes, payslipLabels },
+    shop: { id, name: nameOn(shop, period.start), cutoffMinutes, payslipLabels },
     today,
-    statement: buildStatement(found.input),
+    statement,
+    account,
+    owing: owingAmong(accounts),
+    isToCheck: toCheck?.start === period.start,
+    otherMeant: account.isRunning ? otherPeriodMeant(shop, accounts, today) : null,
   };
 }
 
 export const payApi = {
-  /** The statement of the period that contains `date`, or today with none. */
-  statement: (shopId, date) => database.read((db) => readStatement(db, shopId, date)),
+  /** The period that contains `date`, or today with none: its records, statement and account. */
+  statement: (shopId, date) => database.read((db) => readView(db, shopId, () => date)),
 
   /** The same, with the input's shifts in full and in time order. */
   statementInFull: (shopId, date) =>
-    database.read((db) => readStatement(db, shopId, date, readShiftsInFull)),
+    database.read((db) => readView(db, shopId, () => date, readShiftsInFull)),
+
+  /** The same for the period that Pay opens on: the one to check, or else today's. */
+  opening: (shopId) => database.read((db) => readView(db, shopId, (toCheck) => toCheck?.start)),
 
   day: (shopId, date) =>
     database.read(async (db) => {
-      const { input, statement } = await readStatement(db, shopId, date);
+      const { input, statement } = await readView(db, shopId, () => date);
       return {
         backs: input.terms.backs,
         gross: grossOn(statement, date),
@@ -48,31 +71,33 @@ export const payApi = {
       };
     }),
 
-  history: (shopId, year) =>
+  /** What is due and when: the pay to check now, the next to come, and what is still owed. */
+  outlook: (shopId) =>
     database.read(async (db) => {
-      const found = await readYear(db, await readShop(db, shopId), year);
-      const periods = found.reverse().map(({ period, statement, payslip }) => ({
-        period,
-        due: statement.due,
-        ...verdictOf(statement.due, payslip.actualPaid),
-      }));
-      return { year, periods, shortfall: sumOf(periods, (each) => Math.max(0, -each.difference)) };
+      const shop = await readShop(db, shopId);
+      const today = todayAt(shop);
+      const accounts = await readAllAccounts(db, shop);
+      return {
+        today,
+        toCheck: accountToCheck(accounts, today),
+        next: nextToBePaid(accounts, today),
+        owing: owingAmong(accounts),
+      };
     }),
 
-  /** Changes the given fields of the payslip of the period that contains `date`. */
-  savePayslip: (shopId, date, { actualPaid, ...changes }) =>
+  /** Latest first: the years with records, the accounts that close in `year`, and all still owed. */
+  history: (shopId, year) =>
+    database.read(async (db) => {
+      const accounts = (await readAllAccounts(db, await readShop(db, shopId))).reverse();
+      const periods = accounts.filter(({ period }) => closingYearOf(period) === year);
+      const years = [...new Set(accounts.map(({ period }) => closingYearOf(period)))];
+      return { year, years, periods, owing: owingAmong(accounts) };
+    }),
+
+  /** Changes the given fields of the record of the period that contains `date`. */
+  savePayslip: (shopId, date, changes) =>
     database.write(async (db) => {
       await requireWritable(db, shopId);
-      const period = periodAt((await readShop(db, shopId)).versions, date);
-      const [saved] = await readPayslips(db, shopId, period);
-      if (actualPaid !== undefined) {
-        changes.payments = actualPaid === null ? [] : [{ date: null, yen: actualPaid }];
-      }
-      const figures = check(PAYSLIP, { ...BLANK_PAYSLIP, ...saved, ...changes });
-
-      // A payslip pins its period's dates, so one with nothing left in it goes.
-      if (sameValue(figures, BLANK_PAYSLIP)) return saved && deleteRecord(db, payslips, saved.id);
-      const dates = { shopId, periodStart: period.start, periodEnd: period.end };
-      return saveRecord(db, payslips, saved, { id: saved?.id ?? newId(), ...dates, ...figures });
+      await changePeriodRecord(db, await readShop(db, shopId), date, () => changes);
     }),
 };

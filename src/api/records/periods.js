@@ -1,62 +1,31 @@
-import { payslips } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
-import { groupBy } from "../../domain/lists";
 import { buildStatement } from "../../domain/pay";
-import { paidOf } from "../../domain/payday/schema";
-import { periodAt, periodsClosingIn } from "../../domain/shop/versions";
-import { rangeReader } from "./prepared";
-import { readEntries, readShiftsForPay } from "./shifts";
-import { termsOn } from "./shops";
+import { accountsOf } from "../../domain/payday/account";
+import { periodAt } from "../../domain/shop/versions";
+import { readLedger } from "./ledger";
+import { readRecordedPeriods } from "./periodInputs";
+import { todayAt } from "./shops";
 
-export const BLANK_PAYSLIP = {
-  payments: [],
-  repays: [],
-  accepted: null,
-  skipped: false,
-  takesCarry: true,
-  actualWithheld: null,
-  figures: {},
-  extraLines: [],
-};
+export { readPeriodAt, readPeriods } from "./periodInputs";
 
-export const readPayslips = rangeReader(payslips, payslips.periodStart);
+/** The account of every period that has any record, oldest first. */
+export const readAllAccounts = async (db, shop) =>
+  accountsOf(await readLedger(db, shop), todayAt(shop));
 
-/** The engine's input and the payslip of each of some consecutive periods, in three queries. */
-async function readPeriods(db, shop, periods, readShifts = readShiftsForPay) {
-  const looksBack = termsOn(shop, periods[0].start).time.slideFrom === "lastPeriod";
-  const before = looksBack ? [periodAt(shop.versions, addDays(periods[0].start, -1))] : [];
-  const spans = [...before, ...periods];
-  const range = { start: spans[0].start, end: spans.at(-1).end };
-
-  const bySpan = async (reading, key) =>
-    groupBy(await reading, (record) => spans.findIndex((span) => record[key] <= span.end));
-  const [shifts, entries, slips] = await Promise.all([
-    bySpan(readShifts(db, shop.id, range), "businessDate"),
-    bySpan(readEntries(db, shop.id, range), "date"),
-    bySpan(readPayslips(db, shop.id, range), "periodStart"),
-  ]);
-
-  return periods.map((period, position) => {
-    const index = position + before.length;
-    const input = {
-      period,
-      terms: termsOn(shop, period.start),
-      shifts: shifts.get(index) ?? [],
-      entries: entries.get(index) ?? [],
-      previousShifts: shifts.get(index - 1) ?? [],
-    };
-    const payslip = slips.get(index)?.[0] ?? BLANK_PAYSLIP;
-    return { period, input, payslip: { ...payslip, actualPaid: paidOf(payslip) } };
+/** Each period that closes in `range` and has any record, with its statement and its account. */
+export async function readAccounts(db, shop, range, readShifts) {
+  const whole = {
+    start: periodAt(shop.versions, range.start).start,
+    end: addDays(periodAt(shop.versions, addDays(range.end, 1)).start, -1),
+  };
+  const found = await readRecordedPeriods(db, shop, whole, readShifts);
+  const accounts = new Map((await readAllAccounts(db, shop)).map((it) => [it.period.start, it]));
+  return found.flatMap((each) => {
+    const account = accounts.get(each.period.start);
+    // `readShifts` may give shifts to come, and a period that holds only those has no account yet.
+    return account ? { ...each, statement: buildStatement(each.input), account } : [];
   });
 }
 
-export const readPeriodAt = async (db, shop, date, readShifts) =>
-  (await readPeriods(db, shop, [periodAt(shop.versions, date)], readShifts))[0];
-
-/** The statements of the periods that close in `year` and have any record. */
-export async function readYear(db, shop, year) {
-  const periods = await readPeriods(db, shop, periodsClosingIn(shop.versions, year));
-  return periods
-    .filter(({ input, payslip }) => input.shifts.length + input.entries.length > 0 || payslip.id)
-    .map(({ period, input, payslip }) => ({ period, payslip, statement: buildStatement(input) }));
-}
+export const readYear = (db, shop, year) =>
+  readAccounts(db, shop, { start: `${year}-01-01`, end: `${year}-12-31` });

@@ -16,12 +16,6 @@ export const statementInFullQuery = ({ shopId, date }) => ({
   ...UNTIL_A_WRITE,
 });
 
-export const historyQuery = (shopId, year) => ({
-  queryKey: ["history", shopId, year],
-  queryFn: () => payApi.history(shopId, year),
-  ...UNTIL_A_WRITE,
-});
-
 export const yearQuery = (year, shopIds) => ({
   queryKey: ["year", year, shopIds],
   queryFn: () => exportApi.summary(year, shopIds),

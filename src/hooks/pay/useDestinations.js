@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-export const closingYearOf = (period) => Number(period.end.slice(0, 4));
-
 /** Where she can go from a period's statement. */
 export default function useDestinations({ shop: { id: shopId }, period, today }) {
   const { navigate } = useNavigation();

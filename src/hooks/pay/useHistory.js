@@ -1,6 +1,11 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { payApi } from "../../api/payApi";
 import useRecords from "../common/useRecords";
-import { historyQuery } from "./queries";
 
 export default function useHistory(shopId, year) {
-  return useRecords(historyQuery(shopId, year));
+  return useRecords({
+    queryKey: ["history", shopId, year],
+    queryFn: () => payApi.history(shopId, year),
+    placeholderData: keepPreviousData,
+  });
 }

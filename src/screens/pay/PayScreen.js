@@ -5,7 +5,7 @@ import Screen, { Body } from "../../components/common/Screen";
 import PeriodPager from "../../components/pay/PeriodPager";
 import PeriodView from "../../components/pay/PeriodView";
 import ShopBar from "../../components/shop/ShopBar";
-import { closingYearOf } from "../../hooks/pay/useDestinations";
+import { closingYearOf } from "../../domain/payday/account";
 import useStatement from "../../hooks/pay/useStatement";
 import useShops from "../../hooks/shop/useShops";
 

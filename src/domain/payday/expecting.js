@@ -1,0 +1,21 @@
+import { hasPayDayCome, isPayExpected } from "./payDays.js";
+
+const hasNoAmount = (account) => account.received === null && !account.isSkipped;
+
+/** The last period to reach its pay day, while she has neither entered its amount nor skipped it. */
+export function accountToCheck(accounts, today) {
+  const last = accounts.findLast((account) => hasPayDayCome(account, today));
+  return last && hasNoAmount(last) && isPayExpected(last, today) ? last : null;
+}
+
+/** The period whose pay day comes next. */
+export const nextToBePaid = (accounts, today) =>
+  accounts.find((account) => account.payDay > today && account.received === null) ?? null;
+
+/** The closed period that an amount typed into a running one is likeliest to be for, if any. */
+export const likeliestPaid = (accounts, today) =>
+  accountToCheck(accounts, today) ??
+  accounts.find(
+    (account) => account.state === "waiting" && !account.isRunning && !account.isSkipped,
+  ) ??
+  null;

@@ -1,0 +1,45 @@
+import { daysBetween } from "../domain/calendar";
+import { t } from "../locales";
+import { formatDate, formatYen, joinList, withSign } from "./format";
+
+export const STATE_TONES = {
+  waiting: "muted",
+  unchecked: "muted",
+  matched: "success",
+  short: "danger",
+  unpaid: "danger",
+  over: "accent",
+  settled: "success",
+};
+
+export function stateText({ state, balance }) {
+  const name = t(`pay.states.${state}`);
+  if (balance === 0 || state === "settled") return name;
+  return t("pay.stateWithAmount", { state: name, amount: withSign(balance, formatYen) });
+}
+
+/** Null until she has entered an amount. */
+export function verdictText({ state, paid, balance, isAccepted }) {
+  if (paid === null) return null;
+  if (isAccepted) return t("pay.verdicts.accepted", { amount: withSign(balance, formatYen) });
+  return t(`pay.verdicts.${state}`, { amount: formatYen(Math.abs(balance)) });
+}
+
+/** When a period is paid, as seen from `today`. */
+export function payDayText({ payDay }, today) {
+  if (payDay === null) return t("payDay.closed");
+  const count = daysBetween(today, payDay);
+  const key = count === 0 ? "today" : count > 0 ? "inDays" : "was";
+  return t(`payDay.${key}`, { date: formatDate(payDay), count });
+}
+
+function ruleText({ kind, monthsLater, day, weekday }) {
+  if (kind === "sameNight") return t("payDay.rules.sameNight");
+  if (kind === "weekday")
+    return t("payDay.rules.weekday", { weekday: t(`formats.weekdays.${weekday}`) });
+  const month = t(`payDay.when.${monthsLater}`);
+  return t(day === 31 ? "payDay.rules.monthEnd" : "payDay.rules.date", { month, day });
+}
+
+export const payDaysSummary = (payDays) =>
+  payDays.length === 0 ? t("payDay.when.none") : joinList(payDays.map(ruleText));
