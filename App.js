@@ -9,7 +9,10 @@ import { PaletteProvider } from "./src/assets/theme";
 import ConfirmProvider from "./src/components/common/ConfirmProvider";
 import ErrorBoundary from "./src/components/common/ErrorBoundary";
 import { KeyboardProvider } from "./src/components/common/keyboard";
+import LockGate from "./src/components/common/LockGate";
+import TapShield from "./src/components/common/TapShield";
 import Toasts from "./src/components/common/Toasts";
+import { VeilProvider } from "./src/components/common/Veil";
 import { createQueryClient } from "./src/hooks/common/queryClient";
 import AppRoot from "./src/navigators/AppRoot";
 import { createStore } from "./src/redux/store";
@@ -24,14 +27,19 @@ export default function App() {
           <PaletteProvider>
             <Provider store={store}>
               <QueryClientProvider client={queryClient}>
-                <ErrorBoundary>
-                  <ConfirmProvider>
-                    <BottomSheetModalProvider>
-                      <AppRoot />
-                    </BottomSheetModalProvider>
-                  </ConfirmProvider>
-                </ErrorBoundary>
-                <Toasts />
+                <VeilProvider>
+                  <ErrorBoundary>
+                    <ConfirmProvider>
+                      <LockGate>
+                        <BottomSheetModalProvider>
+                          <AppRoot />
+                        </BottomSheetModalProvider>
+                      </LockGate>
+                    </ConfirmProvider>
+                  </ErrorBoundary>
+                  <Toasts />
+                </VeilProvider>
+                <TapShield />
                 <StatusBar style="auto" />
               </QueryClientProvider>
             </Provider>

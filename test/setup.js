@@ -12,6 +12,17 @@ jest.mock("../src/services/files", () => ({
   shareFile: jest.fn(async () => true),
   pickFile: jest.fn(),
 }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
 
 beforeEach(() => cloud.reset());
 afterEach(() => expect(takeErrors()).toEqual([]));

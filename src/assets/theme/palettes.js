@@ -1,10 +1,13 @@
 // Every pairing of text and ground here has a contrast of 4.5 or more.
 
-const hero = { heroFrom: "#F16733", heroTo: "#FFA17D", onHero: "#111827", heroGlow: "#FFFFFF" };
+const oranges = { heroFrom: "#F16733", heroTo: "#FFA17D" };
 
 export const LIGHT = {
-  ...hero,
+  ...oranges,
   scheme: "light",
+  heroGround: [oranges.heroFrom, oranges.heroTo],
+  onHero: "#111827",
+  heroGlow: "#FFFFFF",
   page: "#F3F2F6",
   card: "#FFFFFF",
   tint: "#FFDFBF",
@@ -24,8 +27,12 @@ export const LIGHT = {
 };
 
 export const DARK = {
-  ...hero,
+  ...oranges,
   scheme: "dark",
+  // Dim, so that it doesn't light up her face in a dark room.
+  heroGround: ["#4A1F0E", "#6B3118"],
+  onHero: "#FFE4D4",
+  heroGlow: "#F16733",
   page: "#151515",
   card: "#1C1C1E",
   tint: "#3D2317",

@@ -1,65 +1,31 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
-import { themedStyles } from "../../assets/theme";
+import { useSelector } from "react-redux";
 import { ConfirmContext } from "../../hooks/common/useConfirm";
-import Button from "./Button";
-import Card from "./Card";
-import Txt from "./Txt";
+import Question from "./Question";
 
 export default function ConfirmProvider({ children }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const [question, setQuestion] = useState(null);
-  const confirm = (asked) =>
+  const [open, setOpen] = useState(null);
+  // A modal would stand over the lock.
+  const isLocked = useSelector((state) => state.privacy.isLocked);
+
+  const confirm = (question) =>
     new Promise((resolve) =>
-      setQuestion((open) => {
+      setOpen((earlier) => {
         // A second question counts as a no to the first, whose asker would otherwise wait for ever.
-        open?.resolve(false);
-        return { ...asked, resolve };
+        earlier?.resolve(false);
+        return { question, resolve };
       }),
     );
 
-  function answer(agreed) {
-    setQuestion(null);
-    question?.resolve(agreed);
+  function answer(value) {
+    setOpen(null);
+    open?.resolve(value);
   }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          aria-label={question.title}
-          onRequestClose={() => answer(false)}
-        >
-          <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-            <View style={styles.dialog}>
-              <Card title={question.title}>
-                {question.message ? <Txt>{question.message}</Txt> : null}
-                <Button
-                  kind="outlined"
-                  label={question.cancel ?? t("common.cancel")}
-                  onPress={() => answer(false)}
-                />
-                <Button
-                  kind={question.destructive ? "danger" : "filled"}
-                  label={question.action}
-                  onPress={() => answer(true)}
-                />
-              </Card>
-            </View>
-          </ScrollView>
-        </Modal>
-      )}
+      {open && !isLocked && <Question {...open.question} onAnswer={answer} />}
     </ConfirmContext>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 24 },
-  dialog: { width: "100%", maxWidth: 360 },
-}));

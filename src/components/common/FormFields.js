@@ -28,5 +28,5 @@ const Toggle = ({ value, onChange, ...props }) => (
 export const FormText = inForm(TextField, { takesText: true });
 export const FormPicker = inForm(PickerField, { takesText: true });
 export const FormChoice = inForm(Choice);
-export const FormStepper = inForm(Stepper);
+export const FormStepper = inForm(Stepper, { takesText: true });
 export const FormToggle = inForm(Toggle);

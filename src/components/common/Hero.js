@@ -8,7 +8,7 @@ const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 export default function Hero({ above, label, figure, below, icon }) {
   const styles = useStyles();
-  const { heroFrom, heroTo } = useColors();
+  const { heroGround } = useColors();
   const line = (variant, text) =>
     text ? (
       <Txt variant={variant} tone="onHero">
@@ -20,7 +20,7 @@ export default function Hero({ above, label, figure, below, icon }) {
     <LinearGradient
       role="group"
       aria-label={label}
-      colors={[heroFrom, heroTo]}
+      colors={heroGround}
       {...DIAGONAL}
       style={styles.hero}
     >

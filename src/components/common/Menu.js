@@ -1,5 +1,5 @@
-import { View } from "react-native";
-import { themedStyles } from "../../assets/theme";
+import { Switch, View } from "react-native";
+import { layout, themedStyles, useColors } from "../../assets/theme";
 import FigureRow from "./FigureRow";
 import IconBadge from "./IconBadge";
 import Txt from "./Txt";
@@ -35,6 +35,24 @@ export function MenuItem({ icon, label, hint, value, onPress }) {
       onPress={onPress}
       style={styles.item}
     />
+  );
+}
+
+export function MenuSwitch({ value, onChange, ...item }) {
+  const { border, button } = useColors();
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <MenuItem {...item} />
+      </View>
+      <Switch
+        aria-label={item.label}
+        hitSlop={10}
+        trackColor={{ false: border, true: button }}
+        value={value}
+        onValueChange={onChange}
+      />
+    </View>
   );
 }
 

@@ -70,7 +70,8 @@ export default function PickerField({
         ) : null}
       </View>
       {spinning && (
-        <Sheet title={label} onClose={() => setSpinning(null)}>
+        // Dragging belongs to the wheel.
+        <Sheet draggable={false} title={label} onClose={() => setSpinning(null)}>
           <DateTimePicker
             mode={mode}
             display="spinner"

@@ -18,7 +18,12 @@ export default function Screen({ title, action, children }) {
   const [hasBack] = useState(() => !isTab && navigation.canGoBack());
   return (
     <View style={styles.screen}>
-      <Header title={title} onBack={hasBack ? navigation.goBack : null} action={action} />
+      <Header
+        title={title}
+        isTab={isTab}
+        onBack={hasBack ? navigation.goBack : null}
+        action={action}
+      />
       {children}
     </View>
   );

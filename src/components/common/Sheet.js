@@ -1,10 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { X } from "../../assets/icons";
 import { GUTTER, layout, themedStyles } from "../../assets/theme";
+import { voidSecondTap } from "../../hooks/common/doubleTap";
 import IconButton from "./IconButton";
 import Txt from "./Txt";
 
@@ -25,7 +26,7 @@ function Ground({ style }) {
 }
 
 /** Open for as long as it is rendered, so `dismiss()` is never called on a closed sheet. */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, onClose, draggable = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,10 +39,16 @@ export default function Sheet({ title, onClose, children }) {
   });
 
   useEffect(() => {
+    // Or the sheet would open behind it.
+    Keyboard.dismiss();
+    voidSecondTap();
     sheet.current.present();
-    return Platform.OS === "android"
-      ? BackHandler.addEventListener("hardwareBackPress", close).remove
-      : undefined;
+    const back =
+      Platform.OS === "android" ? BackHandler.addEventListener("hardwareBackPress", close) : null;
+    return () => {
+      back?.remove();
+      voidSecondTap();
+    };
   }, []);
 
   return (
@@ -51,6 +58,7 @@ export default function Sheet({ title, onClose, children }) {
       topInset={insets.top + 24}
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
+      enableContentPanningGesture={draggable}
       handleComponent={null}
       keyboardBlurBehavior="restore"
       onDismiss={dismissed}

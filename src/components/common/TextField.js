@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 import { useColors } from "../../assets/theme";
+import useUncontrolled from "../../hooks/common/useUncontrolled";
+import { MASK, useIsVeiled } from "../../hooks/common/useVeil";
 import useInputStyles from "./inputStyles";
 import { SheetTextInput } from "./keyboard";
 import Labelled from "./Labelled";
@@ -11,21 +13,11 @@ const KINDS = {
   percent: { after: "%", inputMode: "decimal" },
   count: { inputMode: "numeric" },
   decimal: { inputMode: "decimal" },
+  // No `inputMode` has a colon, for "39:15". Android shows its whole keyboard for this one.
+  hours: { keyboardType: "numbers-and-punctuation" },
 };
 
-/**
- * A controlled input breaks Japanese composition on iOS. So this one is left alone while she
- * types, and is made afresh only when `value` becomes something she didn't type.
- */
-function useUncontrolled(value) {
-  const [state, setState] = useState({ key: 0, initial: value, given: value, typed: value });
-  if (value !== state.given) {
-    const fresh = value === state.typed ? {} : { key: state.key + 1, initial: value, typed: value };
-    setState({ ...state, ...fresh, given: value });
-  }
-  return [state, (typed) => setState((current) => ({ ...current, typed }))];
-}
-
+/** With `isPrivate`, it is masked while she hides things, until she taps it. */
 export default function TextField({
   label,
   hideLabel,
@@ -36,27 +28,36 @@ export default function TextField({
   unit,
   lines,
   inSheet,
+  isPrivate = kind === "yen",
+  invalid = Boolean(error),
   value,
   onChange,
+  onFocus,
+  onBlur,
+  style,
   ...props
 }) {
   const styles = useInputStyles();
   const colors = useColors();
-  const [isFocused, setFocused] = useState(false);
-  const [{ key, initial }, noteTyped] = useUncontrolled(value);
-  const { before, after = unit, inputMode } = KINDS[kind] ?? {};
+  const [{ edition, look, initial }, noteTyped] = useUncontrolled(value);
+  const [focusedEdition, setFocused] = useState(null);
+  const isFocused = focusedEdition === edition;
+  const isMasked = useIsVeiled() && isPrivate && !isFocused && value !== "";
+  const { before, after = unit, inputMode, keyboardType } = KINDS[kind] ?? {};
   const Input = inSheet ? SheetTextInput : TextInput;
 
   return (
     <Labelled label={hideLabel ? null : label} hint={hint} error={error} half={half}>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
         {before && <Txt tone="muted">{before}</Txt>}
         <Input
-          key={key}
+          key={`${edition} ${look}`}
+          autoFocus={isFocused}
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           defaultValue={initial}
           inputMode={inputMode}
+          keyboardType={keyboardType}
           multiline={Boolean(lines)}
           autoComplete="off"
           placeholderTextColor={colors.muted}
@@ -65,12 +66,23 @@ export default function TextField({
             noteTyped(text);
             onChange(text);
           }}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.input, lines && [styles.multiline, { minHeight: 24 * lines + 24 }]]}
+          onFocus={(event) => {
+            setFocused(edition);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(null);
+            onBlur?.(event);
+          }}
+          style={[styles.input, lines && [styles.multiline, { minHeight: 24 * lines + 24 }], style]}
           {...props}
         />
         {after && <Txt tone="muted">{after}</Txt>}
+        {isMasked && (
+          <View style={styles.mask}>
+            <Txt>{`${before ?? ""}${MASK}`}</Txt>
+          </View>
+        )}
       </View>
     </Labelled>
   );

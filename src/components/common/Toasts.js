@@ -11,9 +11,17 @@ const toastOf = (tone) =>
 
 const KINDS = { success: toastOf("success"), error: toastOf("danger") };
 
-/** Under the header, so that Back stays in reach. */
+const TAB_BAR_AND_FOOTER = 140;
+
+/** Clear of the header and a search field, and of the main button and the tabs. */
 export default function Toasts() {
-  return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 56} />;
+  return (
+    <Toast
+      config={KINDS}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_AND_FOOTER}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

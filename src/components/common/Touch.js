@@ -1,13 +1,22 @@
+import { useId, useLayoutEffect } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { TOUCH_SIZE } from "../../assets/theme";
+import { noteGone, noteTap } from "../../hooks/common/doubleTap";
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
 export default function Touch({ style, disabled, onPress, ...props }) {
+  const id = useId();
+  useLayoutEffect(() => () => void noteGone(id), [id]);
+
+  function press(event) {
+    noteTap(id, event?.nativeEvent);
+    onPress();
+  }
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

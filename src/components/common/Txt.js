@@ -1,12 +1,30 @@
 import { Text } from "react-native";
 import { themedStyles } from "../../assets/theme";
+import { MASK, useIsVeiled } from "../../hooks/common/useVeil";
 
 const TONES = ["text", "muted", "accent", "danger", "success", "onHero", "onButton"];
 
-export default function Txt({ variant = "body", tone = "text", center, style, ...props }) {
+const AMOUNT = /¥[\d,]+/g;
+
+const masked = (part) => {
+  if (Array.isArray(part)) return part.map(masked);
+  return typeof part === "string" ? part.replace(AMOUNT, `¥${MASK}`) : part;
+};
+
+export default function Txt({
+  variant = "body",
+  tone = "text",
+  center,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
+  const isVeiled = useIsVeiled();
   return (
-    <Text style={[styles[variant], styles[tone], center && styles.center, style]} {...props} />
+    <Text style={[styles[variant], styles[tone], center && styles.center, style]} {...props}>
+      {isVeiled ? masked(children) : children}
+    </Text>
   );
 }
 

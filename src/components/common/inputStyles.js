@@ -26,5 +26,14 @@ export default themedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  mask: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    backgroundColor: colors.card,
+    pointerEvents: "none",
+  },
   multiline: { paddingVertical: 12, textAlignVertical: "top" },
 }));

@@ -9,6 +9,7 @@ import { readsDone } from "./queryClient";
 /**
  * A function for something that she does. It resolves once the screens show what it wrote, to the
  * action's result, or to undefined after a failure, which is shown by `onRefusal` or in a toast.
+ * If it needs Pro and she buys it, it is tried again.
  *
  * It isn't a `useMutation`, which would draw its whole form again before and after each save.
  */
@@ -19,13 +20,17 @@ export default function useAction(action, { failure = "saveFailed", onRefusal } 
   function show(error) {
     reportError(error, failure);
     const refusal = refusalOf(error, failure);
-    if (refusal.code === "proRequired") offerUpgrade();
-    else if (onRefusal) onRefusal(refusal);
+    if (onRefusal) onRefusal(refusal);
     else toastError(refusalText(refusal));
   }
 
   return async (...args) => {
-    const result = await (async () => action(...args))().catch(show);
+    const attempt = async () => action(...args);
+    const result = await attempt()
+      .catch((error) =>
+        error?.code === "proRequired" ? offerUpgrade(attempt) : Promise.reject(error),
+      )
+      .catch(show);
     await readsDone(client);
     return result;
   };

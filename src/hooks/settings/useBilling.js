@@ -22,7 +22,7 @@ export default function useBilling() {
       setProblem(null);
       if ((await request()) !== "active") return setProblem(ifNotActive);
       toast(t("pro.nowActive"));
-      closeUpgrade();
+      closeUpgrade(true);
     },
     { onRefusal: (refusal) => setProblem(refusalText(refusal)) },
   );

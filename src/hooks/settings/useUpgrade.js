@@ -1,14 +1,15 @@
 import { useDispatch } from "react-redux";
 import { proApi } from "../../api/proApi";
-import { upgradeToggled } from "../../redux/slice/sessionSlice";
+import { closeUpgrade, offerUpgrade } from "../../redux/slice/sessionSlice";
 
 export default function useUpgrade() {
   const dispatch = useDispatch();
-  const offerUpgrade = () => dispatch(upgradeToggled(true));
+
+  /** Opens the upgrade sheet. If she gets Pro there, it goes on to `proceed` and gives its result. */
+  const offer = async (proceed) => ((await dispatch(offerUpgrade())) ? proceed?.() : undefined);
   return {
-    offerUpgrade,
-    closeUpgrade: () => dispatch(upgradeToggled(false)),
-    /** Goes ahead with Pro, and otherwise opens the upgrade sheet. */
-    withPro: async (proceed) => ((await proApi.isActive()) ? proceed() : offerUpgrade()),
+    offerUpgrade: offer,
+    closeUpgrade: (hasPro = false) => dispatch(closeUpgrade(hasPro)),
+    withPro: async (proceed) => ((await proApi.isActive()) ? proceed() : offer(proceed)),
   };
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { voidSecondTap } from "../../hooks/common/doubleTap";
 import FirstRun from "../../screens/shop/FirstRunScreen";
 import MainTabs from "../bottomtabs/MainTabs";
 import { STACK_OPTIONS } from "../cover";
@@ -13,6 +14,7 @@ import shopScreens from "./shopScreens";
 
 const Stack = createNativeStackNavigator();
 const OPTIONS = { headerShown: false, ...STACK_OPTIONS };
+const LISTENERS = { focus: voidSecondTap };
 
 const WITHOUT_SHOP = { FirstRun, Restore: settingsScreens.Restore };
 const WITH_SHOP = {
@@ -28,7 +30,11 @@ const WITH_SHOP = {
 
 export default function AppStack({ hasShop }) {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
+    <Stack.Navigator
+      screenOptions={OPTIONS}
+      screenLayout={screenLayout}
+      screenListeners={LISTENERS}
+    >
       {Object.entries(hasShop ? WITH_SHOP : WITHOUT_SHOP).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen} />
       ))}

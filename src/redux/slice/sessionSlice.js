@@ -6,6 +6,7 @@ import { refusalOf } from "../../domain/errors";
 import { DEFAULT_SETTINGS } from "../../domain/settings";
 import { applyLanguage } from "../../locales";
 import { reportError } from "../../services/errorLog";
+import { loadPrivacy } from "./privacySlice";
 
 /** Reads her settings, at launch and after a restore. The screens then start afresh. */
 export const loadSession = createAsyncThunk("session/load", async () => {
@@ -43,19 +44,34 @@ const slice = createSlice({
     })),
 });
 
-const { waiting, failed, shopChosen, preferencesSaved } = slice.actions;
-export const { upgradeToggled } = slice.actions;
+const { waiting, failed, shopChosen, preferencesSaved, upgradeToggled } = slice.actions;
 export default slice.reducer;
 
 export const launch = () => async (dispatch) => {
   applyLanguage("device");
   try {
     await appApi.open(() => dispatch(waiting()));
+    await dispatch(loadPrivacy());
     await dispatch(loadSession()).unwrap();
   } catch (error) {
     reportError(error, "launch");
     dispatch(failed(refusalOf(error, "databaseFailed").code));
   }
+};
+
+let answerOffer = null;
+
+/** Resolves, when the sheet closes, to whether she got Pro in it. */
+export const offerUpgrade = () => (dispatch) =>
+  new Promise((resolve) => {
+    answerOffer?.(false);
+    answerOffer = resolve;
+    dispatch(upgradeToggled(true));
+  });
+
+export const closeUpgrade = (hasPro) => (dispatch) => {
+  dispatch(upgradeToggled(false));
+  answerOffer?.(hasPro);
 };
 
 export const chooseShop = (shopId) => (dispatch) => {

@@ -10,18 +10,6 @@ import { payApi } from "../../api/payApi";
 
 // The phone's own files (its pickers, keyboard handling and cloud folder), which the browser skips.
 
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
-);
-jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
-);
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...require("@gorhom/bottom-sheet/mock"),
-}));
-
 const SLOW = { timeout: 30_000 };
 const find = (text) => screen.findByText(text, {}, SLOW);
 async function tap(text) {

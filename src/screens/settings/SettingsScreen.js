@@ -9,13 +9,13 @@ import {
   Mail,
   Plus,
   RotateCcw,
-  ShieldCheck,
   Store,
   UserRoundX,
 } from "../../assets/icons";
 import Choice from "../../components/common/Choice";
 import { MenuGroup, MenuItem } from "../../components/common/Menu";
 import Screen, { Body } from "../../components/common/Screen";
+import PrivacyMenu from "../../components/settings/PrivacyMenu";
 import { clockText } from "../../domain/calendar";
 import { LANGUAGE_CHOICES } from "../../domain/settings";
 import useContact from "../../hooks/settings/useContact";
@@ -107,6 +107,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
             onChange={setLanguage}
           />
         </MenuGroup>
+        <PrivacyMenu />
         <MenuGroup title={t("settings.about")}>
           <MenuItem
             icon={Crown}
@@ -114,11 +115,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
             hint={t(isPro ? "pro.active" : "pro.buyOrRestore")}
             onPress={isPro ? null : offerUpgrade}
           />
-          <MenuItem
-            icon={ShieldCheck}
-            label={t("settings.privacy")}
-            hint={t("settings.privacyNote")}
-          />
+
           <MenuItem
             icon={Mail}
             label={t("settings.contact")}
