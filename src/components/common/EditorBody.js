@@ -10,13 +10,15 @@ import { Body } from "./Screen";
 export default function EditorBody({
   editor: { form, problem, submit, remove, isFinished },
   summary,
+  saveLabel,
+  removeLabel,
   children,
 }) {
   const { t } = useTranslation();
   const footer = (
     <>
       {problem ? <Notice tone="danger" text={problem} /> : summary}
-      <Button label={t("common.save")} onPress={submit} />
+      <Button label={saveLabel ?? t("common.save")} onPress={submit} />
     </>
   );
   return (
@@ -25,7 +27,12 @@ export default function EditorBody({
       <Body footer={footer}>
         {children}
         {remove && (
-          <Button kind="danger" icon={Trash2} label={t("common.delete")} onPress={remove} />
+          <Button
+            kind="danger"
+            icon={Trash2}
+            label={removeLabel ?? t("common.delete")}
+            onPress={remove}
+          />
         )}
       </Body>
     </FormProvider>

@@ -10,13 +10,13 @@ import payScreens from "./payScreens";
 import payslipScreens from "./payslipScreens";
 import recordScreens from "./recordScreens";
 import settingsScreens from "./settingsScreens";
-import shopScreens from "./shopScreens";
+import shopScreens, { RULE_SCREENS } from "./shopScreens";
 
 const Stack = createNativeStackNavigator();
 const OPTIONS = { headerShown: false, ...STACK_OPTIONS };
 const LISTENERS = { focus: voidSecondTap };
 
-const WITHOUT_SHOP = { FirstRun, Restore: settingsScreens.Restore };
+const WITHOUT_SHOP = { FirstRun, ...RULE_SCREENS, Restore: settingsScreens.Restore };
 const WITH_SHOP = {
   Tabs: MainTabs,
   ...nightScreens,
