@@ -16,8 +16,8 @@ const section = (title, lines) =>
   lines.length > 0 ? ["", t("report.heading", { title }), ...lines] : [];
 const mark = (text) => text && t("report.mark", { text });
 
-const rowLine = ({ title, sum, note, amount }) =>
-  [pair(title, formatYen(amount)), mark(sum), mark(note)].filter(Boolean).join("");
+const rowLine = ({ title, formula, note, amount }) =>
+  [pair(title, formatYen(amount)), mark(formula), mark(note)].filter(Boolean).join("");
 
 function recordLine({ entry, shift, counts, sales, late, lateVisits }) {
   const parts = entry

@@ -1,46 +1,62 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout, themedStyles } from "../../assets/theme";
-import { formatMeasure, formatPercent, formatYen } from "../../helpers/format";
-import { backName } from "../../helpers/recordWords";
+import { nextTiers, ratioOutlook } from "../../domain/pay";
+import { nextTierWords, ratioWords } from "../../helpers/nextTierWords";
 import Card, { Hint } from "../common/Card";
 import Txt from "../common/Txt";
 
-const TARGETS = {
-  slide: ({ rate }) => ({ rate: formatYen(rate) }),
-  share: ({ rateBp }) => ({ rate: formatPercent(rateBp) }),
-  back: (tier) => ({ rate: formatYen(tier.yen), name: backName(tier) }),
-};
-
-export default memo(function NextTiers({ tiers }) {
-  const { t } = useTranslation();
+function Goal({ target, gain, progress }) {
   const styles = useStyles();
-  if (tiers.length === 0) return null;
-
   return (
-    <Card title={t("tiers.title")}>
-      {tiers.map((tier) => (
-        <View key={tier.backId ?? tier.kind} style={layout.tight}>
-          <Txt variant="strong">
-            {t(`tiers.${tier.kind}`, {
-              gap: formatMeasure(tier.kind === "back" ? "count" : tier.by, tier.gap),
-              ...TARGETS[tier.kind](tier),
-            })}
-          </Txt>
-          <View style={styles.track}>
-            <View style={[styles.progress, { width: `${tier.progress * 100}%` }]} />
-          </View>
-          <Hint>
-            {tier.adds === null
-              ? t("tiers.nextPeriod")
-              : t("tiers.adds", { amount: formatYen(tier.adds) })}
-          </Hint>
-        </View>
-      ))}
+    <View style={layout.tight}>
+      <Txt variant="strong">{target}</Txt>
+      <View style={styles.track}>
+        <View style={[styles.progress, { width: `${progress * 100}%` }]} />
+      </View>
+      {gain ? <Hint>{gain}</Hint> : null}
+    </View>
+  );
+}
+
+function RatioCard({ ratio, isOver }) {
+  const { title, figure, working, target, gain } = ratioWords(ratio);
+  return (
+    <Card title={title}>
+      <View>
+        <Txt variant="title" tone="accent">
+          {figure}
+        </Txt>
+        <Hint>{working}</Hint>
+      </View>
+      {target && !isOver && <Goal target={target} gain={gain} progress={ratio.next.progress} />}
     </Card>
   );
-});
+}
+
+/** Her 給率 where the shop pays by it, and the next tiers unless the period `isOver`. */
+export default function NextTiers({ input, tiers: given, isOver = false }) {
+  const { t } = useTranslation();
+  const tiers = given ?? (isOver ? [] : nextTiers(input));
+  return (
+    <>
+      {(input ? ratioOutlook(input) : []).map((ratio) => (
+        <RatioCard key={ratio.by} ratio={ratio} isOver={isOver} />
+      ))}
+      {tiers.length > 0 && (
+        <Card title={t("tiers.title")}>
+          {tiers.map((tier) => (
+            <Goal
+              key={tier.key}
+              {...nextTierWords(tier, input?.terms.backs)}
+              progress={tier.progress}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
 
 const useStyles = themedStyles((colors) => ({
   track: { height: 8, borderRadius: 4, backgroundColor: colors.tint },

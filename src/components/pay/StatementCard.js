@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatYen } from "../../helpers/format";
@@ -6,21 +5,20 @@ import { statementRows } from "../../helpers/statementRows";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
 
-// A new record changes only a few rows.
-const Row = memo(function Row({ rowKey, title, sum, note, amount, isTotal, isRate, onOpen }) {
+function Row({ rowKey, title, formula, note, amount, isTotal, isRate, onOpen }) {
   return (
     <FigureRow
       title={title}
-      details={[sum, note]}
+      details={[formula, note]}
       figure={formatYen(amount)}
       tone={isRate ? "accent" : "text"}
       isTotal={isTotal}
       onPress={() => onOpen(rowKey)}
     />
   );
-});
+}
 
-export default memo(function StatementCard({ statement, onOpen }) {
+export default function StatementCard({ statement, onOpen }) {
   const { t } = useTranslation();
   return (
     <Card title={t("pay.statement")}>
@@ -31,4 +29,4 @@ export default memo(function StatementCard({ statement, onOpen }) {
       </View>
     </Card>
   );
-});
+}

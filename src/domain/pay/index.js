@@ -6,6 +6,8 @@ export { paidMinutesOf, workedMinutesOf } from "./paidTime.js";
 export { ratioOutlook, ratiosUsed } from "./ratioOutlook.js";
 export { backsEarned, entryAmount, grossOn, nightIn } from "./readings.js";
 export { repricer } from "./reprice.js";
+export { linesToShow } from "./shownLines.js";
+export { slideRecords } from "./slideRecords.js";
 export { priceOfUnit } from "./slots.js";
 export { buildStatement } from "./statement.js";
 export { completeTerms, ROUNDING_UNITS, STANDARD_BACKS, TERM_CHOICES } from "./terms.js";

@@ -47,7 +47,8 @@ function bandPast(now, measure, edge) {
   if (then === null) return null;
   const { time } = now.rules;
   const [before, value] = [now.measure(measure), then.measure(measure)];
-  const band = { gap: then.facts.tally.sales - now.facts.tally.sales, value };
+  const [sales, needed] = [now.facts.tally.sales, then.facts.tally.sales];
+  const band = { gap: needed - sales, progress: sales / needed, value };
 
   const heldBack = gainFrom(then, { assumed: { [measure.key]: before } });
   const gain = gainFrom(now, then.facts);
