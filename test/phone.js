@@ -3,7 +3,9 @@ import { shiftApi } from "../src/api/shiftApi";
 import { shopApi } from "../src/api/shopApi";
 import { visitApi } from "../src/api/visitApi";
 import { database } from "../src/db/database";
+import { firstMomentFrom } from "../src/domain/calendar";
 import { parseClock } from "../src/domain/input/parsers";
+import { momentOnBusinessDay } from "../src/domain/shifts/times";
 import { newId } from "../src/services/random";
 import { shopInput } from "./shops";
 import { device } from "./standIns/device";
@@ -54,9 +56,16 @@ export function shiftInput(shopId, businessDate, times = "20:00-01:00", more = {
   return { id: newId(), shopId, businessDate, startClock, endClock, ...blank, ...more };
 }
 
+/** Saves a shift that she has worked: as if afterwards, where the test's clock is earlier. */
 export async function addShift(...args) {
   const input = shiftInput(...args);
-  await shiftApi.save(input);
+  const { businessDate, startClock, endClock } = input;
+  const { cutoffMinutes } = await shopApi.get(input.shopId);
+  const start = momentOnBusinessDay(businessDate, startClock, cutoffMinutes);
+  const end = endClock === null ? 0 : Date.parse(firstMomentFrom(start, endClock));
+  const clock = Date.now;
+  if (end > clock()) Date.now = () => end;
+  await shiftApi.save(input).finally(() => (Date.now = clock));
   return input;
 }
 

@@ -1,89 +1,100 @@
-import { lt } from "drizzle-orm";
 import { database } from "../db/database";
-import { entries, shifts } from "../db/schema";
-import { businessDateOf } from "../domain/calendar";
+import { shifts } from "../db/schema";
+import { businessDateOf, minutesBetween } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
-import { check, stored } from "../domain/input/stored";
-import { nightExtrasSchema } from "../domain/shifts/schema";
-import { checkLength, isForgotten } from "../domain/shifts/times";
-import { perUseItems } from "../domain/shop/versions";
+import { minutesAway } from "../domain/shifts/habits";
+import { checkLength, endedAt, isForgotten, isUnderWay } from "../domain/shifts/times";
+import { feesPerShift } from "../domain/shifts/warnings";
 import { now } from "../services/clock";
-import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
+import { readEntriesOf, readVisitsOf } from "./records/nights";
 import { deleteRecord, readRecord, saveRecord } from "./records/save";
-import {
-  checkOverlaps,
-  findOpenShift,
-  openShift,
-  readEntries,
-  readRecentShifts,
-} from "./records/shifts";
+import { checkOverlaps, findLastWorked, findOpenShift, openShift } from "./records/shifts";
 import { readShop, termsOn } from "./records/shops";
 
-const EXTRAS = nightExtrasSchema(stored);
+// A tap at 20:00:59 and another at 20:01:01 are a minute apart.
+const SLIP_MINUTES = 1;
 
-async function findAdvance(db, { shopId, businessDate }) {
-  const found = await readEntries(db, shopId, { start: businessDate, end: businessDate });
-  return found.find((entry) => entry.kind === "advance");
+async function holdsNothing(db, shift) {
+  const own = (await readEntriesOf(db, shift)).filter((entry) => entry.shiftId === shift.id);
+  const visits = await readVisitsOf(db, shift.id);
+  return own.length + visits.length + shift.uses.length === 0 && shift.totals === null;
 }
 
-/** Tonight's ride, hair and advance: as already logged, or else as on her last night. */
-async function extrasOf(db, shift) {
-  const items = perUseItems(termsOn(await readShop(db, shift.shopId), shift.businessDate));
-  const [last] = await readRecentShifts(
-    db,
-    shift.shopId,
-    1,
-    lt(shifts.businessDate, shift.businessDate),
-  );
-  const advance = (await findAdvance(db, shift)) ?? (last && (await findAdvance(db, last)));
-  const lastUses = (last?.uses ?? []).filter((use) =>
-    items.some(({ id }) => id === use.deductionId),
-  );
-  const uses = shift.uses.length > 0 ? shift.uses : lastUses;
-  return { shiftId: shift.id, items, uses, advance: advance?.yen ?? 0 };
+async function endShift(db, shift, end) {
+  const ending = endedAt(shift, end);
+  if (
+    Math.abs(minutesBetween(shift.start, end)) <= SLIP_MINUTES &&
+    (await holdsNothing(db, shift))
+  ) {
+    await deleteRecord(db, shifts, shift.id);
+    return { isCancelled: true };
+  }
+  checkLength({ ...shift, ...ending });
+  await saveRecord(db, shifts, shift, ending);
+  return { shiftId: shift.id };
 }
+
+/** Runs `work` on the shift, if she is still in it. After a second tap she isn't, and it gives null. */
+const whileIn = (shiftId, work) =>
+  database.write(async (db) => {
+    const shift = shiftId ? await readRecord(db, shifts, shiftId) : await findOpenShift(db);
+    return shift && isUnderWay(shift, now()) ? work(db, shift) : null;
+  });
 
 export const clockApi = {
-  /** A second tap finds the shift already open. Returns the names of other shops it overlaps. */
-  clockIn: (shopId) =>
+  /**
+   * Gives the names of other shops that it overlaps. If she has only just left, or has worked that
+   * day, it opens nothing and gives that shift as `earlier`, until she says that this `isAnother`.
+   */
+  clockIn: (shopId, { isAnother = false } = {}) =>
     database.write(async (db) => {
       await requireWritable(db, shopId);
       const [open, start] = [await findOpenShift(db), now()];
-      if (open?.shopId === shopId && !isForgotten(open, start)) return [];
-      const date = businessDateOf(start, (await readShop(db, shopId)).cutoffMinutes);
-      return (await openShift(db, shopId, date, start)).overlappedShops;
+      if (open?.shopId === shopId && !isForgotten(open, start)) return { overlappedShops: [] };
+      const shop = await readShop(db, shopId);
+      const date = businessDateOf(start, shop.cutoffMinutes);
+      const last = open || isAnother ? null : await findLastWorked(db, shopId);
+      const away = minutesAway(last, date, start);
+      if (away !== null) {
+        const fees = feesPerShift(termsOn(shop, date));
+        return { earlier: { shiftId: last.id, end: last.end, away, fees } };
+      }
+      const { overlappedShops } = await openShift(db, shopId, date, start);
+      return { overlappedShops };
     }),
 
-  /** Works in a read-only shop too. Returns the extras to offer, or null after a second tap. */
-  clockOut: () =>
+  /** Opens an ended shift again. The time since is work, or `asBreak`. */
+  resume: (shiftId, { asBreak = false } = {}) =>
     database.write(async (db) => {
-      const open = await findOpenShift(db);
-      if (!open) return null;
-      const end = now();
-      if (isForgotten(open, end)) throw new Refusal("endTimeNeeded");
-      checkLength({ ...open, end });
-      await checkOverlaps(db, { ...open, end });
-      await saveRecord(db, shifts, open, { end });
-      return extrasOf(db, open);
-    }),
-
-  saveExtras: (shiftId, input) =>
-    database.write(async (db) => {
-      const { uses, advance } = check(EXTRAS, input);
       const shift = await readRecord(db, shifts, shiftId);
       await requireWritable(db, shift.shopId);
-      await saveRecord(db, shifts, shift, { uses });
+      if (shift.end === null) return;
+      if (await findOpenShift(db)) throw new Refusal("shiftStillOpen");
+      if (minutesAway(shift, shift.businessDate, now()) === null)
+        throw new Refusal("tooLateToResume");
+      const away = asBreak ? Math.max(0, minutesBetween(shift.end, now())) : 0;
+      const resumed = { end: null, breakMinutes: shift.breakMinutes + away };
+      await checkOverlaps(db, { ...shift, ...resumed });
+      await saveRecord(db, shifts, shift, resumed);
+    }),
 
-      const saved = await findAdvance(db, shift);
-      if (advance === 0) return saved && deleteRecord(db, entries, saved.id);
-      const fresh = {
-        id: newId(),
-        shopId: shift.shopId,
-        date: shift.businessDate,
-        kind: "advance",
-        label: "",
-      };
-      return saveRecord(db, entries, saved, { ...(saved ? {} : fresh), yen: advance });
+  /** Works in a read-only shop too. Gives the `shiftId`, or `isCancelled` for a slip of the finger. */
+  clockOut: (shiftId) =>
+    whileIn(shiftId, (db, shift) => {
+      if (isForgotten(shift, now())) throw new Refusal("endTimeNeeded");
+      return endShift(db, shift, now());
+    }),
+
+  /** Ends a forgotten shift at the moment that she chose. */
+  clockOutAt: (shiftId, end) => whileIn(shiftId, (db, shift) => endShift(db, shift, end)),
+
+  setStandby: (shiftId, isOn) =>
+    whileIn(shiftId, async (db, shift) => {
+      await requireWritable(db, shift.shopId);
+      if (isForgotten(shift, now())) throw new Refusal("endTimeNeeded");
+      const { end, ...stopped } = endedAt(shift, now());
+      const started = { standbySince: shift.standbySince ?? now() };
+      await saveRecord(db, shifts, shift, isOn ? started : stopped);
     }),
 };

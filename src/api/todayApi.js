@@ -1,43 +1,70 @@
 import { database } from "../db/database";
-import { businessDateOf } from "../domain/calendar";
+import { addDays, businessDateOf } from "../domain/calendar";
 import { sumOf } from "../domain/lists";
-import { buildStatement, grossOn, nextTiers, workedMinutesOf } from "../domain/pay";
-import { isForgotten } from "../domain/shifts/times";
+import { buildStatement, grossOn, workedMinutesOf } from "../domain/pay";
+import { endsToOffer, minutesAway } from "../domain/shifts/habits";
+import { nightPayOf, withBacks } from "../domain/shifts/nightPay";
+import { endedAt, isForgotten, isPlanned, isUnderWay } from "../domain/shifts/times";
 import { now } from "../services/clock";
-import { readPeriodAt } from "./records/periods";
-import { findOpenShift, readShiftsInFull } from "./records/shifts";
+import { findMisdated, readNight } from "./records/nightView";
+import { findLastWorked, findOpenShift, readShiftRows, readUsual, thatDay } from "./records/shifts";
 import { readShop } from "./records/shops";
+
+/** The shift that she forgot to end, at any of her shops, with the ends to offer. */
+async function withEnds(db, shift, moment) {
+  const usual = await readUsual(db, await readShop(db, shift.shopId), shift.businessDate);
+  return { ...shift, ends: endsToOffer(shift, usual, moment) };
+}
+
+async function readLastNight(db, shop, today) {
+  const date = addDays(today, -1);
+  if ((await readShiftRows(db, shop.id, thatDay(date))).length === 0) return null;
+  const { input, shifts } = await readNight(db, shop, date);
+  return { date, shifts, gross: grossOn(buildStatement(input), date) };
+}
 
 export const todayApi = {
   get: (shopId) =>
     database.read(async (db) => {
       const moment = now();
       const [shop, open] = await Promise.all([readShop(db, shopId), findOpenShift(db)]);
-      const forgotten = open && isForgotten(open, moment) ? open : null;
-      const running = open && !forgotten ? open : null;
-      const runningHere = running?.shopId === shopId;
+      const forgotten = open && isForgotten(open, moment) ? await withEnds(db, open, moment) : null;
 
       // A shift that runs past the cutoff keeps its day on screen, since its visits belong to it.
-      const date = runningHere ? running.businessDate : businessDateOf(moment, shop.cutoffMinutes);
-      const [{ period, input }, shifts] = await Promise.all([
-        readPeriodAt(db, shop, date),
-        readShiftsInFull(db, shopId, { start: date, end: date }),
-      ]);
-      const endedNow = (shift) => (shift.id === running?.id ? { ...shift, end: moment } : shift);
-      const soFar = { ...input, shifts: input.shifts.map(endedNow) };
+      const isStillThatNight = open?.shopId === shopId && (!forgotten || forgotten.ends.now);
+      const date = isStillThatNight
+        ? open.businessDate
+        : businessDateOf(moment, shop.cutoffMinutes);
+      const { period, input, terms, shifts, entries } = await readNight(db, shop, date);
+      const running = forgotten ? null : (open ?? shifts.find((each) => isUnderWay(each, moment)));
+
+      const soFarOf = (shift) =>
+        shift.id === running?.id ? { ...shift, ...endedAt(running, moment) } : shift;
+      const soFar = { ...input, shifts: input.shifts.map(soFarOf) };
+      const tonight = soFar.shifts.filter((shift) => shift.businessDate === date);
       const statement = buildStatement(soFar);
       const { gross, net, daysWorked } = statement;
+      const pay = nightPayOf(statement, date);
+      const last = open ? null : await findLastWorked(db, shopId);
+      const away = minutesAway(last, date, moment);
 
       return {
         date,
-        running,
+        terms,
+        shifts: withBacks(shifts, statement),
+        entries,
+        pay,
         forgotten,
-        shifts,
-        backs: input.terms.backs,
-        workedMinutes: sumOf(shifts.map(endedNow), workedMinutesOf),
-        estimate: grossOn(statement, date),
+        running: running ?? null,
+        plan: shifts.find((shift) => isPlanned(shift, moment)) ?? null,
+        justLeft: away === null ? null : { shiftId: last.id, date: last.businessDate, away },
+        workedMinutes: sumOf(tonight, workedMinutesOf),
+        standbyMinutes: sumOf(tonight, (shift) => shift.standbyMinutes),
+        estimate: pay.gross,
+        misdated: await findMisdated(db, shopId, date),
+        lastNight: await readLastNight(db, shop, date),
         periodSoFar: { period, gross, net, daysWorked },
-        nextTiers: nextTiers(soFar),
+        input: soFar,
       };
     }),
 };

@@ -1,15 +1,36 @@
-import { and, between, desc, eq, getTableColumns, isNotNull, isNull, ne, sql } from "drizzle-orm";
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  ne,
+  sql,
+} from "drizzle-orm";
 import { entries, shifts, visits } from "../../db/schema";
-import { addDays, minutesBetween } from "../../domain/calendar";
+import { addDays, dateOf, minutesBetween } from "../../domain/calendar";
 import { Refusal } from "../../domain/errors";
-import { byStart, overlap } from "../../domain/shifts/times";
+import { isWholeShift, usualTimes } from "../../domain/shifts/habits";
+import {
+  byStart,
+  earnedBy,
+  isInRange,
+  isPlanned,
+  isUntimed,
+  overlap,
+} from "../../domain/shifts/times";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
 import { rangeReader } from "./prepared";
 import { rowsAsJson } from "./rowsAsJson";
 import { saveRecord } from "./save";
-import { readShopList } from "./shops";
+import { readShopList, todayAt } from "./shops";
 
+const SHIFTS_FOR_HABITS = 10;
 const VISIT_FOR_PAY = ["id", "designation", "douhan", "drinks", "sales", "items", "priceIds", "at"];
 const CUSTOMER_NAME = sql.raw("(select name from customers where id = visits.customer_id)");
 
@@ -26,6 +47,7 @@ const FOR_PAY = {
   rate: shifts.rate,
   uses: shifts.uses,
   totals: shifts.totals,
+  updatedAt: shifts.updatedAt,
   visits: visitsOfShift(Object.fromEntries(VISIT_FOR_PAY.map((key) => [key, visits[key]]))),
 };
 
@@ -34,17 +56,26 @@ const IN_FULL = {
   visits: visitsOfShift({ ...getTableColumns(visits), customerName: CUSTOMER_NAME }),
 };
 
-/** Shifts with their visits, as the pay engine takes them. */
-export const readShiftsForPay = rangeReader(shifts, shifts.businessDate, FOR_PAY);
-
+const readForPay = rangeReader(shifts, shifts.businessDate, FOR_PAY);
 const readUnsorted = rangeReader(shifts, shifts.businessDate, IN_FULL);
 
-/** The same in time order, with what screens show. A deleted customer's name is empty. */
-export async function readShiftsInFull(db, shopId, range) {
+/** Shifts in time order, with all that screens show. A deleted customer's name is empty. */
+export async function readShiftsAsSaved(db, shopId, range) {
   const found = await readUnsorted(db, shopId, range);
   for (const shift of found) shift.visits.sort((a, b) => minutesBetween(b.at, a.at));
   return found.sort(byStart);
 }
+
+/** Shifts with their visits, as the pay engine takes them: only what is earned by now. */
+export const readShiftsForPay = async (...args) => earnedBy(await readForPay(...args), now());
+
+export const readShiftsInFull = async (...args) =>
+  earnedBy(await readShiftsAsSaved(...args), now());
+
+/** The rows alone, without their visits. */
+export const readShiftRows = rangeReader(shifts, shifts.businessDate);
+
+export const thatDay = (date) => ({ start: date, end: date });
 
 export const readShiftDates = rangeReader(shifts, shifts.businessDate, {
   businessDate: shifts.businessDate,
@@ -63,8 +94,33 @@ export const readRecentShifts = (db, shopId, limit, condition) =>
     .orderBy(desc(shifts.businessDate), desc(shifts.start))
     .limit(limit);
 
+/** Her latest shift at a shop that has ended. */
+export async function findLastWorked(db, shopId) {
+  const moment = now();
+  const begun = lte(shifts.businessDate, dateOf(moment));
+  return (await readRecentShifts(db, shopId, SHIFTS_FOR_HABITS, begun)).find(
+    (shift) => !isUntimed(shift) && minutesBetween(shift.end, moment) >= 0,
+  );
+}
+
+/** What she usually does, to suggest for the night of `date`. */
+export async function readUsual(db, shop, date) {
+  const others = and(lte(shifts.businessDate, todayAt(shop)), ne(shifts.businessDate, date));
+  const recent = await readRecentShifts(db, shop.id, SHIFTS_FOR_HABITS, others);
+  const earlier = lt(shifts.businessDate, date);
+  const before = await readRecentShifts(db, shop.id, SHIFTS_FOR_HABITS, earlier);
+  const last = [...before, ...recent].find(isWholeShift);
+  const taken = last ? await readEntries(db, shop.id, thatDay(last.businessDate)) : [];
+  return {
+    ...usualTimes(recent),
+    uses: last?.uses ?? [],
+    advance: taken.findLast((entry) => entry.kind === "advance")?.yen ?? null,
+  };
+}
+
 const logging = (id) => sql`(
   exists (select 1 from json_each(shifts.uses) where value ->> 'deductionId' = ${id})
+  or exists (select 1 from json_each(shifts.totals, '$.items') where value ->> 'backId' = ${id})
   or exists (select 1 from visits v, json_each(v.items)
     where v.shift_id = shifts.id and v.items <> '[]' and value ->> 'backId' = ${id}))`;
 
@@ -100,20 +156,18 @@ export async function checkOverlaps(db, shift) {
     .map((shop) => shop.name);
 }
 
+/** Clocks her in. That night's plan, or the shift that only held its visits, becomes this one. */
 export async function openShift(db, shopId, businessDate, start) {
   if (await findOpenShift(db)) throw new Refusal("shiftStillOpen");
-  const shift = {
-    id: newId(),
-    shopId,
-    businessDate,
-    start,
-    end: null,
-    breakMinutes: 0,
-    standbyMinutes: 0,
-    rate: null,
-    uses: [],
-  };
+  if (minutesBetween(now(), start) > 0) throw new Refusal("startsLater", { field: "clock" });
+  if (!isInRange(businessDate)) throw new Refusal("phoneDateWrong");
+  const thatNight = await readShiftRows(db, shopId, thatDay(businessDate));
+  const waiting = thatNight.sort(byStart).find((each) => isUntimed(each) || isPlanned(each, now()));
+  const blank = { id: newId(), breakMinutes: 0, standbyMinutes: 0, rate: null, uses: [] };
+  const shift = { ...blank, totals: null, ...waiting, shopId, businessDate, start, end: null };
   const overlappedShops = await checkOverlaps(db, shift);
-  await saveRecord(db, shifts, null, shift);
+  await saveRecord(db, shifts, waiting, shift);
   return { shift, overlappedShops };
 }
+
+export const saveTotals = (db, shift, totals) => saveRecord(db, shifts, shift, { totals });

@@ -1,44 +1,55 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Clock, LogIn, LogOut } from "../../assets/icons";
+import { Clock, LogIn, LogOut, Undo2 } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { clockText } from "../../domain/calendar";
-import { formatDate, formatTime } from "../../helpers/format";
-import useOpen from "../../hooks/common/useOpen";
-import useClock from "../../hooks/today/useClock";
+import { isJustNow } from "../../domain/shifts/habits";
+import { isUntimed } from "../../domain/shifts/times";
+import { formatTime } from "../../helpers/format";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 import Tile from "../common/Tile";
-import ExtrasSheet from "./ExtrasSheet";
+import ResumeSheet from "./ResumeSheet";
+import StandbyButton from "./StandbyButton";
 
 const NO_TIME = "–:–";
 
-export default function ClockPanel({
-  shop,
-  shops,
-  today: { running, forgotten, shifts, workedMinutes },
-}) {
+function TimeTiles({ today: { shifts, running, plan, workedMinutes }, onOpen }) {
   const { t } = useTranslation();
-  const open = useOpen();
-  const { clockIn, clockOut, extras, closeExtras } = useClock(shop);
+  const shift =
+    shifts.find(({ id }) => id === running?.id) ??
+    shifts.findLast((each) => !isUntimed(each) && each.id !== plan?.id);
+  const hasEnded = shift?.end && shift.id !== plan?.id;
+  const worked = clockText(workedMinutes).replace(/^0/, "");
+  const tiles = [
+    [LogIn, t("shift.start"), shift && formatTime(shift.start)],
+    [LogOut, t("shift.end"), hasEnded && formatTime(shift.end)],
+    [Clock, t("today.worked"), (hasEnded || shift?.id === running?.id) && shift && worked],
+  ];
+  return (
+    <View style={layout.wrap}>
+      {tiles.map(([icon, label, value]) => (
+        <Tile
+          key={label}
+          icon={icon}
+          label={label}
+          value={value || NO_TIME}
+          onPress={shift && onOpen}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default function ClockPanel({ shop, shops, today, clock, onOpen }) {
+  const { t } = useTranslation();
+  const { running, forgotten, justLeft, terms, standbyMinutes } = today;
   const isIn = running?.shopId === shop.id;
   const elsewhere = running && !isIn && shops.find(({ id }) => id === running.shopId);
-  const shift = shifts.find(({ id }) => id === running?.id) ?? shifts.at(-1);
-  const edit = shift && (() => open.shift(shift.id));
+  const hasStandby = terms.time.standbyRate !== null || Boolean(running?.standbySince);
 
   return (
     <>
-      {forgotten && (
-        <Notice
-          tone="danger"
-          text={t("today.forgotten", {
-            date: formatDate(forgotten.businessDate),
-            time: formatTime(forgotten.start),
-          })}
-        >
-          <Button label={t("today.enterEnd")} onPress={() => open.shift(forgotten.id)} />
-        </Notice>
-      )}
       {elsewhere && <Notice text={t("today.elsewhere", { name: elsewhere.name })} />}
       <View style={layout.wrap}>
         <Button
@@ -46,8 +57,8 @@ export default function ClockPanel({
           icon={LogIn}
           kind={isIn ? "outlined" : "filled"}
           label={t("today.clockIn")}
-          disabled={Boolean(running || forgotten || shop.readOnly)}
-          onPress={clockIn}
+          disabled={Boolean(running?.end === null || forgotten || shop.readOnly)}
+          onPress={() => clock.clockIn()}
           style={layout.half}
         />
         <Button
@@ -56,31 +67,27 @@ export default function ClockPanel({
           kind="outlined"
           label={t("today.clockOut")}
           disabled={!isIn}
-          onPress={clockOut}
+          onPress={() => clock.clockOut()}
           style={layout.half}
         />
       </View>
-      <View style={layout.wrap}>
-        <Tile
-          icon={LogIn}
-          label={t("shift.start")}
-          value={shift ? formatTime(shift.start) : NO_TIME}
-          onPress={edit}
+      {justLeft && isJustNow(justLeft.away) && !shop.readOnly && (
+        <Button
+          kind="quiet"
+          icon={Undo2}
+          label={t("today.undoClockOut")}
+          onPress={() => clock.resume(justLeft?.shiftId)}
         />
-        <Tile
-          icon={LogOut}
-          label={t("shift.end")}
-          value={shift?.end ? formatTime(shift.end) : NO_TIME}
-          onPress={edit}
+      )}
+      {isIn && hasStandby && !shop.readOnly && (
+        <StandbyButton
+          since={running.standbySince}
+          minutes={standbyMinutes}
+          onChange={clock.setStandby}
         />
-        <Tile
-          icon={Clock}
-          label={t("today.worked")}
-          value={shift ? clockText(workedMinutes).replace(/^0/, "") : NO_TIME}
-          onPress={edit}
-        />
-      </View>
-      {extras && <ExtrasSheet extras={extras} onClose={closeExtras} />}
+      )}
+      <TimeTiles today={today} onOpen={onOpen} />
+      {clock.earlier && <ResumeSheet earlier={clock.earlier} clock={clock} />}
     </>
   );
 }

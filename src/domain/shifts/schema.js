@@ -33,13 +33,17 @@ export const entryFields = (number) => ({
   date,
   kind: z.enum(ENTRY_KINDS),
   label,
-  yen: number("yen"),
+  yen: number("yen", null),
   shiftId: id.nullable().default(null),
   fineId: id.nullable().default(null),
   minutes: number("minutes", 0).default(0),
 });
 
-export const entrySchema = (number) => z.object(entryFields(number));
-
-export const nightExtrasSchema = (number) =>
-  z.object({ uses: usesSchema(number), advance: number("yen", 0) });
+/** Only one of the shop's fines can leave its amount to the rule. */
+export const entrySchema = (number) =>
+  z
+    .object(entryFields(number))
+    .refine((entry) => entry.yen !== null || (entry.kind === "fine" && entry.fineId !== null), {
+      message: "required",
+      path: ["yen"],
+    });

@@ -1,4 +1,9 @@
-import { MAX_CUTOFF_MINUTES, MAX_SHIFT_MINUTES } from "../../constants/limits.js";
+import {
+  EARLIEST_DATE,
+  LATEST_DATE,
+  MAX_CUTOFF_MINUTES,
+  MAX_SHIFT_MINUTES,
+} from "../../constants/limits.js";
 import {
   addDays,
   addMinutes,
@@ -17,6 +22,8 @@ import { Refusal } from "../errors.js";
 // An accompanied arrival starts at dinner, so a visit may be timed a little before its shift.
 const VISIT_LEAD_MINUTES = 4 * 60;
 
+const LONG_SHIFT_MINUTES = 10 * 60;
+
 const calendarDateOf = (businessDate, clock, cutoffMinutes) =>
   clock < cutoffMinutes ? addDays(businessDate, 1) : businessDate;
 
@@ -24,7 +31,8 @@ export const momentOnBusinessDay = (businessDate, clock, cutoffMinutes) =>
   localMomentAt(calendarDateOf(businessDate, clock, cutoffMinutes), clock);
 
 function startOf({ businessDate, startClock }, saved, cutoffMinutes) {
-  if (!saved) return momentOnBusinessDay(businessDate, startClock, cutoffMinutes);
+  if (!saved || isUntimed(saved))
+    return momentOnBusinessDay(businessDate, startClock, cutoffMinutes);
 
   // A shift saved under an earlier cutoff stays on the side of midnight where it was.
   const agrees = businessDateOf(saved.start, cutoffMinutes) === saved.businessDate;
@@ -63,9 +71,45 @@ export function checkLength({ start, end, breakMinutes, standbyMinutes }) {
     throw new Refusal("standbyTooLong", { field: "standbyMinutes" });
 }
 
-/** Still clocked in after 16 hours: she forgot, and only she knows when it ended. */
-export const isForgotten = (shift, now) =>
-  shift.end === null && minutesBetween(shift.start, now) > MAX_SHIFT_MINUTES;
+/** An open shift whose times only she can supply: she forgot to clock out, or the clock was wrong. */
+export function isForgotten(shift, now) {
+  if (shift.end !== null) return false;
+  const length = minutesBetween(shift.start, now);
+  return (
+    length < 0 || length > MAX_SHIFT_MINUTES || length - shift.breakMinutes > LONG_SHIFT_MINUTES
+  );
+}
+
+/** It only holds visits, such as a dinner before work, until she gives it times. */
+export const isUntimed = (shift) => shift.start === shift.end;
+
+/** Entered ahead, with its end still to come. A clock that was set back makes no plan of the past. */
+export const isPlanned = (shift, now) =>
+  shift.end !== null &&
+  minutesBetween(now, shift.end) > 0 &&
+  minutesBetween(shift.updatedAt, shift.end) > 0;
+
+export const hasStarted = (shift, now) => minutesBetween(shift.start, now) >= 0;
+
+/** She is clocked in, or within the hours that she entered ahead. */
+export const isUnderWay = (shift, now) =>
+  shift.end === null || (isPlanned(shift, now) && hasStarted(shift, now));
+
+/** What has been earned of `shifts` by `now`: a plan has no hours yet, as an open shift has none. */
+export const earnedBy = (shifts, now) =>
+  shifts.flatMap((shift) => {
+    if (!isPlanned(shift, now)) return shift;
+    const counts = hasStarted(shift, now) || shift.visits.length > 0 || shift.totals !== null;
+    return counts ? { ...shift, end: null } : [];
+  });
+
+/** The shift as it stands if it ends at `end`, with any standby that is running stopped there. */
+export function endedAt(shift, end) {
+  const running = shift.standbySince ? Math.max(0, minutesBetween(shift.standbySince, end)) : 0;
+  const room = Math.max(0, minutesBetween(shift.start, end) - shift.breakMinutes);
+  const standbyMinutes = Math.min(shift.standbyMinutes + running, room);
+  return { end, standbyMinutes, standbySince: null };
+}
 
 function spanOf(shift, now) {
   const from = epochMinuteOf(shift.start);
@@ -75,24 +119,13 @@ function spanOf(shift, now) {
 
 export function overlap(a, b, now) {
   const [[aFrom, aTo], [bFrom, bTo]] = [spanOf(a, now), spanOf(b, now)];
-  return aFrom < bTo && bFrom < aTo;
+  return Math.max(aFrom, bFrom) < Math.min(aTo, bTo);
 }
 
 export const visitMomentIn = (shift, clock) =>
   firstMomentFrom(addMinutes(shift.start, -VISIT_LEAD_MINUTES), clock);
 
-export const byStart = (a, b) => minutesBetween(b.start, a.start);
+/** A phone with a wrong clock can be in 1970, where no record may be dated. */
+export const isInRange = (date) => date >= EARLIEST_DATE && date <= LATEST_DATE;
 
-/** The times she works most often among `recent` (newest first), the newest winning a tie. */
-export function usualTimes(recent) {
-  const patterns = recent.map((shift) => ({
-    startClock: clockOf(shift.start),
-    endClock: clockOf(shift.end),
-    breakMinutes: shift.breakMinutes,
-  }));
-  const timesSeen = ({ startClock, endClock }) =>
-    patterns.filter((other) => other.startClock === startClock && other.endClock === endClock)
-      .length;
-  const [usual] = [...patterns].sort((a, b) => timesSeen(b) - timesSeen(a));
-  return usual ?? { startClock: 20 * 60, endClock: 60, breakMinutes: 0 };
-}
+export const byStart = (a, b) => minutesBetween(b.start, a.start);

@@ -4,9 +4,9 @@ import { useNavigation } from "@react-navigation/native";
 export default function useOpen() {
   const { navigate } = useNavigation();
   return {
-    shift: (shiftId) => navigate("ShiftEditor", { shiftId }),
+    shift: (shiftId) => navigate("Night", { shiftId }),
     visit: (visitId) => navigate("VisitEditor", { visitId }),
     customer: (customerId) => navigate("Customer", { customerId }),
-    entry: (entryId) => navigate("EntryEditor", { entryId }),
+    entry: (entryId) => navigate("Night", { entryId }),
   };
 }

@@ -1,4 +1,4 @@
-import { shopApi } from "../../api/shopApi";
+import { cutoffApi } from "../../api/cutoffApi";
 import { clockText } from "../../domain/calendar";
 import { typed } from "../../domain/input/typed";
 import { shopSchema } from "../../domain/shop/schema";
@@ -10,6 +10,6 @@ export default function useCutoffEditor(shop) {
   return useEditor({
     schema: SCHEMA,
     defaultValues: { cutoffMinutes: clockText(shop.cutoffMinutes) },
-    save: ({ cutoffMinutes }) => shopApi.setCutoff(shop.id, cutoffMinutes),
+    save: ({ cutoffMinutes }) => cutoffApi.setCutoff(shop.id, cutoffMinutes),
   });
 }

@@ -1,5 +1,3 @@
-import Day from "../../screens/pay/DayScreen";
-import EntryEditor from "../../screens/pay/EntryEditorScreen";
-import ShiftEditor from "../../screens/today/ShiftEditorScreen";
+import Night from "../../screens/today/NightScreen";
 
-export default { Day, EntryEditor, ShiftEditor };
+export default { Night };

@@ -1,0 +1,35 @@
+import { and, eq, gt, lt, or } from "drizzle-orm";
+import { EARLIEST_DATE } from "../../constants/limits";
+import { entries, shifts } from "../../db/schema";
+import { addDays } from "../../domain/calendar";
+import { isInRange } from "../../domain/shifts/times";
+import { readPeriodAt } from "./periods";
+import { readEntries, readShiftsAsSaved, thatDay } from "./shifts";
+
+/** A night's records, with its period as the engine takes it. A wrong clock's night has none. */
+export async function readNight(db, shop, date) {
+  const { period, input } = await readPeriodAt(db, shop, isInRange(date) ? date : EARLIEST_DATE);
+  return {
+    date,
+    period,
+    input,
+    terms: input.terms,
+    shifts: await readShiftsAsSaved(db, shop.id, thatDay(date)),
+    entries: await readEntries(db, shop.id, thatDay(date)),
+  };
+}
+
+/** The date of a record that a wrong clock put where no calendar page will lead her, or null. */
+export async function findMisdated(db, shopId, today) {
+  if (!isInRange(today)) return null;
+  for (const [table, date] of [
+    [shifts, shifts.businessDate],
+    [entries, entries.date],
+  ]) {
+    const ofShop = (condition) => and(eq(table.shopId, shopId), condition);
+    const isFarOff = or(ofShop(lt(date, EARLIEST_DATE)), ofShop(gt(date, addDays(today, 366))));
+    const found = await db.select({ date }).from(table).where(isFarOff).limit(1).get();
+    if (found) return found.date;
+  }
+  return null;
+}

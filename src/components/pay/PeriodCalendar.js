@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { layout, themedStyles } from "../../assets/theme";
+import useCalendar from "../../hooks/night/useCalendar";
+import { Hint } from "../common/Card";
+import Txt from "../common/Txt";
+import CalendarDay, { Mark } from "./CalendarDay";
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** The period's days with their pay. A tap opens that night, or starts it. */
+export default function PeriodCalendar({ view, readOnly }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const styles = useStyles();
+  const weeks = useCalendar(view);
+
+  return (
+    <View role="group" aria-label={t("calendar.title")} style={styles.card}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map((weekday) => (
+          <Txt key={weekday} variant="caption" tone="muted" center style={layout.fill}>
+            {t(`formats.weekdays.${weekday}`)}
+          </Txt>
+        ))}
+      </View>
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, weekday) =>
+            day ? (
+              <CalendarDay
+                key={weekday}
+                day={day}
+                isToday={day.date === view.today}
+                onPress={() => navigate("Night", { shopId: view.shop.id, date: day?.date })}
+              />
+            ) : (
+              <View key={weekday} style={layout.fill} />
+            ),
+          )}
+        </View>
+      ))}
+      <View style={styles.legend}>
+        {["advance", "fine"].map((kind) => (
+          <View key={kind} style={styles.key}>
+            <Mark kind={kind} />
+            <Hint>{t(`calendar.${kind}`)}</Hint>
+          </View>
+        ))}
+      </View>
+      {!readOnly && <Hint center>{t("calendar.hint")}</Hint>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Seven targets of 44 need nearly the whole width of a small phone.
+  card: {
+    gap: 2,
+    marginHorizontal: -12,
+    paddingHorizontal: 2,
+    paddingVertical: 12,
+    borderRadius: 20,
+    backgroundColor: colors.card,
+    boxShadow: colors.shadow,
+  },
+  week: { flexDirection: "row" },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: 16,
+    marginTop: 8,
+  },
+  key: { flexDirection: "row", alignItems: "center", gap: 6 },
+}));
