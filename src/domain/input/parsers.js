@@ -13,10 +13,16 @@ export const parseCount = parser(/(本|杯|回|組|月|日|分|days?|min(ute)?s?
 /** A percentage, as whole basis points. */
 export const parsePercent = parser(/%$/, (text) => readNumeral(text, 2));
 
-export const parsePoints = parser(/(pts?|p|点|ポイント)$/, (text) => {
+/** 給率 or 達成率, as a whole percentage. */
+export const parseRatio = parser(/%$/, (text) => readNumeral(text, 0));
+
+function readDecimal(text) {
   const read = readNumeral(text, 2);
   return read.error ? read : { value: read.value / 100 };
-});
+}
+
+export const parsePoints = parser(/(pts?|p|点|ポイント)$/, readDecimal);
+export const parseHourCount = parser(/(時間|h|hours?)$/, readDecimal);
 
 const CLOCK = /^(\d{1,2})(?:\s*[:.時]\s*(\d{1,2}|半)?|(\d{2}))?$/;
 

@@ -56,6 +56,8 @@ const NUMBERS = {
   cutoff: whole(MAX_CUTOFF_MINUTES, "cutoffTooLate"),
   dormantDays: whole(MAX_DORMANT_DAYS).min(1, "atLeastOne"),
   points: hundredths(MAX_POINTS),
+  hourCount: hundredths(31 * 24),
+  ratio: whole(9999),
   dayOfMonth: whole(31, "notAClosingDay").min(1, "notAClosingDay"),
   /** Where a tier starts, in whichever unit it goes by. */
   level: hundredths(MAX_YEN),

@@ -2,7 +2,15 @@ import { z } from "zod";
 import { MAX_NAME_LENGTH } from "../../constants/limits.js";
 import { parseYen } from "../money/index.js";
 import { formatNumber } from "./numerals.js";
-import { parseClock, parseCount, parseHours, parsePercent, parsePoints } from "./parsers.js";
+import {
+  parseClock,
+  parseCount,
+  parseHourCount,
+  parseHours,
+  parsePercent,
+  parsePoints,
+  parseRatio,
+} from "./parsers.js";
 import { stored } from "./stored.js";
 
 const PARSERS = {
@@ -10,6 +18,8 @@ const PARSERS = {
   percent: parsePercent,
   multiple: parsePercent,
   points: parsePoints,
+  hourCount: parseHourCount,
+  ratio: parseRatio,
   hours: parseHours,
   clock: parseClock,
   cutoff: parseClock,

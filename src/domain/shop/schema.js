@@ -3,7 +3,8 @@ import { label, listOf, name } from "../input/stored.js";
 import { payDaysSchema } from "../payday/schema.js";
 import { termsSchema } from "./termsSchema.js";
 
-export { DEDUCTION_KINDS, termsSchema } from "./termsSchema.js";
+export { termsSchema } from "./termsSchema.js";
+export const DEDUCTION_KINDS = ["perShift", "perUse", "perPeriod", "percentOfGross"];
 
 export const PAY_SYSTEMS = ["fixed", "slide", "split", "overThreshold"];
 export const PERIOD_TYPES = ["monthly", "twiceMonthly", "weekly", "daily"];

@@ -1,14 +1,12 @@
 import { z } from "zod";
 import { date, id, label, listOf, name } from "../input/stored.js";
-import { ROUNDING_UNITS, STANDARD_BACKS } from "../pay/index.js";
+import { isMeasure, ROUNDING_UNITS, STANDARD_BACKS, TERM_CHOICES } from "../pay/index.js";
 
 // The stored terms, in the shape and key order that `completeTerms` gives. Whatever a release has
 // saved must go on passing, so a rule that makes no sense is refused by its form and not here.
 
-export const DEDUCTION_KINDS = ["perShift", "perUse", "perPeriod", "percentOfGross"];
-const MEASURE_KEYS = ["sales", "points", "mainCount", "days", "hours", "payRatio", "salesRatio"];
-
-const measure = z.union([z.enum(MEASURE_KEYS), z.templateLiteral(["count:", id])]);
+const measure = label.refine(isMeasure, "invalid");
+const oneOf = (key) => z.enum(TERM_CHOICES[key]);
 
 const uniqueBy = (key, message) => (list, context) => {
   const seen = new Set();
@@ -44,12 +42,12 @@ const earlySchema = (number) =>
 
 const timeSchema = (number) =>
   z.object({
-    paidBy: z.enum(["hour", "day", "period"]),
+    paidBy: oneOf("paidBy"),
     baseRate: number("yen"),
     roundingMinutes: z.literal(ROUNDING_UNITS),
     tiers: tiersOf(number, { rate: number("yen") }),
     slideBy: measure,
-    slideFrom: z.enum(["thisPeriod", "lastPeriod"]),
+    slideFrom: oneOf("slideFrom"),
     guaranteedRate: number("yen", null),
     standbyRate: number("yen", null),
     paidFrom: number("nightClock", null),
@@ -86,7 +84,7 @@ const deductionSchema = (number) =>
     z.object({
       id,
       label: name,
-      kind: z.enum(["perShift", "perUse", "perPeriod"]),
+      kind: oneOf("deductionKind").exclude(["percentOfGross"]),
       yen: number("yen"),
     }),
     z.object({ id, label: name, kind: z.literal("percentOfGross"), rateBp: number("percent") }),
@@ -96,9 +94,9 @@ const adjustmentSchema = (number) =>
   z.object({
     id,
     label: name,
-    effect: z.enum(["add", "cut", "deduct"]),
+    effect: oneOf("effect"),
     by: measure,
-    of: z.enum(["pay", "sales"]),
+    of: oneOf("of"),
     tiers: tiersOf(number, yenAndRate(number, 0)),
   });
 
@@ -117,15 +115,15 @@ export const termsSchema = (number) =>
     share: z.object({
       tiers: tiersOf(number, { rateBp: number("percent") }),
       threshold: number("yen"),
-      combine: z.enum(["add", "higher", "higherWithBacks"]),
+      combine: oneOf("combine"),
       tierBy: measure,
     }),
-    salesCounted: z.enum(["all", "mainOnly"]),
+    salesCounted: oneOf("salesCounted"),
     backs: itemsOf(backSchema(number)),
     deductions: itemsOf(deductionSchema(number)),
-    withholding: z.object({ method: z.enum(["A", "B", "C"]), rateBp: number("percent") }),
+    withholding: z.object({ method: oneOf("method"), rateBp: number("percent") }),
     salesPoints: z.object({ every: divisor(number("yen")), points: number("points") }).nullable(),
-    ratioPay: z.enum(["timeAndBacks", "time"]),
+    ratioPay: oneOf("ratioPay"),
     adjustments: itemsOf(adjustmentSchema(number)),
     fines: itemsOf(fineSchema(number)),
   });
