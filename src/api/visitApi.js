@@ -1,105 +1,117 @@
-import { and, eq } from "drizzle-orm";
 import { database } from "../db/database";
 import { customers, shifts, visits } from "../db/schema";
-import { clockOf } from "../domain/calendar";
+import { addDays, clockOf } from "../domain/calendar";
+import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
+import { withOneMoreDrink } from "../domain/shifts/visitItems";
+import { likelyClock } from "../domain/shifts/visitNight";
 import { visitSchema } from "../domain/shifts/visitSchema";
-import { byStart, momentOnBusinessDay, visitMomentIn } from "../domain/shifts/times";
-import { now } from "../services/clock";
-import { newId } from "../services/random";
 import { requireWritable } from "./records/access";
-import { readMatches, readRecentCustomers } from "./records/customerPicks";
-import { noteVisitOn, refreshLastVisits, saveCustomer } from "./records/customers";
-import { deleteRecord, findRecord, readRecord, saveRecord } from "./records/save";
-import { openShift } from "./records/shifts";
-import { readShop, termsOn, todayAt } from "./records/shops";
+import { customerNamed, readMatches, readRecentCustomers } from "./records/customerPicks";
+import { noteVisitOn, refreshLastVisits } from "./records/customers";
+import { deleteRecord, readRecord, saveRecord } from "./records/save";
+import { readUsual, saveTotals } from "./records/shifts";
+import { readShop, termsOn } from "./records/shops";
+import { readNight, releaseNight } from "./records/visitNights";
+import { planVisit, readPlace, shiftFor } from "./records/visitPlan";
+import { totalsQuestion } from "./records/visitTotals";
 
-const VISIT = visitSchema(stored);
-const DRINKS = VISIT.pick({ drinks: true });
+const COUNTS = visitSchema(stored).pick({ drinks: true, items: true });
 
-/** A visit's place is a shift (`shiftId`), or a business day (`shopId`, `date`) that may have none. */
-async function findShift(db, { shiftId, shopId, date }) {
-  if (shiftId) return readRecord(db, shifts, shiftId);
-  const thatDay = await db
-    .select()
-    .from(shifts)
-    .where(and(eq(shifts.shopId, shopId), eq(shifts.businessDate, date)));
-  return thatDay.find((shift) => shift.end === null) ?? thatDay.sort(byStart).at(-1);
+const PLAIN_ANSWERS = {
+  outside: "save",
+  joins: "changeTotals",
+  changes: "changeTotals",
+  leaves: "changeTotals",
+};
+
+/**
+ * Runs `write` and gives null once her `answers` settle all the `questions`. Until then it changes
+ * nothing, and gives the next one to ask: `{ kind, shift }`.
+ */
+async function onceAnswered(db, questions, answers, write) {
+  const open = questions.find(({ kind }) => !answers[kind]);
+  if (open) return open;
+  for (const { kind, shift, rest } of questions) {
+    if (answers[kind] === "keepTotals") await saveTotals(db, shift, rest);
+  }
+  await write();
+  return null;
 }
 
-async function openShiftAt(db, { shopId, date }, clock) {
-  const { cutoffMinutes } = await readShop(db, shopId);
-  return (await openShift(db, shopId, date, momentOnBusinessDay(date, clock, cutoffMinutes))).shift;
+async function readWritable(db, visitId) {
+  const saved = await readRecord(db, visits, visitId);
+  const home = await readRecord(db, shifts, saved.shiftId);
+  await requireWritable(db, home.shopId);
+  return { saved, home, shop: await readShop(db, home.shopId) };
 }
 
-/** A name typed but not picked means the customer of that name, or else a new one. */
-async function customerNamed(db, name) {
-  const { named } = await readMatches(db, name);
-  if (named) return named.id;
-  const id = newId();
-  await saveCustomer(db, null, { id, name, birthday: null, memo: "" });
-  return id;
-}
+async function savePlan(db, plan) {
+  const { saved, visit, customerName } = plan;
+  const { id: shiftId, businessDate } = await shiftFor(db, plan);
+  const customerId =
+    visit.customerId ?? (customerName ? await customerNamed(db, customerName) : null);
+  await saveRecord(db, visits, saved, { ...visit, shiftId, customerId });
 
-const changeVisit = (visitId, work) =>
-  database.write(async (db) => {
-    const visit = await readRecord(db, visits, visitId);
-    await requireWritable(db, (await readRecord(db, shifts, visit.shiftId)).shopId);
-    await work(db, visit);
-  });
+  const hasMoved = saved && saved.shiftId !== shiftId;
+  if (hasMoved) await releaseNight(db, saved.shiftId);
+  if (!hasMoved && customerId === saved?.customerId) return;
+  await refreshLastVisits(db, [saved?.customerId]);
+  if (customerId) await noteVisitOn(db, customerId, businessDate);
+}
 
 export const visitApi = {
   forEditor: ({ visitId, ...place }) =>
     database.read(async (db) => {
       const saved = visitId ? await readRecord(db, visits, visitId) : null;
-      const shift = await findShift(db, saved ?? place);
-      const shop = await readShop(db, shift?.shopId ?? place.shopId);
-      const date = shift?.businessDate ?? place.date;
-      const isTonight = shift?.end === null || date === todayAt(shop);
+      const home = saved && (await readRecord(db, shifts, saved.shiftId));
+      const { shop, night, named } = await readPlace(db, place, home);
+      const [usual, recentCustomers] = await Promise.all([
+        readUsual(db, shop, night.date),
+        readRecentCustomers(db),
+      ]);
+      const own = named ? { ...night, shifts: [named] } : night;
       return {
         saved,
-        date,
-        opensShift: !shift,
-        backs: termsOn(shop, date).backs,
-        clock: clockOf(saved?.at ?? (isTonight || !shift ? now() : shift.start)),
+        shopId: shop.id,
+        night,
+        nearDates: [...new Set([night.date, addDays(night.today, -1), night.today])].sort(),
+        clock: saved ? clockOf(saved.at) : likelyClock(own, usual.startClock),
         customer: saved?.customerId ? await readRecord(db, customers, saved.customerId) : null,
-        recentCustomers: await readRecentCustomers(db),
+        recentCustomers,
       };
     }),
+
+  night: (shopId, date) =>
+    database.read(async (db) => readNight(db, await readShop(db, shopId), date)),
 
   customersFor: (typedName) => database.read((db) => readMatches(db, typedName)),
 
   /** The editor chooses the id, so a second tap on Save finds the visit already there. */
-  save: (place, input) =>
+  save: (place, input, answers = PLAIN_ANSWERS) =>
     database.write(async (db) => {
-      const { clock, customerName, ...visit } = check(VISIT, input);
-      const saved = await findRecord(db, visits, visit.id);
-      const found = await findShift(db, saved ?? place);
-      await requireWritable(db, found?.shopId ?? place.shopId);
-      const shift = found ?? (await openShiftAt(db, place, clock));
-
-      const customerId =
-        visit.customerId ?? (customerName ? await customerNamed(db, customerName) : null);
-      await saveRecord(db, visits, saved, {
-        ...visit,
-        shiftId: shift.id,
-        customerId,
-        items: visit.items.filter((item) => item.quantity + item.amount > 0),
-        at: saved && clockOf(saved.at) === clock ? saved.at : visitMomentIn(shift, clock),
-      });
-      if (customerId === saved?.customerId) return;
-      await refreshLastVisits(db, [saved?.customerId]);
-      if (customerId) await noteVisitOn(db, customerId, shift.businessDate);
+      const plan = await planVisit(db, place, input);
+      return onceAnswered(db, plan.questions, answers, () => savePlan(db, plan));
     }),
 
-  addDrink: (visitId) =>
-    changeVisit(visitId, (db, visit) =>
-      saveRecord(db, visits, visit, check(DRINKS, { drinks: visit.drinks + 1 })),
-    ),
+  addDrink: (visitId, answers = PLAIN_ANSWERS) =>
+    database.write(async (db) => {
+      const { saved, home, shop } = await readWritable(db, visitId);
+      const visit = withOneMoreDrink(saved, termsOn(shop, home.businessDate).backs);
+      if (!visit) throw new Refusal("whichDrink");
+      return onceAnswered(db, totalsQuestion("changes", shop, home, saved, visit), answers, () =>
+        saveRecord(db, visits, saved, check(COUNTS, visit)),
+      );
+    }),
 
-  remove: (visitId) =>
-    changeVisit(visitId, async (db, visit) => {
-      await deleteRecord(db, visits, visitId);
-      await refreshLastVisits(db, [visit.customerId]);
+  remove: (visitId, answers = PLAIN_ANSWERS) =>
+    database.write(async (db) => {
+      const { saved, home, shop } = await readWritable(db, visitId);
+      const questions = totalsQuestion("leaves", shop, home, saved, null);
+      return onceAnswered(db, questions, answers, async () => {
+        await deleteRecord(db, visits, visitId);
+        await releaseNight(db, home.id);
+        await refreshLastVisits(db, [saved.customerId]);
+      });
     }),
 };

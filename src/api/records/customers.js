@@ -16,6 +16,24 @@ export const LISTED = eq(customers.deleted, false);
 export const matching = (folded) =>
   sql`not ${customers.deleted} and instr(${customers.searchText}, ${folded}) > 0`;
 
+const HAS_NAMESAKE = sql
+  .raw(
+    `exists (select 1 from customers other indexed by customers_by_name
+      where other.name = customers.name and other.id <> customers.id)`,
+  )
+  .mapWith(Boolean);
+
+/** What a list shows of a customer, with all that tells two of one name apart. */
+export const CUSTOMER_ROW = {
+  id: customers.id,
+  name: customers.name,
+  reading: customers.reading,
+  birthday: customers.birthday,
+  lastVisitOn: customers.lastVisitOn,
+  createdAt: customers.createdAt,
+  hasNamesake: HAS_NAMESAKE,
+};
+
 export async function readCustomer(db, customerId) {
   const customer = await readRecord(db, customers, customerId);
   if (customer.deleted) throw new Refusal("gone");

@@ -1,35 +1,47 @@
+import { useEffect, useEffectEvent } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
+import { customerMarks } from "../../helpers/recordWords";
+import useVeil from "../../hooks/common/useVeil";
 import useCustomerMatches from "../../hooks/today/useCustomerMatches";
 import Chip from "../common/Chip";
 import { FormText } from "../common/FormFields";
 
 const DIRTY = { shouldDirty: true };
 
+/** `onPick` is told whom the field means, whether she tapped a chip or typed the whole name. */
 export default function CustomerField({ recent, deleted, onPick }) {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const { setValue, clearErrors } = useFormContext();
+  const veil = useVeil();
   const [customerId, typedName] = useWatch({ name: ["customerId", "customerName"] });
   const query = typedName.trim();
   const isSearching = query !== "" && !recent.some(({ id }) => id === customerId);
   const found = useCustomerMatches(query, isSearching);
   const options = isSearching ? (found?.matches ?? []) : recent;
-  const isNew = query !== "" && !customerId && found && !found.named;
+  const isTyped = query !== "" && !customerId;
+  const isNew = isTyped && found?.namesakes.length === 0;
+  const named = isTyped ? found?.named : undefined;
+  const meantId = customerId ?? named?.id;
 
-  function pick(customer) {
-    const { id, name } = customer;
-    const isUndo = id === customerId;
+  const tell = useEffectEvent(() =>
+    onPick(named ?? options.find(({ id }) => id === customerId) ?? null),
+  );
+  useEffect(() => void tell(), [meantId]);
+
+  function pick({ id, name }) {
+    const isUndo = id === meantId;
     setValue("customerId", isUndo ? null : id, DIRTY);
     setValue("customerName", isUndo ? "" : name, DIRTY);
-    onPick(isUndo ? null : customer);
+    clearErrors("customerName");
   }
 
-  function typeOver() {
-    if (!customerId) return;
-    setValue("customerId", null, DIRTY);
-    onPick(null);
+  function labelOf(customer) {
+    const { name, hasNamesake } = customer;
+    const marks = hasNamesake && customerMarks(customer);
+    return marks ? t("visit.withDetail", { name, detail: marks }) : name;
   }
 
   return (
@@ -41,7 +53,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
           deleted && customerId ? t("customers.deleted") : t("visit.customerPlaceholder")
         }
         hint={isNew && t("visit.newCustomer", { name: query })}
-        onChange={typeOver}
+        onChange={() => customerId && setValue("customerId", null, DIRTY)}
       />
       {options.length > 0 && (
         <View style={layout.wrap}>
@@ -49,8 +61,8 @@ export default function CustomerField({ recent, deleted, onPick }) {
             <Chip
               key={customer.id}
               role="checkbox"
-              label={customer.name}
-              checked={customer.id === customerId}
+              label={veil(labelOf(customer))}
+              checked={customer.id === meantId}
               onPress={() => pick(customer)}
             />
           ))}

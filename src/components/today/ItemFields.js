@@ -1,54 +1,76 @@
-import { Fragment } from "react";
+import { Fragment, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { STANDARD_BACKS } from "../../domain/pay";
-import { countOf, needsPrice } from "../../domain/shifts/visitForm";
-import { backName } from "../../helpers/recordWords";
-import { FormStepper, FormText } from "../common/FormFields";
+import { View } from "react-native";
+import { Plus } from "../../assets/icons";
+import { layout } from "../../assets/theme";
+import { isTableBack, rowOf, rowsShown } from "../../domain/shifts/itemRows";
+import { itemName } from "../../helpers/recordWords";
+import Chip from "../common/Chip";
+import ItemRow from "./ItemRow";
 
-/** A back's count. Its price goes with the last one, or it would still earn its percentage. */
-export function CountStepper({ backId, ...props }) {
-  const { getValues, setValue } = useFormContext();
-  function dropPrice() {
-    const { items, drinks } = getValues();
-    items.forEach((item, index) => {
-      if (item.backId === backId && countOf(item, drinks) === 0)
-        setValue(`items.${index}.amount`, "");
-    });
-  }
-  return <FormStepper {...props} onChange={dropPrice} />;
-}
-
-/** Her own backs as steppers, further sets of the designation, and prices for percentages. */
-export default function ItemFields({ backs }) {
+/**
+ * The rows at `name` in a form, from `itemsAsRows`. With a `designation` they are one visit's, and
+ * otherwise a night's totals. A cost and a typed back stay out of the way until she asks for them.
+ */
+export default function ItemFields({ name, backs, designation }) {
   const { t } = useTranslation();
-  const [items, designation, drinks] = useWatch({ name: ["items", "designation", "drinks"] });
+  const { getValues, setValue } = useFormContext();
+  const rows = useWatch({ name });
+  const [asked, setAsked] = useState([]);
+  const filled = ["cost", "yen"].filter((field) => rows.some((row) => row[field] !== ""));
+  if (filled.some((field) => !asked.includes(field))) setAsked([...new Set([...asked, ...filled])]);
 
-  return items.map((item, index) => {
-    const { backId, quantity, amount } = item;
-    const back = backs.find(({ id }) => id === backId);
-    const name = back ? backName(back) : t("visit.unknownItem");
-    const isStandard = STANDARD_BACKS.includes(backId);
-    const isCounted = countOf(item, drinks) > 0;
-    const hasStepper = !isStandard || backId === designation || quantity !== "0";
-    const hasPrice = amount !== "" || (isCounted && back && needsPrice(back));
-    return (
-      <Fragment key={index}>
-        {hasStepper && (
-          <CountStepper
-            backId={backId}
-            name={`items.${index}.quantity`}
-            label={isStandard ? t("visit.extraSets", { name }) : name}
-          />
-        )}
-        {hasPrice && (
-          <FormText
-            name={`items.${index}.amount`}
-            kind="yen"
-            label={t("visit.priceOf", { name })}
-          />
-        )}
-      </Fragment>
-    );
-  });
+  const shown = rowsShown(backs, rows, designation);
+  const offers = ["cost", "yen"].filter(
+    (field) => !asked.includes(field) && shown.some((row) => row.fields.includes(field)),
+  );
+
+  function nameOf(row) {
+    const plain = itemName(row, backs);
+    const named =
+      designation && isTableBack(row.backId) ? t("visit.extraSets", { name: plain }) : plain;
+    return row.nth > 1 ? t("visit.nth", { name: named, nth: row.nth }) : named;
+  }
+  const addAnother = ({ backId, priceId }) =>
+    setValue(name, [...getValues(name), rowOf({ backId, priceId, quantity: 1 })], {
+      shouldDirty: true,
+    });
+
+  return (
+    <>
+      {shown.map((row) => {
+        const fields = row.fields.filter((field) => field === "amount" || asked.includes(field));
+        return (
+          <Fragment key={row.index}>
+            <ItemRow
+              path={`${name}.${row.index}`}
+              name={nameOf(row)}
+              fields={fields}
+              isTable={isTableBack(row.backId)}
+            />
+            {designation && row.isLast && fields.length > 0 && (
+              <Chip
+                icon={Plus}
+                label={t("visit.another", { name: itemName(row, backs) })}
+                onPress={() => addAnother(row)}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      {offers.length > 0 && (
+        <View style={layout.wrap}>
+          {offers.map((field) => (
+            <Chip
+              key={field}
+              icon={Plus}
+              label={t(`visit.offers.${field}`)}
+              onPress={() => setAsked([...asked, field])}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
 }

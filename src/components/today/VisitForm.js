@@ -1,30 +1,43 @@
 import { useRef } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Plus } from "../../assets/icons";
+import { isPricedByTime } from "../../domain/shifts/itemRows";
+import { backsToPrice } from "../../domain/shifts/visitItems";
 import { DESIGNATIONS } from "../../domain/shifts/visitSchema";
-import { formatDate } from "../../helpers/format";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
 import Card from "../common/Card";
 import EditorBody from "../common/EditorBody";
 import { FormChoice, FormPicker, FormText, FormToggle } from "../common/FormFields";
-import Notice from "../common/Notice";
 import CustomerField from "./CustomerField";
-import ItemFields, { CountStepper } from "./ItemFields";
+import ItemFields from "./ItemFields";
+import VisitNightCard from "./VisitNightCard";
+import VisitPriceField from "./VisitPriceField";
 
-export default function VisitForm({ place, visit }) {
+export default function VisitForm({ visit }) {
   const { t } = useTranslation();
-  const editor = useVisitEditor(place, visit);
+  const editor = useVisitEditor(visit);
+  const { form, night } = editor;
+  const [designation, douhan] = useWatch({ control: form.control, name: ["designation", "douhan"] });
   const isDesignated = useRef(Boolean(visit.saved));
+  const priced = backsToPrice(night.terms.backs, { designation, douhan });
+  const timeSetsPrice = priced.some(isPricedByTime);
+  const time = <FormPicker mode="time" name="clock" label={t("visit.time")} />;
 
   // A main designation lasts from visit to visit, so it is preset unless she has chosen already.
   function presetDesignation(customer) {
     if (isDesignated.current) return;
-    editor.form.setValue("designation", customer?.lastDesignation === "main" ? "main" : "none");
+    form.setValue("designation", customer?.lastDesignation === "main" ? "main" : "none");
   }
 
   return (
     <EditorBody editor={editor}>
-      {visit.opensShift && <Notice text={t("visit.opensShift")} />}
+      <VisitNightCard
+        night={night}
+        nearDates={visit.nearDates}
+        isNew={!visit.saved}
+        onChange={editor.showNight}
+      />
       <Card>
         <CustomerField
           recent={visit.recentCustomers}
@@ -39,6 +52,10 @@ export default function VisitForm({ place, visit }) {
           onChange={() => (isDesignated.current = true)}
         />
         <FormToggle name="douhan" icon={Plus} label={t("backs.douhan")} />
+        {timeSetsPrice && time}
+        {priced.map((back) => (
+          <VisitPriceField key={back.id} back={back} night={night} />
+        ))}
         <FormText
           name="sales"
           kind="yen"
@@ -46,18 +63,10 @@ export default function VisitForm({ place, visit }) {
           placeholder="0"
           hint={t("visit.salesHint")}
         />
-        <CountStepper backId="drink" name="drinks" label={t("backs.drink")} />
-
-        <ItemFields backs={visit.backs} />
+        <ItemFields name="items" backs={night.terms.backs} designation={designation} />
       </Card>
-
       <Card>
-        <FormPicker
-          mode="time"
-          name="clock"
-          label={t("visit.time")}
-          hint={t("today.businessDay", { date: formatDate(visit.date) })}
-        />
+        {!timeSetsPrice && time}
         <FormText name="note" lines={2} label={t("visit.note")} />
       </Card>
     </EditorBody>

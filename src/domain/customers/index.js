@@ -37,9 +37,9 @@ export const isSameName = (a, b) => fold(a) === fold(b);
 export const foldForSearch = (text) =>
   fold(text).replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
 
-// A folded query has no line break, so it can't match across the name and the memo.
-export const searchTextOf = (customer) =>
-  `${foldForSearch(customer.name)}\n${foldForSearch(customer.memo)}`;
+// A folded query has no line break, so it can't match across two of the three.
+export const searchTextOf = ({ name, reading, memo }) =>
+  [name, ...(reading ? [reading] : []), memo].map(foldForSearch).join("\n");
 
 /** Each birthday that falls in the window from `today`, with the days until it. */
 export function upcomingBirthdays(today) {

@@ -1,38 +1,41 @@
-import { textOf, textUnlessZero, typed } from "../input/typed.js";
+import { z } from "zod";
+import { clockText } from "../calendar/index.js";
+import { date } from "../input/stored.js";
+import { textUnlessZero, typed } from "../input/typed.js";
+import { isStraySet, itemRowsSchema, itemsAsRows, rowOf } from "./itemRows.js";
+import { itemsShown, itemsStored } from "./visitItems.js";
 import { visitSchema } from "./visitSchema.js";
 
-/** A row for each back, after those saved. Items that these terms don't know are kept as they are. */
-export function itemsAsRows(backs, items) {
-  const unused = backs.filter((back) => !items.some((item) => item.backId === back.id));
-  return [...items, ...unused.map((back) => ({ backId: back.id }))].map((item) => ({
-    backId: item.backId,
-    quantity: textOf(item.quantity ?? 0),
-    amount: textUnlessZero(item.amount),
-  }));
+const BLANK = { designation: "none", douhan: false, drinks: 0, items: [], priceIds: {}, note: "" };
+
+export function visitAsForm({ saved, customer, night, clock }) {
+  const visit = saved ?? BLANK;
+  return {
+    customerId: customer?.id ?? null,
+    customerName: customer?.name ?? "",
+    designation: visit.designation,
+    douhan: visit.douhan,
+    priceIds: visit.priceIds,
+    sales: textUnlessZero(visit.sales),
+    items: itemsAsRows(night.terms.backs, itemsShown(visit), true),
+    date: night.date,
+    clock: clockText(clock),
+    clocksIn: null,
+    note: visit.note,
+  };
 }
 
-/** Whether a back's percentage is taken from a price that she types, and not from the sales. */
-export const needsPrice = (back) =>
-  back.rateBp > 0 && !["main", "inStore", "douhan"].includes(back.id);
+const TYPED_VISIT = visitSchema(typed).omit({ drinks: true }).extend({ date });
 
-/** How many of an item a visit has, from its values or its form. Drinks have a field of their own. */
-export const countOf = ({ backId, quantity }, drinks) =>
-  Number(quantity) + (backId === "drink" ? Number(drinks) : 0);
-
-const TYPED_VISIT = visitSchema(typed);
+// The rows are hidden and not cleared, so they come back with their designation.
+const withoutStraySets = (form) => ({
+  ...form,
+  items: form.items.map((row) =>
+    isStraySet(row, form.designation) ? rowOf({ backId: row.backId }) : row,
+  ),
+});
 
 export const visitFormSchema = (backs) =>
-  TYPED_VISIT.superRefine(({ items, drinks }, context) => {
-    items.forEach((item, index) => {
-      const back = backs.find(({ id }) => id === item.backId);
-      const isUnpriced = countOf(item, drinks) > 0 && item.amount === 0;
-      // With no price it would pay nothing, and she wouldn't notice until pay day.
-      if (back && needsPrice(back) && back.yen === 0 && isUnpriced) {
-        context.addIssue({
-          code: "custom",
-          message: "priceNeeded",
-          path: ["items", index, "amount"],
-        });
-      }
-    });
-  });
+  z
+    .preprocess(withoutStraySets, TYPED_VISIT.extend({ items: itemRowsSchema(backs, true) }))
+    .transform((visit) => ({ ...visit, ...itemsStored(visit.items, visit.priceIds) }));

@@ -28,4 +28,9 @@ export const visitFields = (number) => ({
 });
 
 export const visitSchema = (number) =>
-  z.object({ ...visitFields(number), clock: number("clock"), customerName: label });
+  z.object({
+    ...visitFields(number),
+    clock: number("clock"),
+    customerName: label,
+    clocksIn: z.boolean().nullish(),
+  });

@@ -16,6 +16,8 @@ export default {
     seenToday: "Seen today",
     seenDaysAgo: "Last seen {{count}} days ago",
     seenDaysAgo_one: "Last seen {{count}} day ago",
+    seenOn: "last visit {{date}}",
+    addedOn: "added {{date}}",
     noVisits: "No visits yet",
     empty: "No customers yet",
     emptyHint: "Add one here, or type a name when you log a visit.",

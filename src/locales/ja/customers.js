@@ -13,6 +13,8 @@ export default {
     inDays: "あと{{count}}日",
     seenToday: "今日来店",
     seenDaysAgo: "{{count}}日前に来店",
+    seenOn: "{{date}}来店",
+    addedOn: "{{date}}登録",
     noVisits: "来店はまだありません",
     empty: "お客様はまだいません",
     emptyHint: "ここで登録するか、来店の記録で名前を入力してください。",

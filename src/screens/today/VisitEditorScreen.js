@@ -9,7 +9,7 @@ export default function VisitEditorScreen({ route: { params } }) {
   return (
     <Screen title={t(params.visitId ? "visit.edit" : "visit.add")}>
       <Loaded query={useVisitForEditor(params)}>
-        {(visit) => <VisitForm place={params} visit={visit} />}
+        {(visit) => <VisitForm visit={visit} />}
       </Loaded>
     </Screen>
   );
