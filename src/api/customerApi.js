@@ -1,25 +1,21 @@
 import { and, count, desc, eq, inArray, lte, sql } from "drizzle-orm";
 import { database } from "../db/database";
-import { customers, drafts, shops, visits } from "../db/schema";
-import { addDays } from "../domain/calendar";
+import { customers, shops, visits } from "../db/schema";
+import { addDays, dateOf } from "../domain/calendar";
 import { customerSchema, foldForSearch, upcomingBirthdays } from "../domain/customers";
 import { Refusal } from "../domain/errors";
 import { check } from "../domain/input/stored";
-import { LISTED, matching, readCustomer, saveCustomer } from "./records/customers";
+import { now } from "../services/clock";
+import { eraseMentions, renameInDrafts } from "./records/customerMentions";
+import { readMatches } from "./records/customerPicks";
+import { CUSTOMER_ROW, LISTED, matching, readCustomer, saveCustomer } from "./records/customers";
 import { findRecord, readRecord } from "./records/save";
 import { readSettings } from "./records/settings";
 import { todayAt } from "./records/shops";
 
-const ROW = {
-  id: customers.id,
-  name: customers.name,
-  birthday: customers.birthday,
-  lastVisitOn: customers.lastVisitOn,
-};
-
 const readRows = (db, condition, limit, offset = 0) =>
   db
-    .select(ROW)
+    .select(CUSTOMER_ROW)
     .from(customers)
     .where(condition)
     .orderBy(desc(customers.lastVisitOn), desc(sql`rowid`))
@@ -37,19 +33,19 @@ export const customerApi = {
       return readRows(db, folded ? matching(folded) : unsearched, limit, offset);
     }),
 
-  /** The two automatic sections, counted from the shop's current business day. */
+  /** The two automatic sections. Visits count by the business day, and birthdays by the calendar. */
   reminders: (shopId, limit) =>
     database.read(async (db) => {
       const today = todayAt(await readRecord(db, shops, shopId));
       const { dormantDays } = await readSettings(db);
       const notSeenSince = addDays(today, -dormantDays);
       const dormant = unseenSince(notSeenSince);
-      const daysUntil = upcomingBirthdays(today);
+      const daysUntil = upcomingBirthdays(dateOf(now()));
       const [{ total }, notSeen, soon] = await Promise.all([
         db.select({ total: count() }).from(customers).where(dormant).get(),
         readRows(db, dormant, limit),
         db
-          .select(ROW)
+          .select(CUSTOMER_ROW)
           .from(customers)
           .where(inArray(customers.birthday, [...daysUntil.keys()])),
       ]);
@@ -79,19 +75,28 @@ export const customerApi = {
       return { ...customer, ...totals };
     }),
 
+  /** The other customers who already have this name. */
+  namesakesOf: ({ id, name }) =>
+    database.read(async (db) =>
+      (await readMatches(db, name)).namesakes.filter((other) => other.id !== id),
+    ),
+
   save: (input) =>
     database.write(async (db) => {
       const customer = check(customerSchema, input);
       const saved = await findRecord(db, customers, customer.id);
       if (saved?.deleted) throw new Refusal("gone");
       await saveCustomer(db, saved, customer);
+      if (saved) await renameInDrafts(db, saved, customer);
     }),
 
   /** Erases all that identifies them. Their visits stay, so no statement changes. */
   remove: (customerId) =>
     database.write(async (db) => {
       const saved = await readRecord(db, customers, customerId);
-      await saveCustomer(db, saved, { name: "", birthday: null, memo: "", deleted: true });
-      await db.delete(drafts).where(eq(drafts.customerId, customerId));
+      if (saved.deleted) return;
+      const blank = { name: "", reading: "", draftsUseReading: false, birthday: null, memo: "" };
+      await saveCustomer(db, saved, { ...blank, deleted: true });
+      await eraseMentions(db, saved);
     }),
 };

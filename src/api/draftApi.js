@@ -1,4 +1,3 @@
-import { eq } from "drizzle-orm";
 import { database } from "../db/database";
 import { drafts } from "../db/schema";
 import { cutReply, draftSchema, polishRequestSchema } from "../domain/drafts";
@@ -8,13 +7,11 @@ import { polishService } from "../services/polish";
 import { newId } from "../services/random";
 import { withDeadline } from "./deadline";
 import { requirePro } from "./records/access";
+import { readDrafts } from "./records/customerMentions";
 import { readCustomer } from "./records/customers";
 import { saveRecord } from "./records/save";
 
 const POLISH_TIMEOUT_MS = 15_000;
-
-const readDrafts = (db, customerId) =>
-  db.select().from(drafts).where(eq(drafts.customerId, customerId));
 
 export const draftApi = {
   /** The customer, and her saved text for each template. Each template keeps its own. */
@@ -42,11 +39,16 @@ export const draftApi = {
     const { line } = check(polishRequestSchema, { line: typedLine });
     if (!polishService.isSetUp) throw new Refusal("polishNotSetUp");
     try {
-      const text = await withDeadline(POLISH_TIMEOUT_MS, (signal) =>
+      const { text, cut } = await withDeadline(POLISH_TIMEOUT_MS, (signal) =>
         polishService.polish(line, signal),
       );
       if (typeof text !== "string" || text.trim() === "") throw new Error("The reply has no text");
-      return cutReply(text.trim());
+      const kept = cutReply(text.trim());
+      return {
+        text: kept,
+        isCut: cut === true || kept !== text.trim(),
+        isUnchanged: kept === line,
+      };
     } catch (cause) {
       throw new Refusal("needsConnection", { cause });
     }

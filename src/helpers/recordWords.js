@@ -1,6 +1,15 @@
 import { backOf, priceNamed } from "../domain/shifts/itemRows";
 import { t } from "../locales";
-import { formatBirthday, formatDate, formatDuration, formatPercent, formatSavedAt, formatYen, joinList, joinParts } from "./format";
+import {
+  formatBirthday,
+  formatDate,
+  formatDuration,
+  formatPercent,
+  formatSavedAt,
+  formatYen,
+  joinList,
+  joinParts,
+} from "./format";
 
 /** The standard four backs have no label of their own. */
 export const backName = ({ id, backId = id, label }) => label || t(`backs.${backId}`);

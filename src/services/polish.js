@@ -7,5 +7,6 @@ const url = POLISH_URL ?? (Platform.OS === "web" ? "/polish" : null);
 
 export const polishService = {
   isSetUp: url !== null,
-  polish: async (line, signal) => (await axios.post(url, { line }, { signal })).data.text,
+  /** Resolves to `{ text, cut }`. */
+  polish: async (line, signal) => (await axios.post(url, { line }, { signal })).data,
 };

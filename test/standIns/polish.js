@@ -1,12 +1,13 @@
 export const SUFFIX = " (polished)";
 
 const SWITCHES = {
-  none: async (line) => line + SUFFIX,
+  none: async (line) => ({ text: line + SUFFIX }),
   timeout: () => new Promise(() => {}),
   offline: () => Promise.reject(new Error("Network Error")),
   forbidden: () => Promise.reject(Object.assign(new Error("403"), { status: 403 })),
-  long: async () => "あ".repeat(300),
-  malformed: async () => undefined,
+  long: async () => ({ text: "あ".repeat(300) }),
+  cut: async () => ({ text: "あ".repeat(200), cut: true }),
+  malformed: async () => ({}),
 };
 
 export const polishService = {

@@ -62,4 +62,3 @@ export async function shiftFor(db, { shop, night, shift, visit, startsShift }) {
   if (startsShift) return (await openShift(db, shop.id, night.date, visit.at)).shift;
   return shift ?? holdNight(db, shop.id, night.date, visit.at);
 }
-

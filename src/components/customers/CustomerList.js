@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Cake, Plus, Users } from "../../assets/icons";
 import { daysBetween } from "../../domain/calendar";
 import { BIRTHDAY_WINDOW_DAYS, initialOf } from "../../domain/customers";
 import { formatBirthday, joinParts } from "../../helpers/format";
+import { customerMarks } from "../../helpers/recordWords";
 import useOpen from "../../hooks/common/useOpen";
+import useVeil from "../../hooks/common/useVeil";
 import { SHOWN_PER_SECTION } from "../../hooks/customers/useReminders";
 import Button from "../common/Button";
 import IconBadge from "../common/IconBadge";
@@ -64,7 +67,9 @@ function itemsOf(shows, customers, reminders, t) {
 
 function CustomerRow({ section, today, onOpen, ...customer }) {
   const { t } = useTranslation();
-  const { id, name, lastVisitOn, birthday, daysUntil } = customer;
+  const veil = useVeil();
+  const { id, name, reading, hasNamesake, lastVisitOn, birthday, daysUntil } = customer;
+  const marks = hasNamesake ? customerMarks(customer) : reading;
 
   function detail() {
     if (section === "birthdays") {
@@ -83,20 +88,35 @@ function CustomerRow({ section, today, onOpen, ...customer }) {
     <StripedRow
       stripe={section === "all" ? "card" : "heroFrom"}
       lead={
-        <IconBadge size={36} icon={section === "birthdays" ? Cake : null} text={initialOf(name)} />
+        <IconBadge
+          size={36}
+          icon={section === "birthdays" ? Cake : null}
+          text={initialOf(veil(name))}
+        />
       }
-      title={name}
-      details={[detail()]}
+      title={veil(name)}
+      details={[marks && veil(marks), detail()]}
       onPress={() => onOpen(id)}
     />
   );
 }
 
 /** `shows` is "everyone", "matches", or one whole section: "notSeen" or "birthdays". */
-export default function CustomerList({ shows, customers, reminders, onShow, onEndReached }) {
+export default function CustomerList({
+  shows,
+  search,
+  customers,
+  reminders,
+  onShow,
+  onEndReached,
+}) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const open = useOpen();
+  const list = useRef(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [shows, search]);
 
   function renderItem({ item: { type, caption, label, section, customer } }) {
     if (type === "caption") return <Caption>{caption}</Caption>;
@@ -124,6 +144,7 @@ export default function CustomerList({ shows, customers, reminders, onShow, onEn
     );
   return (
     <List
+      ref={list}
       data={itemsOf(shows, customers, reminders, t)}
       getItemType={(item) => item.type}
       renderItem={renderItem}

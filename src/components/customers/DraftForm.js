@@ -1,41 +1,51 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Copy, MessageCircle, Plus, RotateCcw, Sparkles } from "../../assets/icons";
+import { Copy, MessageCircle, RotateCcw } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { memoPhrases, TEMPLATES } from "../../domain/drafts";
+import { TEMPLATES } from "../../domain/drafts";
 import usePassText from "../../hooks/common/usePassText";
 import useDraft from "../../hooks/customers/useDraft";
 import Button from "../common/Button";
 import Card from "../common/Card";
-import Chip from "../common/Chip";
 import Choice from "../common/Choice";
+import Notice from "../common/Notice";
 import { Body } from "../common/Screen";
 import TextField from "../common/TextField";
+import Txt from "../common/Txt";
+import ImproveCard from "./ImproveCard";
+import MemoPhrases from "./MemoPhrases";
 
 export default function DraftForm({ drafts }) {
   const { t } = useTranslation();
   const draft = useDraft(drafts);
   const pass = usePassText();
-  const [line, setLine] = useState("");
-  const phrases = memoPhrases(drafts.customer.memo);
 
+  // The draft itself has scrolled away by the time she adds to it.
   const footer = (
-    <View style={layout.wrap}>
-      <Button
-        kind="outlined"
-        icon={Copy}
-        label={t("common.copy")}
-        onPress={() => pass.copy(draft.text)}
-        style={layout.grow}
-      />
-      <Button
-        icon={MessageCircle}
-        label={t("draft.openApp")}
-        onPress={() => pass.message(draft.text)}
-        style={layout.grow}
-      />
-    </View>
+    <>
+      {draft.added && (
+        <Notice tone="success" text={t("draft.added")}>
+          <Txt variant="small" numberOfLines={3}>
+            {draft.added}
+          </Txt>
+        </Notice>
+      )}
+      <View style={layout.wrap}>
+        <Button
+          kind="outlined"
+          icon={Copy}
+          label={t("common.copy")}
+          onPress={() => pass.copy(draft.text)}
+          style={layout.grow}
+        />
+        <Button
+          icon={MessageCircle}
+          label={t("draft.openApp")}
+          onPress={() => pass.message(draft.text)}
+          style={layout.grow}
+        />
+      </View>
+    </>
   );
   return (
     <Body footer={footer}>
@@ -51,7 +61,7 @@ export default function DraftForm({ drafts }) {
           lines={7}
           label={t("draft.text")}
           hint={t("draft.textHint")}
-          error={draft.errors.text}
+          error={draft.error}
           value={draft.text}
           onChange={draft.change}
         />
@@ -64,32 +74,12 @@ export default function DraftForm({ drafts }) {
           />
         )}
       </Card>
-      <Card
-        title={t("draft.fromMemo")}
-        hint={t(phrases.length > 0 ? "draft.fromMemoHint" : "draft.noMemo")}
-      >
-        <View style={layout.wrap}>
-          {phrases.map((phrase) => (
-            <Chip key={phrase} icon={Plus} label={phrase} onPress={() => draft.addPhrase(phrase)} />
-          ))}
-        </View>
-      </Card>
-      <Card title={t("draft.improveTitle")}>
-        <TextField
-          label={t("draft.line")}
-          hint={t("draft.lineHint")}
-          error={draft.errors.line}
-          value={line}
-          onChange={setLine}
-        />
-        <Button
-          kind="outlined"
-          icon={Sparkles}
-          label={t(draft.isImproving ? "draft.improving" : "draft.improve")}
-          disabled={draft.isImproving}
-          onPress={async () => (await draft.improve(line)) && setLine("")}
-        />
-      </Card>
+      <MemoPhrases
+        memo={drafts.customer.memo}
+        isMentioned={draft.mentions}
+        onToggle={draft.togglePhrase}
+      />
+      <ImproveCard draft={draft} />
     </Body>
   );
 }

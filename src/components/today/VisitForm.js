@@ -18,7 +18,10 @@ export default function VisitForm({ visit }) {
   const { t } = useTranslation();
   const editor = useVisitEditor(visit);
   const { form, night } = editor;
-  const [designation, douhan] = useWatch({ control: form.control, name: ["designation", "douhan"] });
+  const [designation, douhan] = useWatch({
+    control: form.control,
+    name: ["designation", "douhan"],
+  });
   const isDesignated = useRef(Boolean(visit.saved));
   const priced = backsToPrice(night.terms.backs, { designation, douhan });
   const timeSetsPrice = priced.some(isPricedByTime);

@@ -24,7 +24,9 @@ function BeforeClockIn({ night, isNew }) {
       label={t("visit.notClockedIn")}
       hint={!starts && untimed}
       options={[true, false]}
-      labelOf={(each) => t(each ? "visit.clockInAt" : "visit.clockInLater", { time: formatTime(at) })}
+      labelOf={(each) =>
+        t(each ? "visit.clockInAt" : "visit.clockInLater", { time: formatTime(at) })
+      }
       value={starts}
       onChange={(each) => setValue("clocksIn", each, { shouldDirty: true })}
     />

@@ -1,7 +1,7 @@
 import { graphemeSegments } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 import { addDays, datesBetween, isDate } from "../calendar/index.js";
-import { id, longText, name } from "../input/stored.js";
+import { id, label, longText, name } from "../input/stored.js";
 import { typed } from "../input/typed.js";
 
 export const BIRTHDAY_WINDOW_DAYS = 14;
@@ -12,7 +12,14 @@ export const birthday = z
   .refine((monthDay) => isDate(`2000-${monthDay}`), "notABirthday")
   .nullable();
 
-export const customerSchema = z.object({ id, name, birthday, memo: longText });
+export const customerSchema = z.object({
+  id,
+  name,
+  reading: label.default(""),
+  draftsUseReading: z.boolean().default(false),
+  birthday,
+  memo: longText,
+});
 
 /** No phone has a month-and-day picker, so a birthday is typed as two numbers. */
 export const customerFormSchema = customerSchema

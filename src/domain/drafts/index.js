@@ -23,16 +23,14 @@ export const polishRequestSchema = z.object({
     ),
 });
 
-const MOST_PHRASES = 20;
+// A comma or a stop inside a number stays, and so does a dot inside a name: ドン・ペリニヨン.
+const BETWEEN_PHRASES = /[\n、。，；;！!？?／]|[,.](?!\d)|(?<!\S)・|・(?!\S)/;
 
-/** The memo cut into phrases for her to pick from. A comma or a stop inside a number stays. */
+/** The memo cut into phrases for her to pick from. */
 export function memoPhrases(memo) {
-  const phrases = memo.split(/[\n、。，；;！!？?／・]|[,.](?!\d)/).map((phrase) => phrase.trim());
-  return [...new Set(phrases.filter(Boolean))].slice(0, MOST_PHRASES);
+  const phrases = memo.split(BETWEEN_PHRASES).map((phrase) => phrase.replace(/^・/, "").trim());
+  return [...new Set(phrases.filter(Boolean))];
 }
-
-export const hasHonorific = (name) =>
-  /(さん|さま|様|ちゃん|くん|君|社長|会長|部長|先生|殿)$/.test(name);
 
 /** Adds a line above the closing one, where a personal touch reads naturally. */
 export function insertSentence(draft, sentence) {
@@ -40,6 +38,12 @@ export function insertSentence(draft, sentence) {
   lines.splice(lines.length > 1 ? lines.length - 1 : 1, 0, sentence);
   return lines.join("\n").trimStart();
 }
+
+export const removeSentence = (draft, sentence) =>
+  draft
+    .split("\n")
+    .filter((line) => line !== sentence)
+    .join("\n");
 
 /** Counts what she sees as one character, so an emoji or an accent is never cut in two. */
 export function cutReply(text) {

@@ -1,4 +1,11 @@
-import { backOf, bareItem, hasPlainPrice, isStraySet, isTableBack, takesAmount } from "./itemRows.js";
+import {
+  backOf,
+  bareItem,
+  hasPlainPrice,
+  isStraySet,
+  isTableBack,
+  takesAmount,
+} from "./itemRows.js";
 
 /** Whether a visit has a unit of this back outside its items, whose price `priceIds` may name. */
 const hasUnitOf = ({ designation, douhan, drinks }, backId) =>

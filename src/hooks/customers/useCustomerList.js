@@ -5,6 +5,7 @@ const PAGE_SIZE = 30;
 
 const flatten = ({ pages }) => ({
   shows: pages[0].shows,
+  search: pages[0].search,
   customers: pages.flatMap((page) => page.customers),
 });
 
@@ -17,6 +18,7 @@ export default function useCustomerList(shows, filter) {
     queryKey: ["customers", shows, filter],
     queryFn: async ({ pageParam }) => ({
       shows,
+      search: filter.query,
       customers: await customerApi.list({ ...filter, limit: PAGE_SIZE, offset: pageParam }),
     }),
     initialPageParam: 0,

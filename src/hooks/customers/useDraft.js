@@ -1,13 +1,13 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { draftApi } from "../../api/draftApi";
-import { hasHonorific, insertSentence } from "../../domain/drafts";
+import { calledName, hasHonorific } from "../../domain/customers/names";
+import { insertSentence, removeSentence } from "../../domain/drafts";
 import { refusalText } from "../../helpers/errorText";
 import { t } from "../../locales";
 import useAction from "../common/useAction";
 import useAutosave from "../common/useAutosave";
 import useConfirm from "../common/useConfirm";
 import useEditorRecord from "../common/useEditorRecord";
-import useSlowAction from "../common/useSlowAction";
 
 export const useDraftsForEditor = (customerId) =>
   useEditorRecord(() => draftApi.forCustomer(customerId));
@@ -17,33 +17,31 @@ export default function useDraft({ customer, texts: saved }) {
   const confirm = useConfirm();
   const [template, setTemplate] = useState("thanks");
   const [texts, setTexts] = useState(saved);
-  const [errors, setErrors] = useState({});
-  // A reply can take 15 seconds, and must join the draft as it is by then.
-  const latest = useRef(saved);
+  const [error, setError] = useState(null);
+  const [added, setAdded] = useState(null);
 
-  const name = hasHonorific(customer.name)
-    ? customer.name
-    : t("draft.addressee", { name: customer.name });
+  const called = calledName(customer);
+  const name = hasHonorific(called) ? called : t("draft.addressee", { name: called });
   const fresh = t(`draft.texts.${template}`, { name });
-  const showUnder = (field) => (refusal) => setErrors({ [field]: refusalText(refusal) });
-  const save = useAutosave(useAction(draftApi.save, { onRefusal: showUnder("text") }));
-
-  function change(text) {
-    latest.current = { ...latest.current, [template]: text };
-    setTexts(latest.current);
-    setErrors({});
-    save(template, { customerId: customer.id, template, text });
-  }
-  const insert = (sentence) => change(insertSentence(latest.current[template] ?? fresh, sentence));
-
-  const [improve, isImproving] = useSlowAction(
-    async (line) => {
-      setErrors({});
-      insert(await draftApi.improve(line));
-      return true;
-    },
-    { onRefusal: showUnder("line") },
+  const text = texts[template] ?? fresh;
+  const save = useAutosave(
+    useAction(draftApi.save, { onRefusal: (refusal) => setError(refusalText(refusal)) }),
   );
+
+  function change(next) {
+    setTexts({ ...texts, [template]: next });
+    setError(null);
+    setAdded(null);
+    save(template, { customerId: customer.id, template, text: next });
+  }
+
+  function insert(sentence) {
+    change(insertSentence(text, sentence));
+    setAdded(sentence);
+  }
+
+  const sentenceOf = (phrase) => t(`draft.mentions.${template}`, { phrase });
+  const mentions = (phrase) => removeSentence(text, sentenceOf(phrase)) !== text;
 
   async function startOver() {
     const question = {
@@ -54,16 +52,22 @@ export default function useDraft({ customer, texts: saved }) {
     if (await confirm(question)) change(fresh);
   }
 
-  const text = texts[template] ?? fresh;
   return {
     template,
-    setTemplate,
+    setTemplate(next) {
+      setTemplate(next);
+      setAdded(null);
+    },
     text,
     change,
-    errors,
-    addPhrase: (phrase) => insert(t(`draft.mentions.${template}`, { phrase })),
-    improve,
-    isImproving,
+    error,
+    insert,
+    added,
+    mentions,
+    togglePhrase: (phrase) =>
+      mentions(phrase)
+        ? change(removeSentence(text, sentenceOf(phrase)))
+        : insert(sentenceOf(phrase)),
     startOver: text === fresh ? null : startOver,
   };
 }

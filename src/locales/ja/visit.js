@@ -47,7 +47,8 @@ export default {
     clockInAt: "{{time}}に出勤",
     clockInLater: "あとで出勤する",
     untilClockIn: "来店はこの営業日に記録します。時給は、出勤してから計算します。",
-    untilTimes: "この日の勤務時間はまだありません。給料のカレンダーから入力すると、時給も計算します。",
+    untilTimes:
+      "この日の勤務時間はまだありません。給料のカレンダーから入力すると、時給も計算します。",
     questions: {
       outside: {
         title: "勤務時間から離れた時刻です",

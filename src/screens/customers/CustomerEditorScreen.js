@@ -1,12 +1,27 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import Card from "../../components/common/Card";
 import EditorBody from "../../components/common/EditorBody";
-import { FormText } from "../../components/common/FormFields";
+import { FormText, FormToggle } from "../../components/common/FormFields";
 import Loaded from "../../components/common/Loaded";
 import Screen from "../../components/common/Screen";
 import useCustomerEditor, { useCustomerForEditor } from "../../hooks/customers/useCustomerEditor";
+
+function ReadingFields() {
+  const { t } = useTranslation();
+  const hasReading = useWatch({ name: "reading" }).trim() !== "";
+  return (
+    <>
+      <FormText name="reading" label={t("customers.reading")} hint={t("customers.readingHint")} />
+      {hasReading && (
+        <FormToggle name="draftsUseReading" icon={Plus} label={t("customers.draftsUseReading")} />
+      )}
+    </>
+  );
+}
 
 function CustomerForm({ saved }) {
   const { t } = useTranslation();
@@ -14,6 +29,7 @@ function CustomerForm({ saved }) {
     <EditorBody editor={useCustomerEditor(saved)}>
       <Card>
         <FormText name="name" label={t("customers.name")} />
+        <ReadingFields />
         <View style={layout.wrap}>
           <FormText
             half

@@ -10,13 +10,15 @@ import Screen, { Body } from "../../components/common/Screen";
 import Tile from "../../components/common/Tile";
 import Txt from "../../components/common/Txt";
 import { formatBirthday, formatDate, formatNumber, formatYen } from "../../helpers/format";
+import useVeil from "../../hooks/common/useVeil";
 import useCustomer from "../../hooks/customers/useCustomer";
 
 export default function CustomerScreen({ navigation: { navigate }, route: { params } }) {
   const { t } = useTranslation();
+  const veil = useVeil();
   const { query, remove } = useCustomer(params.customerId);
 
-  const details = ({ name, birthday, memo, lastVisitOn, visitCount, totalSales }) => (
+  const details = ({ name, reading, birthday, memo, lastVisitOn, visitCount, totalSales }) => (
     <Body
       footer={
         <Button
@@ -28,7 +30,8 @@ export default function CustomerScreen({ navigation: { navigate }, route: { para
     >
       <Hero
         icon={Users}
-        figure={name}
+        above={reading && veil(reading)}
+        figure={veil(name)}
         below={birthday && t("customers.birthdayOn", { date: formatBirthday(birthday) })}
       />
       <View style={layout.wrap}>
@@ -41,7 +44,7 @@ export default function CustomerScreen({ navigation: { navigate }, route: { para
         />
       </View>
       <Card title={t("customers.memo")} hint={memo === "" && t("customers.noMemo")}>
-        {memo !== "" && <Txt selectable>{memo}</Txt>}
+        {memo !== "" && <Txt selectable>{veil(memo)}</Txt>}
       </Card>
       <View style={layout.wrap}>
         <Button

@@ -8,9 +8,7 @@ export default function VisitEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
     <Screen title={t(params.visitId ? "visit.edit" : "visit.add")}>
-      <Loaded query={useVisitForEditor(params)}>
-        {(visit) => <VisitForm visit={visit} />}
-      </Loaded>
+      <Loaded query={useVisitForEditor(params)}>{(visit) => <VisitForm visit={visit} />}</Loaded>
     </Screen>
   );
 }
