@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { priceTaken } from "../../domain/pay";
+import { priceOfUnit } from "../../domain/pay";
 import { isPricedByTime, priceNamed } from "../../domain/shifts/itemRows";
 import { formatTime } from "../../helpers/format";
 import { backName, priceWords } from "../../helpers/recordWords";
@@ -28,7 +28,7 @@ export default function VisitPriceField({ back, night }) {
         at &&
         t("visit.timeGives", {
           time: formatTime(at),
-          price: wordsOf(priceTaken(back, null, at, night.date)),
+          price: wordsOf(priceOfUnit(back, null, at, night.date)),
         })
       }
       options={options}
