@@ -41,7 +41,7 @@ export default function DraftForm({ drafts }) {
         <Button
           icon={MessageCircle}
           label={t("draft.openApp")}
-          onPress={() => pass.message(draft.text)}
+          onPress={() => pass.share(draft.text)}
           style={layout.grow}
         />
       </View>
