@@ -12,10 +12,12 @@ async function addCustomer(app, fields) {
   await app.save();
 }
 
-test("a customer's main designation comes with a pick, and goes when she types another name", async ({
+test("a customer's main designation comes with a pick or the whole name, and goes when she types another name", async ({
   app,
 }) => {
-  const chosen = app.page.getByRole("radio", { checked: true });
+  const chosen = app.page
+    .getByRole("radiogroup", { name: "Designation" })
+    .getByRole("radio", { checked: true });
   await app.addVisit({ Customer: "Tanaka" }, () => app.choose("Main"));
 
   await app.tap("Add visit");
@@ -24,6 +26,8 @@ test("a customer's main designation comes with a pick, and goes when she types a
   await expect(chosen).toHaveText("Main");
   await app.fill({ Customer: "Suzuki" });
   await expect(chosen).toHaveText("No designation");
+  await app.fill({ Customer: "tanaka" });
+  await expect(chosen).toHaveText("Main");
 });
 
 test("a customer is added, found, and deleted with the visit kept", async ({ app }) => {
@@ -55,7 +59,7 @@ test("a draft holds only the memo phrases she picks, and each template keeps her
   await addCustomer(app, { "Name or nickname": "Ken", Memo: "golf, stingy" });
   await app.row("K Ken").click();
   await app.tap("Draft message");
-  await app.tap("golf");
+  for (const phrase of ["stingy", "golf", "stingy"]) await app.toggle(phrase);
   await app.choose("Birthday");
   await expect(app.field("Draft")).toHaveValue(/^Happy birthday, Ken!/);
   await app.choose("Thanks");
@@ -69,9 +73,9 @@ test("a draft holds only the memo phrases she picks, and each template keeps her
   page.on("request", (request) => request.method() === "POST" && requests.push(request));
   await app.fill({ "Your line": "thx for  the wine" });
   await app.tap("Improve");
-  await app.dialog.tap("Buy");
+  await expect(app.dialog.button("Buy")).toBeVisible();
   expect(requests).toEqual([]);
-  await app.tap("Improve");
+  await app.dialog.tap("Buy");
   await expect(app.field("Draft")).toHaveValue(/golf\.\nThank you for the wine\.\n/);
   expect(requests.map((request) => request.postData())).toEqual(['{"line":"thx for  the wine"}']);
   expect(Object.keys(await requests[0].allHeaders())).not.toContain("cookie");

@@ -4,6 +4,7 @@ import { Copy, MessageCircle, RotateCcw } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { TEMPLATES } from "../../domain/drafts";
 import usePassText from "../../hooks/common/usePassText";
+import useVeil from "../../hooks/common/useVeil";
 import useDraft from "../../hooks/customers/useDraft";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -19,6 +20,7 @@ export default function DraftForm({ drafts }) {
   const { t } = useTranslation();
   const draft = useDraft(drafts);
   const pass = usePassText();
+  const veil = useVeil();
 
   // The draft itself has scrolled away by the time she adds to it.
   const footer = (
@@ -26,7 +28,7 @@ export default function DraftForm({ drafts }) {
       {draft.added && (
         <Notice tone="success" text={t("draft.added")}>
           <Txt variant="small" numberOfLines={3}>
-            {draft.added}
+            {veil(draft.added)}
           </Txt>
         </Notice>
       )}
@@ -58,6 +60,7 @@ export default function DraftForm({ drafts }) {
           onChange={draft.setTemplate}
         />
         <TextField
+          isPrivate
           lines={7}
           label={t("draft.text")}
           hint={t("draft.textHint")}

@@ -47,6 +47,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
   return (
     <View style={layout.tight}>
       <FormText
+        isPrivate
         name="customerName"
         label={t("visit.customer")}
         placeholder={

@@ -70,7 +70,7 @@ export default function VisitForm({ visit }) {
       </Card>
       <Card>
         {!timeSetsPrice && time}
-        <FormText name="note" lines={2} label={t("visit.note")} />
+        <FormText isPrivate name="note" lines={2} label={t("visit.note")} />
       </Card>
     </EditorBody>
   );

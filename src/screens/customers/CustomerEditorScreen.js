@@ -15,7 +15,12 @@ function ReadingFields() {
   const hasReading = useWatch({ name: "reading" }).trim() !== "";
   return (
     <>
-      <FormText name="reading" label={t("customers.reading")} hint={t("customers.readingHint")} />
+      <FormText
+        isPrivate
+        name="reading"
+        label={t("customers.reading")}
+        hint={t("customers.readingHint")}
+      />
       {hasReading && (
         <FormToggle name="draftsUseReading" icon={Plus} label={t("customers.draftsUseReading")} />
       )}
@@ -28,7 +33,7 @@ function CustomerForm({ saved }) {
   return (
     <EditorBody editor={useCustomerEditor(saved)}>
       <Card>
-        <FormText name="name" label={t("customers.name")} />
+        <FormText isPrivate name="name" label={t("customers.name")} />
         <ReadingFields />
         <View style={layout.wrap}>
           <FormText
@@ -47,6 +52,7 @@ function CustomerForm({ saved }) {
           />
         </View>
         <FormText
+          isPrivate
           name="memo"
           lines={5}
           label={t("customers.memo")}
