@@ -257,7 +257,8 @@ describe("items", () => {
   test.each(withBacks)("$name is entered through the form", async ({ input }) => {
     setNow("2027-07-01T12:00");
     await startWith(input.terms);
-    for (const { businessDate, start, visits = [] } of input.shifts) {
+    for (const { businessDate, start, end, visits = [] } of input.shifts) {
+      await addShift(shopId, businessDate, `${start.slice(11, 16)}-${end.slice(11, 16)}`);
       for (const { at = start, sales = 0, ...visit } of visits) {
         const { night } = await visitApi.forEditor(on(businessDate));
         const items = (visit.items ?? []).map((item) => ({ quantity: 1, ...item }));
