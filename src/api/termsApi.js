@@ -1,125 +1,119 @@
-import { LATEST_DATE } from "../constants/limits";
+import { eq } from "drizzle-orm";
+import { EARLIEST_DATE } from "../constants/limits";
 import { database } from "../db/database";
-import { shops } from "../db/schema";
+import { payslips, shops } from "../db/schema";
 import { addDays } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
-import { check, stored } from "../domain/input/stored";
-import { droppedItems } from "../domain/shop/droppedItems";
-import { shopSchema, termsSchema } from "../domain/shop/schema";
-import {
-  changeTerms,
-  correctAround,
-  keepsDates,
-  periodAt,
-  sameValue,
-  versionAt,
-  versionEndAt,
-} from "../domain/shop/versions";
+import { check, date as dateSchema, stored } from "../domain/input/stored";
+import { planEdit, planRemoval } from "../domain/shop/changes";
+import { termsAdopting } from "../domain/shop/corrections";
+import { outrankingVersion } from "../domain/shop/effects";
+import { holdsFigures } from "../domain/shop/movedPayslips";
+import { shopSchema } from "../domain/shop/schema";
+import { contentOf, periodAt, sameValue, versionAt } from "../domain/shop/versions";
 import { requireWritable } from "./records/access";
+import { movePayslips } from "./records/payslipMoves";
 import { saveRecord } from "./records/save";
-import { isItemInUse } from "./records/shifts";
-import { readPayslipDates, readShop, saveVersions, todayAt } from "./records/shops";
+import { hasRecords, readShop, saveVersions, todayAt } from "./records/shops";
+import { readEffects } from "./records/termsEffects";
 
 const SHOP = shopSchema(stored);
-const TERMS = termsSchema(stored);
 
-/** Where new terms may start. Any version but the one in force can only be corrected. */
+/** The named places where an edit of the version that starts on `startsOn` may begin. */
 function startsOf(shop, startsOn) {
   const today = todayAt(shop);
-  if (versionAt(shop.versions, today).startsOn !== startsOn) return { correction: startsOn };
   const period = periodAt(shop.versions, today);
-  return { thisPeriod: period.start, nextPeriod: addDays(period.end, 1), correction: startsOn };
+  const isInForce = versionAt(shop.versions, today).startsOn === startsOn;
+  return {
+    ...(isInForce && { thisPeriod: period.start, nextPeriod: addDays(period.end, 1) }),
+    correction: startsOn,
+    ...(startsOn !== EARLIEST_DATE && { always: EARLIEST_DATE }),
+  };
 }
 
-async function unpricedFrom(db, shop, from, newTerms) {
-  const { terms } = versionAt(shop.versions, from);
-  const range = { start: from, end: versionEndAt(shop.versions, from) ?? LATEST_DATE };
-  const unpriced = [];
-  for (const item of droppedItems(terms, newTerms)) {
-    if (await isItemInUse(db, shop.id, range, item)) unpriced.push(item);
-  }
-  return unpriced;
+function readEdit(shop, startsOn, input) {
+  const { cutoffMinutes, ...edited } = check(SHOP, input);
+  const opened = shop.versions.find((version) => version.startsOn === startsOn);
+  if (!opened) throw new Refusal("gone");
+  return { cutoffMinutes, base: contentOf(opened), edited: contentOf(edited) };
 }
 
-async function withoutVersion(db, shop, startsOn) {
-  const versions = shop.versions.filter((version) => version.startsOn !== startsOn);
-  if (startsOn === shop.versions[0].startsOn) throw new Refusal("invalid");
-  const payslips = await readPayslipDates(db, shop.id);
-  if (!payslips.every((payslip) => keepsDates(versions, payslip))) {
-    throw new Refusal("payslipsFixPeriods");
-  }
-  return versions;
+function editPlan(shop, entered, edit, answers) {
+  const plan = planEdit(shop.versions, edit, entered, answers);
+  return { ...plan, outranked: plan.versions && outrankingVersion(plan.versions, edit) };
 }
 
-const changeShop = (shopId, work) =>
+/** The three ways that terms change. Each plans from the shop and the payslips that she entered. */
+const PLANS = {
+  /** `scope` is one of `startsOf`, or any date in the first period to change. */
+  edit(shop, entered, { startsOn, input, scope }, answers) {
+    const { cutoffMinutes, ...edit } = readEdit(shop, startsOn, input);
+    const from =
+      startsOf(shop, startsOn)[scope] ?? periodAt(shop.versions, check(dateSchema, scope)).start;
+    const isCorrection = scope === "correction";
+    return { ...editPlan(shop, entered, { ...edit, from, isCorrection }, answers), cutoffMinutes };
+  },
+
+  removal(shop, entered, { startsOn }, answers) {
+    if (startsOn === EARLIEST_DATE) throw new Refusal("invalid");
+    return planRemoval(shop.versions, startsOn, entered, answers);
+  },
+
+  /** Takes on the tax method or rounding that explains the difference in `date`'s period. */
+  cause(shop, entered, { date, cause }, answers) {
+    const base = contentOf(versionAt(shop.versions, date));
+    const edited = { ...base, terms: check(SHOP.shape.terms, termsAdopting(base.terms, cause)) };
+    const from = periodAt(shop.versions, date).start;
+    return editPlan(shop, entered, { base, edited, from }, answers);
+  },
+};
+
+async function readPlan(db, shopId, change, answers) {
+  const shop = await readShop(db, shopId);
+  const saved = await db
+    .select()
+    .from(payslips)
+    .where(eq(payslips.shopId, shopId))
+    .orderBy(payslips.periodStart);
+  const entered = saved.filter(holdsFigures);
+  return { shop, saved, entered, plan: PLANS[change.kind](shop, entered, change, answers) };
+}
+
+/** Saves a `change`, once `review` has no question left. */
+const apply = (shopId, change, answers) =>
   database.write(async (db) => {
     await requireWritable(db, shopId);
-    return work(db, await readShop(db, shopId));
+    const { shop, saved, plan } = await readPlan(db, shopId, change, answers);
+    if (plan.question) throw new Refusal("termsUnsettled");
+    const { cutoffMinutes = shop.cutoffMinutes } = plan;
+    await saveRecord(db, shops, shop, { cutoffMinutes });
+    await saveVersions(db, shop, plan.versions);
+    await movePayslips(db, saved, plan);
   });
 
 export const termsApi = {
-  /** The ways to save an edit of the version that starts on `startsOn`; none if it is unchanged. */
+  /** Where an edit may begin, or null if that makes no difference to her. */
   choicesFor: (shopId, startsOn, input) =>
     database.read(async (db) => {
-      const { cutoffMinutes, ...change } = check(SHOP, input);
       const shop = await readShop(db, shopId);
-      const saved = versionAt(shop.versions, startsOn);
-      if (Object.keys(change).every((key) => sameValue(saved[key], change[key]))) return [];
-
-      const payslips = await readPayslipDates(db, shopId);
-      const choices = [];
-      for (const [scope, from] of Object.entries(startsOf(shop, startsOn))) {
-        choices.push({
-          scope,
-          from,
-          until: versionEndAt(shop.versions, from),
-          cycleFrom: changeTerms(shop.versions, from, change, payslips).cycleFrom,
-          unpriced: await unpricedFrom(db, shop, from, change.terms),
-        });
-      }
-      return choices;
+      const { base, edited } = readEdit(shop, startsOn, input);
+      if (sameValue(base, edited)) return null;
+      if (shop.versions.length === 1 && !(await hasRecords(db, shopId))) return null;
+      return { starts: startsOf(shop, startsOn), versions: shop.versions, today: todayAt(shop) };
     }),
 
-  save: (shopId, startsOn, input, scope) =>
-    changeShop(shopId, async (db, shop) => {
-      const { cutoffMinutes, ...change } = check(SHOP, input);
-      const from = startsOf(shop, startsOn)[scope];
-      if (!from) throw new Refusal("invalid");
-      const { versions } = changeTerms(
-        shop.versions,
-        from,
-        change,
-        await readPayslipDates(db, shopId),
-      );
-      await saveRecord(db, shops, shop, { cutoffMinutes });
-      await saveVersions(db, shop, versions);
-    }),
-
-  /** Takes on the tax method or rounding unit that explains the difference in `date`'s period. */
-  adoptCause: (shopId, date, { kind, method, rateBp, roundingMinutes }) =>
-    changeShop(shopId, async (db, shop) => {
-      const correct = (terms) =>
-        check(
-          TERMS,
-          kind === "withholding"
-            ? { ...terms, withholding: { method, rateBp } }
-            : { ...terms, time: { ...terms.time, roundingMinutes } },
-        );
-      const period = periodAt(shop.versions, date);
-      const payslips = await readPayslipDates(db, shopId);
-      await saveVersions(db, shop, correctAround(shop.versions, period, correct, payslips));
-    }),
-
-  /** What would stop counting if the version before took over this one's dates. */
-  unpricedWithout: (shopId, startsOn) =>
+  /** The next `question` about a `change`, or else what saving it would do. */
+  review: (shopId, change, answers) =>
     database.read(async (db) => {
-      const shop = await readShop(db, shopId);
-      const versions = await withoutVersion(db, shop, startsOn);
-      return unpricedFrom(db, shop, startsOn, versionAt(versions, startsOn).terms);
+      const { shop, entered, plan } = await readPlan(db, shopId, change, answers);
+      if (plan.question) return { question: plan.question };
+      return {
+        outranked: plan.outranked,
+        ...(await readEffects(db, shop, plan.versions, entered)),
+      };
     }),
 
-  removeVersion: (shopId, startsOn) =>
-    changeShop(shopId, async (db, shop) =>
-      saveVersions(db, shop, await withoutVersion(db, shop, startsOn)),
-    ),
+  apply,
+  save: (shopId, startsOn, input, scope, answers) =>
+    apply(shopId, { kind: "edit", startsOn, input, scope }, answers),
 };

@@ -1,5 +1,5 @@
 import { asc, eq, sql } from "drizzle-orm";
-import { payslips, shops, termsVersions } from "../../db/schema";
+import { entries, payslips, shifts, shops, termsVersions } from "../../db/schema";
 import { businessDateOf } from "../../domain/calendar";
 import { Refusal } from "../../domain/errors";
 import { groupBy } from "../../domain/lists";
@@ -16,6 +16,7 @@ const shopsWithNames = prepared((db) =>
       cutoffMinutes: shops.cutoffMinutes,
       startsOn: termsVersions.startsOn,
       name: termsVersions.name,
+      address: termsVersions.address,
     })
     .from(shops)
     .innerJoin(termsVersions, eq(termsVersions.shopId, shops.id))
@@ -54,12 +55,17 @@ export const nameOn = (shop, date) => versionAt(shop.versions, date).name;
 
 export const termsOn = (shop, date) => versionAt(shop.versions, date).terms;
 
-export const readPayslipDates = (db, shopId) =>
-  db
-    .select({ periodStart: payslips.periodStart, periodEnd: payslips.periodEnd })
-    .from(payslips)
-    .where(eq(payslips.shopId, shopId))
-    .orderBy(payslips.periodStart);
+export async function hasRecords(db, shopId) {
+  for (const table of [shifts, entries, payslips]) {
+    const any = db
+      .select({ one: sql`1` })
+      .from(table)
+      .where(eq(table.shopId, shopId))
+      .limit(1);
+    if (await any.get()) return true;
+  }
+  return false;
+}
 
 /** Makes the shop's saved versions equal `versions`. */
 export async function saveVersions(db, shop, versions) {

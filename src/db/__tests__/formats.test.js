@@ -46,6 +46,7 @@ test("a database from a newer version is refused and left alone", async () => {
   await newPhone(fixture("format-1.db"));
   device.sqlite.exec("pragma user_version = 999");
   const before = allRows();
+  await database.forget();
   await expect(database.open()).rejects.toEqual(refusal("databaseNewer"));
   expect(allRows()).toEqual(before);
 });

@@ -1,15 +1,38 @@
-const isLogged = (item) => item.kind === undefined || item.kind === "perUse";
+const isByUse = (deduction) => deduction.kind === "perUse";
+const isOnlyPercent = ({ yen, rateBp }) => yen === 0 && rateBp > 0;
+// A percentage of these is taken from the visit's sales, so they need no price of their own.
+const PRICED_BY_SALES = ["main", "inStore", "douhan"];
 
-const itemsOf = ({ backs, deductions }) => [...backs, ...deductions];
+/** For each list of the terms: what `old` item loses when it becomes `next`, or goes. */
+const LOSSES = {
+  backs(old, next) {
+    if (!next) return [{ loss: "removed", logged: "back" }];
+    const needsPrice = old.yen > 0 && isOnlyPercent(next) && !PRICED_BY_SALES.includes(old.id);
+    return [
+      ...(needsPrice ? [{ loss: "needsPrice", logged: "backWithNoPrice" }] : []),
+      ...old.prices
+        .filter((price) => !next.prices.some(({ id }) => id === price.id))
+        .map(({ id, label }) => ({ loss: "priceRemoved", logged: "price", id, label })),
+    ];
+  },
+  deductions(old, next) {
+    if (!next) return [{ loss: "removed", logged: isByUse(old) ? "use" : "shift" }];
+    if (isByUse(old) === isByUse(next)) return [];
+    return isByUse(next)
+      ? [{ loss: "onlyWhenUsed", logged: "shift" }]
+      : [{ loss: "ownPrices", logged: "useAtOwnPrice" }];
+  },
+  fines: (old, next) => (next ? [] : [{ loss: "removed", logged: "fine" }]),
+};
 
 /**
- * The backs and deductions that `oldTerms` price but `newTerms` don't, and so would stop counting.
- * One is `logged` if it counts only where she logs it; the rest apply to every shift.
+ * What records logged under `oldTerms` would lose under `newTerms`: `{ id, label, loss, logged }`,
+ * where `logged` names the records that it touches.
  */
-export function droppedItems(oldTerms, newTerms) {
-  const isKept = (item) =>
-    itemsOf(newTerms).some((next) => next.id === item.id && isLogged(next) === isLogged(item));
-  return itemsOf(oldTerms)
-    .filter((item) => !isKept(item))
-    .map((item) => ({ id: item.id, label: item.label, logged: isLogged(item) }));
-}
+export const droppedItems = (oldTerms, newTerms) =>
+  Object.entries(LOSSES).flatMap(([list, lossesOf]) =>
+    oldTerms[list].flatMap((old) => {
+      const next = newTerms[list].find(({ id }) => id === old.id);
+      return lossesOf(old, next).map((loss) => ({ id: old.id, label: old.label, ...loss }));
+    }),
+  );

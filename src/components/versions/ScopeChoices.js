@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CalendarClock, CalendarDays, CalendarPlus, History, Pencil } from "../../assets/icons";
+import { addDays } from "../../domain/calendar";
+import { periodAt } from "../../domain/shop/versions";
+import { formatSpan } from "../../helpers/format";
+import Button from "../common/Button";
+import { Hint } from "../common/Card";
+import { MenuItem } from "../common/Menu";
+import PeriodPager from "../pay/PeriodPager";
+
+const ICONS = {
+  thisPeriod: CalendarDays,
+  nextPeriod: CalendarPlus,
+  correction: Pencil,
+  always: History,
+};
+
+/** From when changed terms apply. */
+export default function ScopeChoices({ question: { starts, versions, today }, answer }) {
+  const { t } = useTranslation();
+  const [date, setDate] = useState(null);
+
+  if (date) {
+    return (
+      <>
+        <Hint>{t("versions.pickPeriod")}</Hint>
+        <PeriodPager period={periodAt(versions, date)} onChange={setDate} />
+        <Button label={t("versions.startHere")} onPress={() => answer(date)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {Object.entries(starts).map(([scope, from]) => (
+        <MenuItem
+          key={scope}
+          icon={ICONS[scope]}
+          label={t(`versions.scopes.${scope}`)}
+          hint={`${formatSpan(from, null)}\n${t(`versions.scopeHints.${scope}`)}`}
+          onPress={() => answer(scope)}
+        />
+      ))}
+      <MenuItem
+        icon={CalendarClock}
+        label={t("versions.scopes.another")}
+        hint={t("versions.scopeHints.another")}
+        // She most often learns of a raise from the last period's payslip.
+        onPress={() => setDate(addDays(periodAt(versions, today).start, -1))}
+      />
+    </>
+  );
+}

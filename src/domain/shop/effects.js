@@ -1,0 +1,40 @@
+import { LATEST_DATE } from "../../constants/limits.js";
+import { addDays } from "../calendar/index.js";
+import { mergeVersions } from "./merge.js";
+import { contentOf, periodAt, sameValue, versionAt } from "./versions.js";
+
+// What a planned change of terms would touch, so that she can be told first.
+
+/** Each run of dates on which `old` and `changed` differ, with what each says there. */
+export function changedSpans(old, changed) {
+  const starts = [...new Set([...old, ...changed].map((version) => version.startsOn))].sort();
+  return starts
+    .map((start, index) => ({
+      start,
+      end: starts[index + 1] ? addDays(starts[index + 1], -1) : LATEST_DATE,
+      before: contentOf(versionAt(old, start)),
+      after: contentOf(versionAt(changed, start)),
+    }))
+    .filter(({ before, after }) => !sameValue(before, after));
+}
+
+/** Whether the period from `start` has other terms, or another last period for its slide. */
+export function mayBeRepriced(old, changed, start) {
+  const basisIn = (versions) => {
+    const { terms } = versionAt(versions, start);
+    return [terms, terms.time.slideFrom === "lastPeriod" && periodAt(versions, addDays(start, -1))];
+  };
+  return !sameValue(basisIn(old), basisIn(changed));
+}
+
+/** The first version after `from` that keeps its own figure where she has typed another. */
+export function outrankingVersion(versions, { base, edited, from }) {
+  return versions
+    .filter(({ startsOn }) => startsOn > from)
+    .map((version) => ({
+      startsOn: version.startsOn,
+      wanted: mergeVersions(base, edited, contentOf(version)),
+      kept: contentOf(version),
+    }))
+    .find(({ wanted, kept }) => !sameValue(wanted, kept));
+}

@@ -1,0 +1,49 @@
+import { groupBy } from "../lists.js";
+
+const sumOrNull = (a, b) => (a === null && b === null ? null : (a ?? 0) + (b ?? 0));
+
+function sumFigures(a, b) {
+  const keys = Object.keys({ ...a, ...b });
+  // A figure that only one payslip gives would pass for the whole period's, and a rate doesn't add.
+  return Object.fromEntries(
+    keys
+      .filter((key) => key !== "rate" && key in a && key in b)
+      .map((key) => [key, a[key] + b[key]]),
+  );
+}
+
+const joined = (a, b) => ({
+  ...a,
+  payments: [...a.payments, ...b.payments],
+  repays: [...a.repays, ...b.repays],
+  actualWithheld: sumOrNull(a.actualWithheld, b.actualWithheld),
+  figures: sumFigures(a.figures, b.figures),
+  extraLines: [...a.extraLines, ...b.extraLines],
+});
+
+/** Whether she has entered anything for this period that would be a loss to drop. */
+export const holdsFigures = ({ payments, actualWithheld, figures, extraLines }) =>
+  payments.length + Object.keys(figures).length + extraLines.length > 0 || actualWithheld !== null;
+
+/** A shop's period records after `moves`, each `{ from, to }` with a null `to` to clear it. */
+export function movedPayslips(payslips, moves) {
+  const targets = new Map(moves.map(({ from, to }) => [from.start, to]));
+  const startAfter = (start) => (targets.has(start) ? targets.get(start)?.start : start);
+
+  const moved = payslips
+    .filter(({ periodStart }) => startAfter(periodStart))
+    .map((payslip) => {
+      const to = targets.get(payslip.periodStart);
+      const periodStart = startAfter(payslip.periodStart);
+      return {
+        ...payslip,
+        // A difference that she accepted was another period's.
+        ...(to && { periodStart, periodEnd: to.end, accepted: null }),
+        repays: payslip.repays
+          .map((repay) => ({ ...repay, periodStart: startAfter(repay.periodStart) }))
+          .filter((repay) => repay.periodStart < periodStart),
+      };
+    });
+  const byPeriod = groupBy(moved, ({ periodStart, periodEnd }) => periodStart + periodEnd);
+  return [...byPeriod.values()].map((together) => together.reduce(joined));
+}

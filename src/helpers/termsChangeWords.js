@@ -1,0 +1,64 @@
+import { LATEST_DATE } from "../constants/limits";
+import { groupBy } from "../domain/lists";
+import { t } from "../locales";
+import { formatDate, formatPeriod, formatSpan, formatYen, joinList } from "./format";
+import { backName } from "./recordWords";
+import { ruleSheet } from "./ruleSheet";
+
+export const spanText = ({ start, end }) => formatSpan(start, end === LATEST_DATE ? null : end);
+
+const rowsOf = (version) =>
+  new Map(
+    ruleSheet(version).map((row) => [
+      row.key,
+      { ...row, text: row.text.replaceAll("\n", t("formats.separator")) },
+    ]),
+  );
+
+/** A line for each rule that differs between two versions of the terms. */
+export function changesBetween(earlier, later) {
+  const [before, after] = [rowsOf(earlier), rowsOf(later)];
+  return [...new Set([...after.keys(), ...before.keys()])].flatMap((key) => {
+    const [was, now] = [before.get(key), after.get(key)];
+    if (was?.text === now?.text && was?.title === now?.title) return [];
+    const shape = !was ? "added" : !now ? "removed" : was.text === now.text ? "renamed" : "changed";
+    const { title } = now ?? was;
+    return t(`versions.changes.${shape}`, {
+      title,
+      old: was?.title,
+      was: was?.text,
+      now: now?.text,
+    });
+  });
+}
+
+const bulleted = (heading, lines) => [heading, ...lines.map((line) => `• ${line}`)].join("\n");
+
+function repricedText({ repriced, earlierChecked }) {
+  const lines = repriced.map(
+    ({ period, before, after }) =>
+      `${formatPeriod(period)}: ${formatYen(before)} → ${formatYen(after)}`,
+  );
+  return [
+    lines.length > 0 && bulleted(t("versions.review.repriced"), lines),
+    earlierChecked > 0 && t("versions.review.earlierChecked", { count: earlierChecked }),
+  ];
+}
+
+const unpricedText = ({ unpriced }) =>
+  [...groupBy(unpriced, (item) => item.loss)].map(([loss, items]) =>
+    t(`versions.losses.${loss}`, { items: joinList(items.map(backName)) }),
+  );
+
+function outrankedText({ outranked }) {
+  const lines = outranked ? changesBetween(outranked.wanted, outranked.kept) : [];
+  if (lines.length === 0) return null;
+  const date = formatDate(outranked.startsOn, "fullDate");
+  return bulleted(t("versions.review.outranked", { date }), lines);
+}
+
+/** What she should know before a change of terms is saved, or "" if there is nothing. */
+export const effectsText = (review) =>
+  [...repricedText(review), ...unpricedText(review), outrankedText(review)]
+    .filter(Boolean)
+    .join("\n\n");
