@@ -4,6 +4,7 @@ import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { explainDifference } from "../../domain/pay";
 import { explanationWords } from "../../helpers/differenceWords";
+import useAdoptCause from "../../hooks/pay/useAdoptCause";
 import Button from "../common/Button";
 import { Hint } from "../common/Card";
 import Panel from "../common/Panel";
@@ -20,9 +21,15 @@ const fixesOf = ({ causes }) =>
       ...alternatives.map((each) => ({ ...cause, ...each })),
     ]);
 
-export default function Causes({ input, actualPaid, difference, onAdopt, onAddEntry }) {
+/** Guesses at a difference. If it `isAnswered` in another way, finding none goes without saying. */
+export default function Causes({ view, isAnswered, readOnly, onAddEntry }) {
   const { t } = useTranslation();
-  const explanations = explainDifference(input, actualPaid);
+  const { shop, period, input, account } = view;
+  const { due, difference } = account;
+  const adopt = useAdoptCause(shop.id, period.start);
+  const explanations = explainDifference(input, due + difference);
+  if (isAnswered && explanations.length === 0) return null;
+
   const fixLabel = ({ kind, name, roundingMinutes }) =>
     t(`causes.adopt.${kind}`, {
       method: name && t(`causes.methods.${name}`),
@@ -38,20 +45,20 @@ export default function Causes({ input, actualPaid, difference, onAdopt, onAddEn
           <Panel key={index}>
             <Txt>{sentence}</Txt>
             {alternatives && <Hint>{alternatives}</Hint>}
-            {onAdopt &&
+            {!readOnly &&
               fixesOf(explanation).map((fix) => (
                 <Button
                   key={fixLabel(fix)}
                   kind="outlined"
                   label={fixLabel(fix)}
-                  onPress={() => onAdopt(fix)}
+                  onPress={() => adopt(fix)}
                 />
               ))}
           </Panel>
         );
       })}
       <Hint>{t(explanations.length > 0 ? "causes.onlyPossibilities" : "causes.noneHint")}</Hint>
-      {explanations.length === 0 && onAddEntry && (
+      {explanations.length === 0 && !readOnly && difference < 0 && (
         <Button kind="outlined" icon={Plus} label={t("causes.logForgotten")} onPress={onAddEntry} />
       )}
     </View>

@@ -1,64 +1,80 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ListChecks, Share2 } from "../../assets/icons";
+import { CalendarCheck, HandCoins, Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { verdictOf } from "../../domain/pay";
-import useActualPaid from "../../hooks/pay/useActualPaid";
-import useAdoptCause from "../../hooks/pay/useAdoptCause";
-import Button from "../common/Button";
-import Card, { Hint } from "../common/Card";
-import TextField from "../common/TextField";
-import Causes from "./Causes";
+import { isAmountInDoubt, isLikelyMisplaced } from "../../domain/payday/doubts";
+import { repayableBy } from "../../domain/payday/settling";
+import { formatDate } from "../../helpers/format";
+import Card from "../common/Card";
+import Chip from "../common/Chip";
+import AmountField from "./AmountField";
+import AssignSheet from "./AssignSheet";
+import Difference from "./Difference";
+import { PaymentRows, RepaymentRows } from "./PaymentRows";
+import PaymentSheet from "./PaymentSheet";
+import PeriodLinks from "./PeriodLinks";
 import Verdict from "./Verdict";
+import WhichPeriod from "./WhichPeriod";
 
-export default function PayslipCard({
-  view: { shop, period, input, statement, payslip },
-  readOnly,
-  go,
-}) {
+/** What she received for a period, and how it compares. `act` is null in a read-only shop. */
+export default function PayslipCard({ view, paid, act, go }) {
   const { t } = useTranslation();
-  const paid = useActualPaid(shop.id, period.start, payslip.actualPaid);
-  const adopt = useAdoptCause(shop.id, period.start);
-  const verdict = verdictOf(statement.due, paid.value);
+  const { account, owing, payslip } = view;
+  const { payments } = payslip;
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  function open(chosen) {
+    paid.reset();
+    setSheet(chosen);
+  }
+  const editPayment = (index) => open({ index });
+  const hasVerdict = paid.isSaved && !isLikelyMisplaced(view);
+  const onlyDate = payments[0]?.date;
 
   return (
     <Card>
-      <TextField
-        kind="yen"
-        label={t("pay.actualPaid")}
-        hint={paid.text === "" && t("pay.actualPaidHint")}
-        error={paid.error}
-        readOnly={readOnly}
-        value={paid.text}
-        onChange={paid.change}
-      />
-      <Verdict verdict={verdict} />
-      {verdict.difference !== 0 && paid.isSettled && (
-        <Causes
-          input={input}
-          actualPaid={paid.value}
-          difference={verdict.difference}
-          onAdopt={readOnly ? null : adopt}
-          onAddEntry={readOnly ? null : go.addEntry}
-        />
+      {payments.length > 1 ? (
+        <PaymentRows payments={payments} received={account.received} onOpen={act && editPayment} />
+      ) : (
+        <AmountField paid={paid} readOnly={!act} />
       )}
-      {verdict.difference !== 0 && <Hint>{t("pay.askTheShop")}</Hint>}
-      <View style={layout.wrap}>
-        <Button
-          kind="quiet"
-          icon={ListChecks}
-          label={t("compare.open")}
-          onPress={go.compare}
-          style={layout.grow}
-        />
-        <Button
-          kind="quiet"
-          icon={Share2}
-          label={t("report.open")}
-          onPress={go.report}
-          style={layout.grow}
-        />
-      </View>
+      <RepaymentRows account={account} onTakeBack={act?.takeBack} onShow={go.period} />
+      {hasVerdict && <Verdict account={account} />}
+      {act && paid.isSaved && isAmountInDoubt(view) && <WhichPeriod view={view} act={act} />}
+      {hasVerdict && paid.isSettled && <Difference view={view} act={act} go={go} />}
+      {act && hasVerdict && payments.length > 0 && (
+        <View style={layout.wrap}>
+          {payments.length === 1 && account.received > 0 && (
+            <Chip
+              icon={CalendarCheck}
+              label={
+                onlyDate
+                  ? t("payments.paidOn", { date: formatDate(onlyDate) })
+                  : t("payments.addDate")
+              }
+              onPress={() => editPayment(0)}
+            />
+          )}
+          {(account.balance < 0 || payments.length > 1) && (
+            <Chip
+              icon={Plus}
+              label={t("payments.add")}
+              onPress={() => editPayment(payments.length)}
+            />
+          )}
+          {repayableBy(account, owing).length > 0 && account.balance !== 0 && (
+            <Chip
+              icon={HandCoins}
+              label={t("owed.assign")}
+              onPress={() => open({ assigns: true })}
+            />
+          )}
+        </View>
+      )}
+      <PeriodLinks view={view} act={act} go={go} />
+      {sheet?.assigns && <AssignSheet view={view} onClose={close} />}
+      {sheet?.index >= 0 && <PaymentSheet view={view} index={sheet.index} onClose={close} />}
     </Card>
   );
 }

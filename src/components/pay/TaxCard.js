@@ -24,6 +24,9 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
             style={[styles.method, method === chosen && styles.chosen]}
           >
             <Txt variant="caption">{t(`tax.names.${method}`)}</Txt>
+            <Txt variant="tab" tone="muted" center>
+              {t(`tax.meanings.${method}`)}
+            </Txt>
             <Txt variant="strong">{formatYen(yen)}</Txt>
             {method === chosen && (
               <Txt variant="tab" tone="accent">
@@ -51,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   method: {
     flexGrow: 1,
+    flexBasis: 0,
     minWidth: "30%",
     alignItems: "center",
     gap: 2,

@@ -1,9 +1,7 @@
-import { verdictText } from "../../helpers/differenceWords";
+import { STATE_TONES, verdictText } from "../../helpers/paydayWords";
 import Notice from "../common/Notice";
 
-const TONES = { short: "danger", matched: "success", over: "accent" };
-
-export default function Verdict({ verdict }) {
-  if (verdict.status === "unchecked") return null;
-  return <Notice strong tone={TONES[verdict.status]} text={verdictText(verdict)} />;
+export default function Verdict({ account }) {
+  if (account.paid === null) return null;
+  return <Notice strong tone={STATE_TONES[account.state]} text={verdictText(account)} />;
 }

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { addDays, daysBetween, periodContaining } from "../calendar/index.js";
-import { versionAt } from "../shop/versions.js";
+import { periodAt, versionAt } from "../shop/versions.js";
 
 const DAYS_TO_EXPECT_PAY = 15;
 
@@ -41,8 +41,13 @@ export function payDayOf(versions, period) {
 }
 
 /** Daily pay is handed over that night, unless she has set another day. */
-export const isPaidOnNight = ({ period, payDay }, date) =>
+const isPaidOnNight = ({ period, payDay }, date) =>
   date === period.end && (payDay ?? period.start) === date;
+
+export function isPaidThatNight(versions, date) {
+  const period = periodAt(versions, date);
+  return isPaidOnNight({ period, payDay: payDayOf(versions, period) }, date);
+}
 
 /** Whether its pay can still grow, with none of it yet to be handed over. */
 export const isRunning = (entry, today) =>

@@ -4,12 +4,6 @@ import { payApi } from "../../api/payApi";
 // These don't depend on the time of day, so only a write can put them out of date.
 const UNTIL_A_WRITE = { staleTime: Infinity };
 
-/** The period that contains `date`, or today's with null. */
-export const statementQuery = (shopId, date) => ({
-  queryKey: ["statement", shopId, date],
-  queryFn: () => payApi.statement(shopId, date),
-});
-
 export const statementInFullQuery = ({ shopId, date }) => ({
   queryKey: ["statementInFull", shopId, date],
   queryFn: () => payApi.statementInFull(shopId, date),

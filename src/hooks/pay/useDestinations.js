@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 /** Where she can go from a period's statement. */
-export default function useDestinations({ shop: { id: shopId }, period, today }) {
+export default function useDestinations({ shop: { id: shopId }, period, today }, show) {
   const { navigate } = useNavigation();
   const { start, end } = period;
   const date = today < start ? start : today > end ? end : today;
@@ -11,6 +11,9 @@ export default function useDestinations({ shop: { id: shopId }, period, today })
     addShift: () => navigate("ShiftEditor", here),
     addEntry: () => navigate("EntryEditor", here),
     compare: () => navigate("Compare", here),
+    paste: () => navigate("Compare", { ...here, paste: true }),
+    whereToAsk: () => navigate("WhereToAsk", here),
+    period: show,
     report: () => navigate("Report", here),
     line: (rowKey) => navigate("StatementLine", { ...here, rowKey }),
     day: (day) => navigate("Day", { shopId, date: day }),

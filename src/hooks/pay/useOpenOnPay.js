@@ -5,6 +5,6 @@ export default function useOpenOnPay() {
   const navigation = useNavigation();
   return ({ start }) =>
     navigation.dispatch(
-      StackActions.popTo("Tabs", { screen: "Pay", params: { date: start, shows: "statement" } }),
+      StackActions.popTo("Tabs", { screen: "Pay", params: { date: start, side: "statement" } }),
     );
 }

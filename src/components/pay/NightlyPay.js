@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Check } from "../../assets/icons";
+import { layout } from "../../assets/theme";
+import { textOf } from "../../domain/input/typed";
+import { formatPeriod, formatYen } from "../../helpers/format";
+import useActualPaid from "../../hooks/pay/useActualPaid";
+import useOpenOnPay from "../../hooks/pay/useOpenOnPay";
+import useStatement from "../../hooks/pay/useStatement";
+import Button from "../common/Button";
+import FigureRow from "../common/FigureRow";
+import Loaded from "../common/Loaded";
+import AmountField from "./AmountField";
+import Verdict from "./Verdict";
+
+function Receipt({ view, onDone }) {
+  const { t } = useTranslation();
+  const { period, account, payslip } = view;
+  const paid = useActualPaid(view);
+  const openOnPay = useOpenOnPay();
+  const amount = formatYen(account.expected);
+  const isEntered = account.received !== null;
+
+  function seeWhy() {
+    onDone();
+    openOnPay(period);
+  }
+
+  return (
+    <View style={layout.stack}>
+      <FigureRow
+        isTotal
+        title={t("payDay.tonight")}
+        figure={amount}
+        details={[
+          formatPeriod(period),
+          account.carried > 0 && t("carry.inHero", { amount: formatYen(account.carried) }),
+          account.carriedOn > 0 && t("carry.on", { amount: formatYen(account.carriedOn) }),
+        ]}
+      />
+      {payslip.payments.length <= 1 && <AmountField paid={paid} hint={null} />}
+      {paid.isSaved && <Verdict account={account} />}
+      {!isEntered && paid.text === "" && account.expected >= 0 && (
+        <Button
+          icon={Check}
+          label={t("payDay.received", { amount })}
+          onPress={() => paid.change(textOf(account.expected))}
+        />
+      )}
+      {account.balance !== 0 && (
+        <Button kind="outlined" label={t("payDay.seeWhy")} onPress={seeWhy} />
+      )}
+      <Button
+        kind={isEntered ? "filled" : "quiet"}
+        label={t(isEntered ? "common.done" : "payDay.later")}
+        disabled={isEntered && !paid.isSaved}
+        onPress={onDone}
+      />
+    </View>
+  );
+}
+
+/** For a night that is paid that night: what its saved records make due, and what she received. */
+export default function NightlyPay({ shopId, date, onDone }) {
+  return (
+    <Loaded query={useStatement(shopId, date)}>
+      {(view) => <Receipt view={view} onDone={onDone} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { HandCoins } from "../../assets/icons";
+import { totalOwed } from "../../domain/payday/account";
+import { formatPeriod, formatYen } from "../../helpers/format";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
+
+/** Names the `earlier` periods whose shortfall her extra amount equals. */
+export default function SettleOffer({ earlier, onSettle }) {
+  const { t } = useTranslation();
+  const isOne = earlier.length === 1;
+  const values = {
+    amount: formatYen(totalOwed(earlier)),
+    period: formatPeriod(earlier[0].period),
+    count: earlier.length,
+  };
+  return (
+    <Notice icon={HandCoins} text={t(isOne ? "owed.equals" : "owed.equalsAll", values)}>
+      {onSettle && (
+        <Button
+          label={t(isOne ? "owed.settle" : "owed.settleAll", values)}
+          onPress={() => onSettle(earlier)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { CircleHelp } from "../../assets/icons";
+import { formatDate, formatPeriod } from "../../helpers/format";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
+
+/** Asks what an amount typed into a period that is still running is for. */
+export default function WhichPeriod({ view: { period, account, otherMeant }, act }) {
+  const { t } = useTranslation();
+  return (
+    <Notice icon={CircleHelp} text={t("payments.which.question", { date: formatDate(period.end) })}>
+      {otherMeant && (
+        <Button
+          kind={otherMeant.hasRecords ? "filled" : "outlined"}
+          label={t("payments.which.other", { period: formatPeriod(otherMeant.period) })}
+          onPress={() => act.moveTo(otherMeant.period)}
+        />
+      )}
+      {account.received > 0 && (
+        <Button kind="outlined" label={t("payments.which.advance")} onPress={act.keepAsAdvance} />
+      )}
+      <Button kind="outlined" label={t("payments.which.own")} onPress={act.keepHere} />
+    </Notice>
+  );
+}
