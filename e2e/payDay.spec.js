@@ -85,7 +85,9 @@ test("pay day: from opening the app to a verdict in 2 taps and the amount", asyn
 });
 
 test("pay day: a shortfall is repaid in two parts and settled", async ({ app }) => {
-  await start(app, "2027-06-10T18:00", { shifts: [...fourNightsIn("2027-05"), ...nights("2027-06", [1])]});
+  await start(app, "2027-06-10T18:00", {
+    shifts: [...fourNightsIn("2027-05"), ...nights("2027-06", [1])],
+  });
   await app.tab("Pay");
   await app.fill({ "Actual paid amount": 53_000 });
   await expect(app.text("−¥7,000: paid less than calculated")).toBeVisible();

@@ -1,6 +1,6 @@
 import { database } from "../db/database";
 import { addDays } from "../domain/calendar";
-import { buildStatement, grossOn } from "../domain/pay";
+import { buildStatement } from "../domain/pay";
 import { accountOf, accountsOf, closingYearOf, owingAmong } from "../domain/payday/account";
 import { accountToCheck, likeliestPaid, nextToBePaid } from "../domain/payday/expecting";
 import { periodAt } from "../domain/shop/versions";
@@ -59,17 +59,6 @@ export const payApi = {
 
   /** The same for the period that Pay opens on: the one to check, or else today's. */
   opening: (shopId) => database.read((db) => readView(db, shopId, (toCheck) => toCheck?.start)),
-
-  day: (shopId, date) =>
-    database.read(async (db) => {
-      const { input, statement } = await readView(db, shopId, () => date);
-      return {
-        backs: input.terms.backs,
-        gross: grossOn(statement, date),
-        shifts: await readShiftsInFull(db, shopId, { start: date, end: date }),
-        entries: input.entries.filter((entry) => entry.date === date),
-      };
-    }),
 
   /** What is due and when: the pay to check now, the next to come, and what is still owed. */
   outlook: (shopId) =>

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, lt, ne, sql } from "drizzle-orm";
 import app from "../../../app.json";
 import { ledgerRows } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
@@ -18,6 +18,9 @@ const AFTER_ALL = "2200-01-01";
 const ROWS_AN_INSERT = 150;
 // Another version of the app may calculate differently.
 const appVersion = app.expo.version;
+
+// Last night's shift may still be a plan, which the clock alone will turn into pay.
+const firstUnsettledDate = (shop) => addDays(todayAt(shop), -1);
 
 export function entryOf(shop, { period, payslip }, { due }) {
   const { payments, repays, accepted, skipped, takesCarry } = payslip;
@@ -54,12 +57,16 @@ const keptRows = prepared((db) =>
     .select({ text: sql`group_concat(${ledgerRows.entry})` })
     .from(ledgerRows)
     .where(
-      and(eq(ledgerRows.shopId, sql.placeholder("shopId")), eq(ledgerRows.appVersion, appVersion)),
+      and(
+        eq(ledgerRows.shopId, sql.placeholder("shopId")),
+        lt(ledgerRows.until, sql.placeholder("before")),
+        eq(ledgerRows.appVersion, appVersion),
+      ),
     ),
 );
 
-async function readKept(db, shopId) {
-  const { text } = await keptRows(db).get({ shopId });
+async function readKept(db, shop) {
+  const { text } = await keptRows(db).get({ shopId: shop.id, before: firstUnsettledDate(shop) });
   return JSON.parse(`[${text ?? ""}]`)
     .map(unpack)
     .sort((a, b) => (a.until < b.until ? -1 : 1));
@@ -79,10 +86,9 @@ async function priceRows(db, shop, after, until) {
 }
 
 async function keep(db, shop, rows) {
-  // Last night's shift may still be a plan, which the clock alone will turn into pay.
-  const lastNight = addDays(todayAt(shop), -1);
+  const before = firstUnsettledDate(shop);
   const values = rows
-    .filter(({ until }) => until < lastNight)
+    .filter(({ until }) => until < before)
     .map((row) => {
       const first = addDays(row.after, 1);
       const read = row.entry ? firstDateRead(shop, row.entry.period.start) : first;
@@ -104,7 +110,7 @@ export async function readLedger(db, shop) {
   const entries = [];
   const priced = [];
   let reached = BEFORE_ALL;
-  for (const row of [...(await readKept(db, shop.id)), { after: AFTER_ALL }]) {
+  for (const row of [...(await readKept(db, shop)), { after: AFTER_ALL }]) {
     if (row.after !== reached) {
       const missing = await priceRows(db, shop, reached, row.after);
       priced.push(...missing);

@@ -1,35 +1,27 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Check } from "../../assets/icons";
-import { layout } from "../../assets/theme";
 import { textOf } from "../../domain/input/typed";
 import { formatPeriod, formatYen } from "../../helpers/format";
 import useActualPaid from "../../hooks/pay/useActualPaid";
 import useOpenOnPay from "../../hooks/pay/useOpenOnPay";
 import useStatement from "../../hooks/pay/useStatement";
 import Button from "../common/Button";
+import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
 import Loaded from "../common/Loaded";
 import AmountField from "./AmountField";
 import Verdict from "./Verdict";
 
-function Receipt({ view, onDone }) {
+function Receipt({ view }) {
   const { t } = useTranslation();
   const { period, account, payslip } = view;
   const paid = useActualPaid(view);
   const openOnPay = useOpenOnPay();
   const amount = formatYen(account.expected);
-  const isEntered = account.received !== null;
-
-  function seeWhy() {
-    onDone();
-    openOnPay(period);
-  }
 
   return (
-    <View style={layout.stack}>
+    <Card>
       <FigureRow
-        isTotal
         title={t("payDay.tonight")}
         figure={amount}
         details={[
@@ -40,7 +32,7 @@ function Receipt({ view, onDone }) {
       />
       {payslip.payments.length <= 1 && <AmountField paid={paid} hint={null} />}
       {paid.isSaved && <Verdict account={account} />}
-      {!isEntered && paid.text === "" && account.expected >= 0 && (
+      {account.received === null && paid.text === "" && account.expected >= 0 && (
         <Button
           icon={Check}
           label={t("payDay.received", { amount })}
@@ -48,23 +40,17 @@ function Receipt({ view, onDone }) {
         />
       )}
       {account.balance !== 0 && (
-        <Button kind="outlined" label={t("payDay.seeWhy")} onPress={seeWhy} />
+        <Button kind="outlined" label={t("payDay.seeWhy")} onPress={() => openOnPay(period)} />
       )}
-      <Button
-        kind={isEntered ? "filled" : "quiet"}
-        label={t(isEntered ? "common.done" : "payDay.later")}
-        disabled={isEntered && !paid.isSaved}
-        onPress={onDone}
-      />
-    </View>
+    </Card>
   );
 }
 
 /** For a night that is paid that night: what its saved records make due, and what she received. */
-export default function NightlyPay({ shopId, date, onDone }) {
+export default function NightlyPay({ shopId, date }) {
   return (
     <Loaded query={useStatement(shopId, date)}>
-      {(view) => <Receipt view={view} onDone={onDone} />}
+      {(view) => <Receipt view={view} key={view.period.start} />}
     </Loaded>
   );
 }

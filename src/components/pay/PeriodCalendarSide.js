@@ -1,10 +1,10 @@
 import AddButtons from "./AddButtons";
-import DayList from "./DayList";
+import PeriodCalendar from "./PeriodCalendar";
 
 export default function PeriodCalendarSide({ view, readOnly, go }) {
   return (
     <>
-      <DayList input={view.input} days={view.statement.days} onOpen={go.day} />
+      <PeriodCalendar view={view} readOnly={readOnly} />
       {!readOnly && <AddButtons go={go} />}
     </>
   );

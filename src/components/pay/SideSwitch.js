@@ -12,7 +12,7 @@ export default function SideSwitch({ side, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={t("pay.views.label")} style={styles.track}>
+    <View role="radiogroup" aria-label={t("pay.side")} style={styles.track}>
       {Object.entries(SIDES).map(([each, icon]) => {
         const tone = each === side ? "accent" : "muted";
         return (
@@ -25,7 +25,7 @@ export default function SideSwitch({ side, onChange }) {
           >
             <Icon glyph={icon} size={18} tone={tone} />
             <Txt variant="label" tone={tone} style={styles.label}>
-              {t(`pay.views.${each}`)}
+              {t(`pay.${each}`)}
             </Txt>
           </Touch>
         );

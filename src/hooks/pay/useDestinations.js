@@ -8,14 +8,13 @@ export default function useDestinations({ shop: { id: shopId }, period, today },
 
   const here = { shopId, date };
   return {
-    addShift: () => navigate("ShiftEditor", here),
-    addEntry: () => navigate("EntryEditor", here),
+    addShift: () => navigate("Night", { ...here, add: "shift" }),
+    addEntry: () => navigate("Night", { ...here, add: "entry" }),
     compare: () => navigate("Compare", here),
     paste: () => navigate("Compare", { ...here, paste: true }),
     whereToAsk: () => navigate("WhereToAsk", here),
     period: show,
     report: () => navigate("Report", here),
     line: (rowKey) => navigate("StatementLine", { ...here, rowKey }),
-    day: (day) => navigate("Day", { shopId, date: day }),
   };
 }

@@ -15,7 +15,6 @@ export default {
     provisional: "A shift is still open. Its hours are added when you clock out.",
     empty: "Nothing logged in this period",
     emptyHint: "Clock in on Today, or add a shift you have already worked.",
-    emptyDay: "Nothing is logged on this day",
     actualPaid: "Actual paid amount",
     actualPaidHint: "Enter what you really received: your payslip's last line, after deductions.",
     askTheShop:
@@ -38,7 +37,8 @@ export default {
       settled: "Settled",
     },
     stateWithAmount: "{{state}} {{amount}}",
-    views: { label: "View", statement: "Statement", calendar: "Calendar" },
+    side: "View",
+    calendar: "Calendar",
     beforeTax: "Before tax, that is about {{amount}}.",
     isGross:
       "That is your gross, before deductions. Enter what you really received, unless the shop took nothing off.",
@@ -49,10 +49,7 @@ export default {
     skip: "Skip this period",
     skipped: "Skipped. It stays under Past periods.",
     whereToAsk: "Where to ask",
-    chart: "Gross by day",
-    bestDay: "Best day: {{date}}, {{amount}}",
     days: "Days",
-    dayGross: "This day's gross",
   },
   tax: {
     estimates: "Withholding estimates",
@@ -131,7 +128,6 @@ export default {
     soFar: "So far",
     tonight: "Due for this night",
     received: "I received {{amount}}",
-    later: "Not yet",
     seeWhy: "See why on Pay",
   },
   payments: {

@@ -15,7 +15,6 @@ export default {
     provisional: "勤務中です。その時間は、退勤すると加わります。",
     empty: "この期間の記録はまだありません",
     emptyHint: "「今日」で出勤するか、働いた日の勤務を追加してください。",
-    emptyDay: "この日の記録はありません",
     actualPaid: "もらった額",
     actualPaidHint: "明細の差引支給額（実際に受け取った額）を入れると、差額がわかります。",
     askTheShop: "入力した内容からの計算です。お店の明細と違うときは、お店に確認してください。",
@@ -37,7 +36,8 @@ export default {
       settled: "精算済み",
     },
     stateWithAmount: "{{state}} {{amount}}",
-    views: { label: "表示", statement: "自分の計算", calendar: "カレンダー" },
+    side: "表示",
+    calendar: "カレンダー",
     beforeTax: "源泉を引く前の額にすると、約{{amount}}の差です。",
     isGross:
       "総支給額と同じ額です。何も引かれていないのでなければ、差引支給額（実際に受け取った額）を入れてください。",
@@ -48,10 +48,7 @@ export default {
     skip: "この期間は確認しない",
     skipped: "「これまでの給料」からいつでも確認できます。",
     whereToAsk: "相談先",
-    chart: "日ごとの総支給額",
-    bestDay: "最高は{{date}}の{{amount}}",
     days: "日ごとの記録",
-    dayGross: "この日の総支給額",
   },
   tax: {
     estimates: "源泉の目安",
@@ -126,7 +123,6 @@ export default {
     soFar: "ここまでの分",
     tonight: "この日にもらう額",
     received: "{{amount}}を受け取った",
-    later: "まだ受け取っていない",
     seeWhy: "「給料」で理由を見る",
   },
   payments: {
