@@ -31,15 +31,12 @@ const withRuleFiles = (config) =>
     },
   ]);
 
-/** Android's own backup rules, and leave to ask whether LINE is installed. */
+/** Android's own backup rules. */
 module.exports = (config) =>
   withAndroidManifest(withRuleFiles(config), (mod) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
       "android:fullBackupContent": "@xml/backup_rules",
       "android:dataExtractionRules": "@xml/data_extraction_rules",
     });
-    mod.modResults.manifest.queries[0].package = [
-      { $: { "android:name": "jp.naver.line.android" } },
-    ];
     return mod;
   });

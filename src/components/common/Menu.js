@@ -39,6 +39,7 @@ export function MenuItem({ icon, label, hint, value, onPress }) {
 }
 
 export function MenuSwitch({ value, onChange, ...item }) {
+  const styles = useStyles();
   const { border, button } = useColors();
   return (
     <View style={layout.row}>
@@ -46,7 +47,9 @@ export function MenuSwitch({ value, onChange, ...item }) {
         <MenuItem {...item} />
       </View>
       <Switch
-        aria-label={item.label}
+        accessibilityRole="switch"
+        accessibilityLabel={item.label}
+        style={styles.switch}
         hitSlop={10}
         trackColor={{ false: border, true: button }}
         value={value}
@@ -65,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: colors.shadow,
   },
+  switch: { alignSelf: "center" },
   item: { gap: 12 },
 }));

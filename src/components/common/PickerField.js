@@ -20,7 +20,11 @@ const MODES = {
     show: (text) => text,
     read: (text) => (text ? dayjs(`2000-01-01T${text}`) : dayjs()),
   },
-  date: { pattern: "YYYY-MM-DD", show: (text) => formatDate(text, "fullDay"), read: dayjs },
+  date: {
+    pattern: "YYYY-MM-DD",
+    show: (text) => formatDate(text, "fullDay"),
+    read: (text) => dayjs(text || undefined),
+  },
 };
 
 /** A "time" (HH:mm) or a "date" (YYYY-MM-DD), chosen with the phone's own picker. */

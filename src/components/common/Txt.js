@@ -4,7 +4,7 @@ import { MASK, useIsVeiled } from "../../hooks/common/useVeil";
 
 const TONES = ["text", "muted", "accent", "danger", "success", "onHero", "onButton"];
 
-const AMOUNT = /¥[\d,]+/g;
+const AMOUNT = /¥\d+(,\d+)*/g;
 
 const masked = (part) => {
   if (Array.isArray(part)) return part.map(masked);

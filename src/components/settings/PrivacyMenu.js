@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { Eye, Lock, ShieldCheck } from "../../assets/icons";
+import { ExternalLink, Eye, Lock, ShieldCheck } from "../../assets/icons";
+import useMakerLinks from "../../hooks/settings/useMakerLinks";
 import usePrivacy from "../../hooks/settings/usePrivacy";
 import { MenuGroup, MenuItem, MenuSwitch } from "../common/Menu";
 
 export default function PrivacyMenu() {
   const { t } = useTranslation();
   const { locks, allowsScreenshots, canLock, blocksScreenshots, choose, setLock } = usePrivacy();
+  const { policy } = useMakerLinks();
   return (
     <MenuGroup title={t("privacy.title")}>
       {canLock && (
@@ -27,6 +29,14 @@ export default function PrivacyMenu() {
         />
       )}
       <MenuItem icon={ShieldCheck} label={t("settings.privacy")} hint={t("settings.privacyNote")} />
+      {policy && (
+        <MenuItem
+          icon={ExternalLink}
+          label={t("privacy.policy")}
+          hint={policy.address}
+          onPress={policy.open}
+        />
+      )}
     </MenuGroup>
   );
 }

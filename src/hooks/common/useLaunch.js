@@ -1,4 +1,5 @@
 import { focusManager, useQueryClient } from "@tanstack/react-query";
+import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -15,7 +16,7 @@ export default function useLaunch() {
   const loads = useSelector((state) => state.session.loads);
 
   useEffect(() => followChanges(client), [client]);
-  useEffect(() => void dispatch(launch()), [dispatch]);
+  useEffect(() => void dispatch(launch()).finally(hideSplash), [dispatch]);
 
   useEffect(() => {
     if (loads === 0) return undefined;

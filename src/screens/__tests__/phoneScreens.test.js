@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import App from "../../../App";
 import { turnSyncOn } from "../../../test/backups";
 import { addShift, addShop, allRows, newPhone, setNow } from "../../../test/phone";
+import { find, SLOW, tap, type } from "../../../test/screens";
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
 import { takeErrors } from "../../../test/unexpected";
@@ -10,16 +11,6 @@ import { payApi } from "../../api/payApi";
 
 // The phone's own files (its pickers, keyboard handling and cloud folder), which the browser skips.
 
-const SLOW = { timeout: 30_000 };
-const find = (text) => screen.findByText(text, {}, SLOW);
-async function tap(text) {
-  const target = await find(text);
-  await act(async () => fireEvent.press(target));
-}
-async function type(label, text) {
-  const field = await screen.findByLabelText(label, {}, SLOW);
-  await act(async () => fireEvent.changeText(field, text));
-}
 const backups = () => Object.keys(cloud.contents()).length;
 
 let shopId;

@@ -18,7 +18,7 @@ import Screen, { Body } from "../../components/common/Screen";
 import PrivacyMenu from "../../components/settings/PrivacyMenu";
 import { clockText } from "../../domain/calendar";
 import { LANGUAGE_CHOICES } from "../../domain/settings";
-import useContact from "../../hooks/settings/useContact";
+import useMakerLinks from "../../hooks/settings/useMakerLinks";
 import useErrorLog from "../../hooks/settings/useErrorLog";
 import useIsPro from "../../hooks/settings/useIsPro";
 import usePreferences from "../../hooks/settings/usePreferences";
@@ -34,7 +34,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
   const { withPro, offerUpgrade } = useUpgrade();
   const isPro = useIsPro();
   const sync = useSyncStatus();
-  const contact = useContact();
+  const { contact } = useMakerLinks();
   const recompute = useRecompute(shop.id);
   const errorLog = useErrorLog();
 
