@@ -6,7 +6,7 @@ export async function shareFile(name, content, type) {
   const file = new File(Paths.cache, name);
   file.write(content);
   // Loaded on first use, to keep its native module out of start-up.
-  const { default: Share } = await import("react-native-share");
+  const Share = require("react-native-share").default;
   const { success } = await Share.open({ url: file.uri, type, failOnCancel: false });
   return success;
 }

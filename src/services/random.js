@@ -1,1 +1,6 @@
-export { getRandomBytes as randomBytes, randomUUID as newId } from "expo-crypto";
+import { getRandomValues } from "expo-crypto";
+
+export { randomUUID as newId } from "expo-crypto";
+
+// `getRandomBytes` falls back to `Math.random` in a development build.
+export const randomBytes = (length) => getRandomValues(new Uint8Array(length));

@@ -10,6 +10,8 @@ export const cloud = {
     this.dispose();
     const path = mkdtempSync(join(tmpdir(), "pay-note-cloud-"));
     Object.assign(this, { path, reach: "cloud", listsNothing: false, spoil: (bytes) => bytes });
+    // A write goes ahead once this resolves.
+    this.beforeWrite = async () => {};
   },
   dispose() {
     if (this.path) rmSync(this.path, { recursive: true, force: true });
@@ -37,10 +39,11 @@ export const cloudFolder = {
   },
   async write(name, bytes) {
     step("cloud write");
+    await cloud.beforeWrite();
     writeFileSync(join(cloud.path, name), cloud.spoil(bytes), { flag: "wx" });
   },
   async remove(name) {
     step("cloud remove");
-    rmSync(join(cloud.path, name));
+    rmSync(join(cloud.path, name), { force: true });
   },
 };

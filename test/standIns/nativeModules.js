@@ -1,11 +1,28 @@
-import { randomBytes } from "node:crypto";
+import { randomFillSync } from "node:crypto";
+import { nodeCipher } from "../nodeCipher";
 import { device, step } from "./device";
 
 // In place of expo-crypto, expo-secure-store, AsyncStorage and services/cipher.
 
 export { randomUUID } from "node:crypto";
 export { nodeCipher as cipher } from "../nodeCipher";
-export const getRandomBytes = (length) => new Uint8Array(randomBytes(length));
+export const getRandomValues = (array) => randomFillSync(array);
+/** As in a development build. */
+export const getRandomBytes = (length) => Uint8Array.from({ length }, () => Math.random() * 256);
+
+export const AESEncryptionKey = { import: async (bytes) => bytes };
+export const AESSealedData = { fromCombined: (bytes) => ({ combined: async () => bytes }) };
+
+export const aesEncryptAsync = async (bytes, key, { additionalData }) =>
+  AESSealedData.fromCombined(await nodeCipher.seal(bytes, key, additionalData));
+
+/** As before Android 10, where the result has room for the tag as well. */
+export async function aesDecryptAsync(sealed, key, { additionalData }) {
+  const opened = await nodeCipher.unseal(await sealed.combined(), key, additionalData);
+  const buffer = new Uint8Array(opened.length + 16);
+  buffer.set(opened);
+  return buffer;
+}
 
 const storeOf = (name) => ({
   getItem: async (key) => device[name].get(key) ?? null,

@@ -1,8 +1,19 @@
 import { device, step } from "./device";
 
+const wrappers = new WeakMap();
+
+/**
+ * Android gives a second caller the same connection in a new wrapper, and closes it when the first
+ * wrapper is collected. This collects all but the latest.
+ */
+export function collectGarbage() {
+  if (wrappers.get(device.sqlite) > 1) device.sqlite.close();
+}
+
 /** Real SQLite (sql.js) behind the part of expo-sqlite's interface that the app uses. */
 export async function openDatabaseAsync() {
   const { sqlite } = device;
+  wrappers.set(sqlite, (wrappers.get(sqlite) ?? 0) + 1);
   return {
     async execAsync(source) {
       if (source !== "rollback") step(source);

@@ -1,114 +1,108 @@
-import { desc, notInArray } from "drizzle-orm";
-import { database } from "../../db/database";
+import { database, readRevision } from "../../db/database";
 import { safetyCopies } from "../../db/schema";
-import {
-  checkEnvelope,
-  checkSize,
-  formatOf,
-  opensWith,
-  unsealBackup,
-} from "../../domain/backup/envelope";
+import { lastOfEachWriter, shortfallsOf, summaryOf } from "../../domain/backup/choice";
+import { checkEnvelope, formatOf, opensWith, unsealBackup } from "../../domain/backup/envelope";
 import { stampOf, syncFilesAmong } from "../../domain/backup/fileNames";
 import { readPayload } from "../../domain/backup/payload";
-import { countsOf } from "../../domain/backup/records";
 import { codeOf, keyOf } from "../../domain/backup/recoveryCode";
-import { FORMAT } from "../../domain/backup/upgrades";
 import { Refusal, refusalOf } from "../../domain/errors";
 import { cipher } from "../../services/cipher";
-import { cloudFolder } from "../../services/cloud/folder";
+import { now } from "../../services/clock";
+import { reportError } from "../../services/errorLog";
 import { pickFile } from "../../services/files";
-import { readRecord } from "../records/save";
-import { replaceRecords, takeSnapshot } from "./snapshot";
-import { changeState, exclusively, readCode, readState, saveCode, startWriter } from "./syncState";
-
-const SAFETY_COPIES = 3;
+import { deleteRecord } from "../records/save";
+import { bytesOf, cloud, ranked } from "./cloud";
+import { codeApi } from "./codeApi";
+import { noteOffer } from "./offers";
+import { keepSafetyCopy, listSafetyCopies, openSafetyCopy } from "./safetyCopies";
+import { hasShop, readSummary, replaceRecords } from "./snapshot";
+import { changeState, havingSeen, leftThePhone, NO_WRITER, readState } from "./syncState";
 
 const failingAs = (code) => (error) => {
   throw refusalOf(error, code);
 };
 
-async function load(source) {
-  checkSize(source.size);
-  const bytes = await source.bytes();
+async function load(reading) {
+  const bytes = await reading.catch(failingAs("readFailed"));
   checkEnvelope(bytes);
   return bytes;
 }
 
-function contentsOf({ payload, format }) {
-  const { savedAt, records } = readPayload(payload, format);
-  return { savedAt, records, counts: countsOf(records) };
+/** Adds what the backup holds, and what the phone does (null before her first shop). */
+async function besideThePhone(contents) {
+  const summary = summaryOf(contents.records);
+  const phone = await database.read(async (db) => ((await hasShop(db)) ? readSummary(db) : null));
+  return { ...contents, summary, phone, shortfalls: phone ? shortfallsOf(summary, phone) : [] };
 }
 
-const selectCopies = (db, fields) =>
-  db.select(fields).from(safetyCopies).orderBy(desc(safetyCopies.id)).limit(SAFETY_COPIES);
-
-async function keepSafetyCopy(db) {
-  const snapshot = await takeSnapshot((work) => work(db));
-  if (!snapshot) return;
-  await db.insert(safetyCopies).values({ ...snapshot, format: FORMAT });
-  await db
-    .delete(safetyCopies)
-    .where(notInArray(safetyCopies.id, selectCopies(db, { id: safetyCopies.id })));
-}
-
-/** From here on the phone writes under the code that she has just shown she holds. */
-async function carryOnFrom({ code, savedAt, fromCloud }) {
-  await saveCode(code);
-  const { enabled, settledStamp } = await readState();
-  const stamp = stampOf(savedAt);
-  await changeState({
-    enabled: enabled || fromCloud,
-    settledStamp: stamp > settledStamp ? stamp : settledStamp,
-  });
+async function carryOnFrom({ code, savedAt, cloudName }) {
+  await codeApi.adopt(code);
+  const [file] = syncFilesAmong([cloudName]);
+  const canSync = Boolean(file) && (await codeApi.isSaved());
+  const [stamp, revision] = [stampOf(savedAt), await database.read(readRevision)];
+  await changeState((state) => ({
+    ...(file && havingSeen(state, file)),
+    ...leftThePhone(now(), revision),
+    enabled: state.enabled || canSync,
+    moved: false,
+    settledStamp: stamp > state.settledStamp ? stamp : state.settledStamp,
+    offer: null,
+    lookedOn: null,
+  }));
 }
 
 /** A restore is three steps: get a file, `unlock` it to see what it holds, then `apply` that. */
 export const restoreApi = {
-  /** The cloud folder's backups, newest first. Null if she closes the folder picker. */
+  /**
+   * Each writer's last backup, fullest first, then the earlier ones in the same order of writers.
+   * Null if she closes the folder picker.
+   */
   async listCloud() {
     // With sync off she is asked each time, so that picking the wrong folder is no dead end.
-    if (!(await readState()).enabled && !(await cloudFolder.connect())) return null;
-    if ((await cloudFolder.reach()) === "unavailable") throw new Refusal("cloudUnavailable");
-    return syncFilesAmong(await cloudFolder.list().catch(failingAs("readFailed")));
+    const isConnected = (await readState()).enabled && (await cloud.reach()) !== "unavailable";
+    if (!isConnected && !(await cloud.connect())) return null;
+    if ((await cloud.reach()) === "unavailable") throw new Refusal("cloudUnavailable");
+    const files = await cloud.list().catch(failingAs("readFailed"));
+    await noteOffer(files);
+    const latest = await ranked(lastOfEachWriter(files));
+    const earlier = latest.flatMap((last) =>
+      files.filter((file) => file.writer === last.writer && file !== last),
+    );
+    return { latest, earlier };
   },
 
-  async fromCloud(name) {
-    return {
-      fromCloud: true,
-      bytes: await cloudFolder.open(name).then(load).catch(failingAs("readFailed")),
-    };
-  },
+  fromCloud: async (name) => ({ cloudName: name, bytes: await load(cloud.read(name)) }),
 
   async fromFile() {
     const source = await pickFile();
-    return source && { fromCloud: false, bytes: await load(source).catch(failingAs("readFailed")) };
+    return source && { cloudName: "", bytes: await load(bytesOf(source)) };
   },
 
   /** With no typed code it tries this phone's own, and gives null if that isn't the one. */
-  async unlock({ bytes, fromCloud }, typedCode = null) {
-    const code = typedCode ?? (await readCode());
-    if (typedCode === null && (!code || !opensWith(bytes, keyOf(code)))) return null;
-    const key = keyOf(code);
-    const payload = await unsealBackup(bytes, key, cipher);
-    return { ...contentsOf({ payload, format: formatOf(bytes) }), code: codeOf(key), fromCloud };
+  async unlock({ bytes, cloudName }, typedCode = null) {
+    const ownCode = await codeApi.read();
+    if (typedCode === null && (!ownCode || !opensWith(bytes, keyOf(ownCode)))) return null;
+    const key = keyOf(typedCode ?? ownCode);
+    const contents = readPayload(await unsealBackup(bytes, key, cipher), formatOf(bytes));
+    if (!contents.savedAt) throw new Refusal("backupInvalid");
+    const code = codeOf(key);
+    const hasOtherCode = Boolean(ownCode) && ownCode !== code;
+    return besideThePhone({ ...contents, code, hasOtherCode, cloudName });
   },
 
-  safetyCopies: () =>
-    database.read((db) => selectCopies(db, { id: safetyCopies.id, savedAt: safetyCopies.savedAt })),
+  safetyCopies: listSafetyCopies,
+  openSafetyCopy: (id) => openSafetyCopy(id).then(besideThePhone),
+  eraseSafetyCopy: (id) => database.write((db) => deleteRecord(db, safetyCopies, id)),
 
-  openSafetyCopy: async (id) =>
-    contentsOf(await database.read((db) => readRecord(db, safetyCopies, id))),
-
-  apply: (contents) =>
-    exclusively(async () => {
-      await startWriter().catch(failingAs("restoreFailed"));
-      await database
-        .write(async (db) => {
-          await keepSafetyCopy(db);
-          await replaceRecords(db, contents.records);
-        })
-        .catch(failingAs("restoreFailed"));
-      // Her records are back. If this fails, sync stays as it was, and Settings shows how that is.
-      if (contents.code) await carryOnFrom(contents).catch(() => {});
-    }),
+  async apply(contents) {
+    await changeState(() => NO_WRITER).catch(failingAs("restoreFailed"));
+    await database
+      .write(async (db) => {
+        await keepSafetyCopy(db);
+        await replaceRecords(db, contents.records);
+      })
+      .catch(failingAs("restoreFailed"));
+    // Her records are back. If this fails, sync stays as it was, and Settings shows how that is.
+    if (contents.code) await carryOnFrom(contents).catch((error) => reportError(error, "restore"));
+  },
 };

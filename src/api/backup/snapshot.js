@@ -1,62 +1,87 @@
-import { gt, sql } from "drizzle-orm";
+import { eq, gt, max, sql } from "drizzle-orm";
 import { database, readRevision } from "../../db/database";
 import * as tables from "../../db/schema";
+import { COUNTED } from "../../domain/backup/choice";
 import { payloadWriter } from "../../domain/backup/payload";
 import { RECORDS } from "../../domain/backup/records";
 import { searchTextOf } from "../../domain/customers";
 import { Refusal } from "../../domain/errors";
 import { now } from "../../services/clock";
 import { refreshEveryLastVisit } from "../records/customers";
-import { readShopList } from "../records/shops";
 
-const PAGE_ROWS = 250;
+const PAGE_ROWS = 100;
+const INSERT_ROWS = 250;
 const ATTEMPTS = 5;
 const ROWID = sql`rowid`;
 
-/** Every record as a payload, or null with no shop. `read` runs each page's query. */
-export async function takeSnapshot(read) {
-  if ((await read(readShopList)).length === 0) return null;
-  const savedAt = now();
-  const writer = payloadWriter(savedAt);
+export const hasShop = async (db) => (await db.$count(tables.shops)) > 0;
 
-  for (const [name, schema] of Object.entries(RECORDS)) {
+/** What `summaryOf` gives for a backup, for the records on the phone. */
+export async function readSummary(db) {
+  const summary = {};
+  for (const name of COUNTED) {
     const table = tables[name];
-    const row = Object.fromEntries(Object.keys(schema.shape).map((key) => [key, table[key]]));
-    const pageAfter = (rowid) =>
-      read((db) =>
-        db
-          .select({ rowid: ROWID, row })
-          .from(table)
-          .where(gt(ROWID, rowid))
-          .orderBy(ROWID)
-          .limit(PAGE_ROWS),
-      );
+    summary[name] = await db.$count(table, table.deleted && eq(table.deleted, false));
+  }
+  const { shifts } = tables;
+  const last = db.select({ lastNight: max(shifts.businessDate) }).from(shifts);
+  return { ...summary, ...(await last.get()) };
+}
+
+function readPage(db, name, afterRowid) {
+  const table = tables[name];
+  const row = Object.fromEntries(Object.keys(RECORDS[name].shape).map((key) => [key, table[key]]));
+  return db
+    .select({ rowid: ROWID, row })
+    .from(table)
+    .where(gt(ROWID, afterRowid))
+    .orderBy(ROWID)
+    .limit(PAGE_ROWS);
+}
+
+/** `{ payload, summary }` of every record, or null with no shop. `read` runs each page's query. */
+export async function takeSnapshot(read, { savedAt, checkRow } = {}) {
+  if (!(await read(hasShop))) return null;
+  const writer = payloadWriter(savedAt);
+  for (const name of Object.keys(RECORDS)) {
+    const pageAfter = (rowid) => read((db) => readPage(db, name, rowid));
     for (
       let page = await pageAfter(0);
       page.length > 0;
       page = await pageAfter(page.at(-1).rowid)
     ) {
-      writer.add(
-        name,
-        page.map((each) => each.row),
-      );
+      const rows = page.map((each) => each.row);
+      for (const row of rows) checkRow?.(name, row);
+      writer.add(name, rows);
     }
   }
-  return { savedAt, payload: writer.finish() };
+  return { payload: writer.finish(), summary: await read(readSummary) };
+}
+
+/** Every write makes this check too. A file that failed it must never replace a good one. */
+function checkRestorable(name, row) {
+  const { error } = RECORDS[name].safeParse(row);
+  if (error) throw new Refusal("recordsInvalid", { cause: error });
 }
 
 /**
  * The same, with each page a job of its own so that her taps never wait behind a backup. A write
  * in between starts it again, which keeps the snapshot consistent.
  */
-export async function takeSnapshotBetweenTaps() {
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    const revision = await database.read(readRevision);
-    const snapshot = await takeSnapshot(database.read);
-    if ((await database.read(readRevision)) === revision)
-      return snapshot && { ...snapshot, revision };
+export async function takeSnapshotBetweenTaps(attempts = ATTEMPTS) {
+  const [savedAt, revision] = [now(), await database.read(readRevision)];
+  const readUnchanged = (work) =>
+    database.read(async (db) => {
+      if ((await readRevision(db)) !== revision) throw new Refusal("backupBusy");
+      return work(db);
+    });
+  try {
+    const snapshot = await takeSnapshot(readUnchanged, { savedAt, checkRow: checkRestorable });
+    return snapshot && { ...snapshot, savedAt, revision };
+  } catch (error) {
+    if (error.code !== "backupBusy" || attempts === 1) throw error;
+    return takeSnapshotBetweenTaps(attempts - 1);
   }
-  throw new Refusal("backupBusy");
 }
 
 export async function replaceRecords(db, records) {
@@ -64,8 +89,8 @@ export async function replaceRecords(db, records) {
 
   const customers = records.customers.map((each) => ({ ...each, searchText: searchTextOf(each) }));
   for (const [name, rows] of Object.entries({ ...records, customers })) {
-    for (let start = 0; start < rows.length; start += PAGE_ROWS) {
-      await db.insert(tables[name]).values(rows.slice(start, start + PAGE_ROWS));
+    for (let start = 0; start < rows.length; start += INSERT_ROWS) {
+      await db.insert(tables[name]).values(rows.slice(start, start + INSERT_ROWS));
     }
   }
   await refreshEveryLastVisit(db);

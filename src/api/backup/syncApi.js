@@ -1,137 +1,112 @@
+import { isNull, min } from "drizzle-orm";
 import { database, readRevision } from "../../db/database";
-import { sealBackup, unsealBackup } from "../../domain/backup/envelope";
-import {
-  namesToKeep,
-  savedFileName,
-  syncFileName,
-  syncFilesAmong,
-} from "../../domain/backup/fileNames";
-import { keyOf } from "../../domain/backup/recoveryCode";
+import { shifts, shops } from "../../db/schema";
+import { sealBackup } from "../../domain/backup/envelope";
+import { savedFileName } from "../../domain/backup/fileNames";
+import { minutesToWait, needsReminder } from "../../domain/backup/schedule";
 import { FORMAT } from "../../domain/backup/upgrades";
 import { Refusal, refusalOf } from "../../domain/errors";
 import { cipher } from "../../services/cipher";
+import { now } from "../../services/clock";
 import { cloudFolder } from "../../services/cloud/folder";
 import { shareFile } from "../../services/files";
+import { createQueue } from "../../services/queue";
+import { cloud } from "./cloud";
+import { requireKey } from "./codeApi";
+import { declineOffer, lookForOffer } from "./offers";
 import { takeSnapshotBetweenTaps } from "./snapshot";
-import {
-  changeState,
-  exclusively,
-  newCode,
-  readCode,
-  readState,
-  requireCode,
-  saveCode,
-  startWriter,
-} from "./syncState";
+import { changeState, leftThePhone, NO_WRITER, readState } from "./syncState";
+import { checkReadBack, writeBackup } from "./writeBackup";
 
+const oneAtATime = createQueue();
 const ignore = () => {};
 
-async function writeAndReadBack(fileName, payload, key) {
-  await cloudFolder.write(fileName, await sealBackup(payload, key, cipher));
+async function backUp() {
   try {
-    await unsealBackup(await (await cloudFolder.open(fileName)).bytes(), key, cipher);
-  } catch (cause) {
-    throw new Refusal("readBackFailed", { cause });
+    await writeBackup(await requireKey());
+  } catch (error) {
+    const refusal = refusalOf(error, "backupFailed");
+    const { code: failure, details: failureDetails } = refusal;
+    await changeState(() => ({ failure, failureDetails, triedAt: now() })).catch(ignore);
+    throw refusal;
   }
 }
 
-async function prune(writer, keep) {
-  for (const file of syncFilesAmong(await cloudFolder.list())) {
-    if (file.writer === writer && !keep.includes(file.name)) await cloudFolder.remove(file.name);
-  }
-}
-
-async function writeBackup(state, key) {
-  if ((await cloudFolder.reach()) === "unavailable") throw new Refusal("cloudUnavailable");
-  const snapshot = await takeSnapshotBetweenTaps();
-  if (!snapshot) return;
-  const { savedAt, payload, revision } = snapshot;
-
-  // Counted before the write, so that no name is ever used twice.
-  const [writer, sequence] = [state.writers.at(-1), state.sequence + 1];
-  await changeState({ sequence });
-  const fileName = syncFileName(savedAt, writer, sequence);
-  await writeAndReadBack(fileName, payload, key).catch(async (error) => {
-    await cloudFolder.remove(fileName).catch(ignore);
-    throw error;
-  });
-
-  const goodFiles = namesToKeep([...state.goodFiles, fileName]);
-  await changeState({
-    goodFiles,
-    last: { fileName, savedAt, revision, format: FORMAT },
-    failure: null,
-  });
-  // The backup is safe by now. What can't be removed today is removed after the next one.
-  await prune(writer, goodFiles).catch(ignore);
-}
-
-const backUp = (isDue) =>
-  exclusively(async () => {
-    const [state, code] = [await readState(), await readCode()];
-    if (!state.enabled || !code || !(await isDue(state))) return;
-    try {
-      await writeBackup(state, keyOf(code));
-    } catch (error) {
-      const refusal = refusalOf(error, "backupFailed");
-      await changeState({ failure: refusal.code }).catch(ignore);
-      throw refusal;
-    }
-  });
-
-/** The newest file from another phone that she hasn't restored or turned down. */
-async function findOffer({ writers, settledStamp }) {
-  const files = syncFilesAmong(await cloudFolder.list().catch(() => []));
-  return files.find((file) => !writers.includes(file.writer) && file.stamp > settledStamp) ?? null;
-}
+const readProgress = () =>
+  database.read(async (db) => ({
+    revision: await readRevision(db),
+    isClockedIn: (await db.$count(shifts, isNull(shifts.end))) > 0,
+    ...(await db
+      .select({ since: min(shops.createdAt) })
+      .from(shops)
+      .get()),
+  }));
 
 export const syncApi = {
+  /** It never lists the folder, and with sync off never touches it. */
   async status() {
-    const [state, code] = [await readState(), await readCode()];
-    // A phone set up from another's system backup has its settings but not its code.
-    const enabled = state.enabled && code !== null;
-    const reach = await cloudFolder.reach().catch(() => "unavailable");
-    const failure = reach === "unavailable" ? "cloudUnavailable" : state.failure;
+    const state = await readState();
+    const { enabled, moved, last, offer, failureDetails } = state;
+    const reach = enabled ? await cloud.reach() : null;
+    const failure = reach === "unavailable" ? "cloudUnavailable" : enabled ? state.failure : null;
+    const phoneOnly = reach !== "cloud" || failure !== null || last === null;
+    // iOS uploads the file when it chooses, and the library can't tell whether it has.
+    const stored = cloudFolder.kind === "iCloud" ? "handedToICloud" : "inCloud";
     return {
       location: cloudFolder.kind,
+      state: phoneOnly ? "phoneOnly" : stored,
       enabled,
-      last: state.last,
-      failure: enabled ? failure : null,
-      folderIsOnPhone: enabled && reach === "phone",
-      phoneOnly: !enabled || reach !== "cloud" || failure !== null || state.last === null,
-      offer: reach === "unavailable" ? null : await findOffer(state),
+      moved,
+      last,
+      offer,
+      failure,
+      failureDetails,
+      phoneOnly,
+      folderIsOnPhone: reach === "phone",
+      remind: phoneOnly && needsReminder(state, await readProgress(), now()),
     };
   },
 
-  readCode,
-  newCode,
-  /** Keeps a code from `newCode`, once she has saved it somewhere. */
-  keepCode: (code) => exclusively(async () => (await readCode()) ?? saveCode(code)),
-
   /** False if she closes the folder picker. */
   async turnOn() {
-    await requireCode();
-    if (!(await cloudFolder.connect())) return false;
-    await exclusively(() => startWriter({ enabled: true }));
+    await requireKey();
+    if (!(await cloud.connect())) return false;
+    await changeState(() => ({ ...NO_WRITER, enabled: true, moved: false }));
+    await lookForOffer({ asked: true }).catch(ignore);
     await syncApi.backUpNow();
     return true;
   },
-  turnOff: () => exclusively(() => changeState({ enabled: false })),
+  turnOff: () => changeState(() => ({ enabled: false, moved: false })),
 
-  backUpNow: () => backUp(() => true),
-  backUpIfChanged: () =>
-    backUp(
-      async ({ failure, last }) =>
-        failure || last?.revision !== (await database.read(readRevision)),
-    ),
+  backUpNow: () => oneAtATime(async () => void ((await readState()).enabled && (await backUp()))),
 
-  declineOffer: (offer) => exclusively(() => changeState({ settledStamp: offer.stamp })),
+  /** Backs up what is new. If her shift holds that back, resolves to the minutes left; else to 0. */
+  backUpIfDue: () =>
+    oneAtATime(async () => {
+      const state = await readState();
+      if (!state.enabled) return 0;
+      const { revision, isClockedIn } = await readProgress();
+      const { failure, last } = state;
+      if (!failure && last?.revision === revision && last.format === FORMAT) return 0;
+      const minutes = minutesToWait(state, isClockedIn, now());
+      if (minutes === 0) await backUp();
+      return minutes;
+    }),
 
+  lookForOffer,
+  declineOffer,
+  dismissReminder: () => changeState(() => ({ reminded: true })),
+
+  /** False if she closes the share sheet. */
   async saveFile() {
-    const key = keyOf(await requireCode());
+    const key = await requireKey();
     const snapshot = await takeSnapshotBetweenTaps();
     if (!snapshot) throw new Refusal("nothingToBackUp");
-    const file = await sealBackup(snapshot.payload, key, cipher);
-    return shareFile(savedFileName(snapshot.savedAt), file, "application/octet-stream");
+    const { savedAt, payload, revision } = snapshot;
+    const file = await sealBackup(payload, key, cipher);
+    await checkReadBack(() => file, payload, key);
+    if (!(await shareFile(savedFileName(savedAt), file, "application/octet-stream"))) return false;
+    await changeState(() => leftThePhone(savedAt, revision));
+    return true;
   },
 };

@@ -18,9 +18,9 @@ export default function SyncCard({ status, backup }) {
       {phoneOnly ? (
         <Notice icon={CloudOff} text={t("backup.phoneOnly")} />
       ) : (
-        <Notice icon={Cloud} tone="success" text={t("backup.inCloud")} />
+        <Notice icon={Cloud} tone="success" text={t(`backup.${status.state}`)} />
       )}
-      {failure && <Notice tone="danger" text={t(`errors.${failure}`)} />}
+      {failure && <Notice tone="danger" text={t(`errors.${failure}`, status.failureDetails)} />}
       {folderIsOnPhone && <Notice tone="danger" text={t("backup.folderIsOnPhone")} />}
       {last && (
         <FigureRow

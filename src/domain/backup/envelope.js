@@ -11,7 +11,13 @@ const MAGIC = utf8ToBytes("PAYNOTE\0");
 const AT = { format: 8, length: 10, keyId: 14, check: 18, body: 22 };
 const SEAL_BYTES = 12 + 16;
 
-const sameBytes = (a, b) => a.length === b.length && a.every((byte, index) => byte === b[index]);
+/** A plain loop, since a whole backup is compared and a callback for each byte is slow. */
+export function sameBytes(a, b) {
+  if (a.length !== b.length) return false;
+  for (let i = 0; i < a.length; i++) if (a[i] !== b[i]) return false;
+  return true;
+}
+
 const digest = (bytes) => sha256(bytes).subarray(0, 4);
 const keyIdOf = (key) => digest(concatBytes(MAGIC, key));
 

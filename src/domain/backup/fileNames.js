@@ -1,39 +1,47 @@
-import { compareText } from "../lists.js";
-
 const KEEP_LATEST = 5;
-const NAME = /^paynote-(\d{8}T\d{4}Z)-([0-9a-f]{8})-(\d+)\.paynote$/;
+// Today, and the seven days with a backup before it.
+const KEEP_DAYS = 8;
+// Format 1's names end at the sequence.
+const NAME = /^paynote-(\d{8}T\d{4}Z)-([0-9a-f]{8})-(\d+)(?:-(\d+)-(\d+))?\.paynote$/;
 
-/** A moment in UTC, so that stamps from any time zone sort in time. */
+/** A moment in UTC. A UTC day turns at 09:00 in Japan, so it holds a whole night. */
 export const stampOf = (moment) =>
   `${new Date(moment).toISOString().slice(0, 16).replace(/[-:]/g, "")}Z`;
 
 export const savedFileName = (savedAt) => `paynote-${stampOf(savedAt)}.paynote`;
 
-export const syncFileName = (savedAt, writer, sequence) =>
-  `paynote-${stampOf(savedAt)}-${writer}-${String(sequence).padStart(6, "0")}.paynote`;
+/** The counts let her compare backups without downloading or unlocking them. */
+export const syncFileName = ({ savedAt, summary: { shifts, visits } }, { writer, sequence }) =>
+  `paynote-${stampOf(savedAt)}-${writer}-${String(sequence).padStart(6, "0")}-${shifts}-${visits}.paynote`;
 
-/** The sync files among `names`, newest first. */
+/** The sync files among `names`. Each writer's come last written first, whatever its clock said. */
 export const syncFilesAmong = (names) =>
   names
     .map((name) => NAME.exec(name))
     .filter(Boolean)
-    .map(([name, stamp, writer, sequence]) => ({
+    .map(([name, stamp, writer, sequence, shifts, visits]) => ({
       name,
       stamp,
       writer,
       sequence: Number(sequence),
       savedAt: stamp.replace(/(....)(..)(..)T(..)/, "$1-$2-$3T$4:"),
+      counts: shifts ? { shifts: Number(shifts), visits: Number(visits) } : null,
     }))
-    .sort((a, b) => compareText(b.stamp, a.stamp) || b.sequence - a.sequence);
+    .sort((a, b) => b.sequence - a.sequence);
 
-/** Of one writer's good files: the last few, and the last of each month. */
+const lastOfEach = (files, stampLength) =>
+  files.filter(
+    ({ stamp }, index) =>
+      files.findIndex((file) => file.stamp.startsWith(stamp.slice(0, stampLength))) === index,
+  );
+
+/** Of one writer's good files: the last few, the last of each recent day and of each month. */
 export function namesToKeep(names) {
-  // By sequence, because a phone's clock can be put back.
-  const files = syncFilesAmong(names).sort((a, b) => b.sequence - a.sequence);
-  const months = new Set();
-  const isLastOfMonth = ({ stamp }) =>
-    !months.has(stamp.slice(0, 6)) && months.add(stamp.slice(0, 6));
-  return files
-    .filter((file, index) => isLastOfMonth(file) || index < KEEP_LATEST)
-    .map((f) => f.name);
+  const files = syncFilesAmong(names);
+  const kept = [
+    ...files.slice(0, KEEP_LATEST),
+    ...lastOfEach(files, "YYYYMMDD".length).slice(0, KEEP_DAYS),
+    ...lastOfEach(files, "YYYYMM".length),
+  ];
+  return names.filter((name) => kept.some((file) => file.name === name));
 }

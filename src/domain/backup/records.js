@@ -87,9 +87,3 @@ export function checkTogether(records) {
   expect(withTerms.size > 0 && withTerms.size === ids.shops.size, "a shop has no terms");
   expect(records.shifts.filter((shift) => !shift.end).length <= 1, "two shifts are open");
 }
-
-export const countsOf = ({ shifts, visits, customers }) => ({
-  shifts: shifts.length,
-  visits: visits.length,
-  customers: customers.filter((customer) => !customer.deleted).length,
-});

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
+import { codeApi } from "../../api/backup/codeApi";
 import { syncApi } from "../../api/backup/syncApi";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
@@ -11,23 +12,28 @@ export default function useBackup() {
   const dispatch = useDispatch();
   const { data: code, refetch: readCode } = useRecords({
     queryKey: ["recoveryCode"],
-    queryFn: syncApi.readCode,
+    queryFn: codeApi.read,
   });
   const [codeQuestion, setCodeQuestion] = useState(null);
   const [run, isBusy] = useSlowAction((work) => work().finally(() => dispatch(refreshSync())), {
     failure: "backupFailed",
   });
 
-  /** No backup is made under a code that she hasn't been shown and said she has saved. */
   async function hasSavedCode() {
-    if (await syncApi.readCode()) return true;
-    const fresh = syncApi.newCode();
-    const saved = await new Promise((answer) => setCodeQuestion({ code: fresh, answer }));
+    if (await codeApi.isSaved()) return true;
+    const shown = await codeApi.show();
+    const saved = await new Promise((answer) => setCodeQuestion({ code: shown, answer }));
     setCodeQuestion(null);
-    if (saved) await syncApi.keepCode(fresh).then(() => readCode());
+    if (saved) await codeApi.confirmSaved();
+    await readCode();
     return saved;
   }
   const withCode = (work) => () => run(async () => (await hasSavedCode()) && work());
+
+  async function backUpNow() {
+    await syncApi.backUpNow();
+    toast(t(`backup.${(await syncApi.status()).state}`));
+  }
 
   return {
     code,
@@ -36,7 +42,8 @@ export default function useBackup() {
     turnOn: withCode(syncApi.turnOn),
     saveFile: withCode(syncApi.saveFile),
     turnOff: () => run(syncApi.turnOff),
-    backUpNow: () => run(() => syncApi.backUpNow().then(() => toast(t("backup.done")))),
+    backUpNow: () => run(backUpNow),
     decline: (offer) => run(() => syncApi.declineOffer(offer)),
+    dismissReminder: () => run(syncApi.dismissReminder),
   };
 }

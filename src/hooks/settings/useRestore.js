@@ -1,44 +1,57 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 import { restoreApi } from "../../api/backup/restoreApi";
 import { refusalText } from "../../helpers/errorText";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
 import { loadSession } from "../../redux/slice/sessionSlice";
-import useRecords from "../common/useRecords";
+import { refreshSync } from "../../redux/slice/syncSlice";
 import useSlowAction from "../common/useSlowAction";
 
-/** `step` holds what is known so far: the `cloudFiles`, then a `file`, then its `contents`. */
-export default function useRestore(offeredFileName) {
+/**
+ * `step` holds what is known so far: the `cloudFiles`, then a `file`, then its `contents`. It starts
+ * with the cloud file `fileName`, or with a search of her cloud if `searchCloud` is set.
+ */
+export default function useRestore({ fileName, searchCloud: startsWithSearch } = {}) {
   const client = useQueryClient();
   const dispatch = useDispatch();
-  const safetyCopies =
-    useRecords({ queryKey: ["safetyCopies"], queryFn: restoreApi.safetyCopies }).data ?? [];
   const [step, setStep] = useState({});
   const [refusal, setRefusal] = useState(null);
+  const latestWork = useRef(null);
 
   const [advance, isBusy] = useSlowAction(
     async (work) => {
+      latestWork.current = work;
       setRefusal(null);
-      setStep((await work()) ?? step);
+      const next = await work();
+      // A slow cloud's answer must not replace what she has chosen since.
+      if (next && latestWork.current === work) setStep(next);
     },
     { failure: "readFailed", onRefusal: setRefusal },
   );
   const opened = async (file, code) =>
     file && { file, contents: await restoreApi.unlock(file, code) };
   const openCloudFile = (name) => advance(async () => opened(await restoreApi.fromCloud(name)));
+  const searchCloud = () =>
+    advance(async () => {
+      const cloudFiles = await restoreApi.listCloud();
+      dispatch(refreshSync());
+      return { cloudFiles };
+    });
 
-  const openOffer = useEffectEvent(() => offeredFileName && openCloudFile(offeredFileName));
-  useEffect(() => void openOffer(), []);
+  const start = useEffectEvent(() => {
+    if (fileName) openCloudFile(fileName);
+    else if (startsWithSearch) searchCloud();
+  });
+  useEffect(() => void start(), []);
 
   return {
     step,
-    safetyCopies,
     isBusy,
     codeError: refusal?.field === "code" ? refusalText(refusal) : null,
     problem: refusal && refusal.field !== "code" ? refusalText(refusal) : null,
-    searchCloud: () => advance(async () => ({ cloudFiles: await restoreApi.listCloud() })),
+    searchCloud,
     openCloudFile,
     pickFile: () => advance(async () => opened(await restoreApi.fromFile())),
     enterCode: (code) => advance(() => opened(step.file, code)),

@@ -4,10 +4,12 @@ export default {
     sync: "Cloud sync",
     phoneOnly: "Saved on this phone only",
     inCloud: "Backed up to your cloud",
+    handedToICloud: "Handed to iCloud",
     locations: {
-      iCloud: "Backs up to your iCloud Drive after you clock out and when you leave the app.",
+      iCloud:
+        "Hands a backup to iCloud Drive soon after each change, or hourly during a shift. Your iPhone uploads it when it can.",
       folder:
-        "Backs up after you clock out and when you leave the app. Choose an empty folder in your cloud drive.",
+        "Backs up soon after each change, or hourly during a shift, to a folder that you choose in your cloud drive. If your drive offers no folder, save a backup file.",
       none: "A browser can't sync by itself. Save a backup file and keep it somewhere safe.",
     },
     folderIsOnPhone:
@@ -17,7 +19,6 @@ export default {
     turnOff: "Turn off sync",
     changeFolder: "Choose another folder",
     now: "Back up now",
-    done: "Backed up.",
     saveFile: "Save backup file",
     saveFileHint: "All your records, in one locked file",
     code: "Recovery code",
@@ -26,6 +27,11 @@ export default {
     copyCode: "Copy the code",
     saveCodeFirst: "First, save your recovery code",
     codeSaved: "I have saved it",
+    movedBanner: "New phone: check for a newer backup",
+    moved:
+      "This phone was set up from another, so sync is off. Your cloud may hold newer records than these.",
+    reminder: "No backup has left this phone for 30 days or more.",
+    noThanks: "No thanks",
     offerBanner: "Another phone's backup was found",
     offer: "Your cloud has a backup from another phone, saved {{date}}. Records are never merged.",
     review: "See what it holds",
@@ -39,10 +45,18 @@ export default {
     fromFile: "Restore from file",
     fromFileHint: "A file ending in .paynote",
     inCloud: "In your cloud",
-    newest: "Newest",
+    suggested: "Suggested",
+    earlier: "Earlier backups",
+    holds: "Shifts {{shifts}} · Visits {{visits}}",
     noneYet:
       "None is listed yet. A new phone can take a few minutes to see its cloud, so look again shortly.",
+    noneInICloud:
+      "iCloud may not list another iPhone's backups here. Choose Restore from file, then open iCloud Drive and this app's folder (pay-note).",
     safetyCopies: "Before a restore",
+    erase: "Erase",
+    eraseCopy: "Erase the safety copy of {{date}}",
+    eraseQuestion: "Erase this safety copy?",
+    eraseWarning: "Any record that is only in this copy is lost for good.",
     putBack: "Put back this safety copy",
     codeHint: "The code you saved when you first backed up.",
     open: "Open backup",
@@ -52,7 +66,15 @@ export default {
       shifts: "Shifts",
       visits: "Visits",
       customers: "Customers",
+      entries: "Advances and other entries",
+      payslips: "Periods checked",
+      lastNight: "Last night worked",
     },
+    inBackup: "Backup",
+    onPhone: "This phone",
+    holdsLess: "This backup holds less than this phone: {{parts}}.",
+    keepsCode:
+      "This backup has another recovery code. This phone keeps its own for new backups, so keep both.",
     replaces:
       "This replaces the records on this phone. A safety copy of them is kept, which you can put back from here.",
     confirm: "Restore these records",
@@ -69,6 +91,11 @@ export default {
     backupDamaged: "This backup is damaged. Choose another.",
     backupNewer: "This backup was made by a newer version. Update the app, then restore.",
     backupTooLarge: "A backup can be at most {{limit}} MB, and this is larger.",
+    backupUnpacksTooLarge:
+      "A backup can hold at most {{limit}} MB of records, and this holds more.",
+    recordsInvalid:
+      "A record on this phone couldn't be backed up, so no backup was made. Earlier backups are safe. Please contact us from Settings.",
+    cloudSilent: "Your cloud didn't answer. Check your connection and try again.",
     backupInvalid:
       "Some records in this backup aren't valid, so none were restored. Choose another.",
     backupFailed:

@@ -4,10 +4,12 @@ export default {
     sync: "クラウド同期",
     phoneOnly: "このスマホにだけ保存されています",
     inCloud: "クラウドにバックアップ済み",
+    handedToICloud: "iCloudに渡しました",
     locations: {
-      iCloud: "退勤後とアプリを閉じたときに、iCloud Driveへ保存します。",
+      iCloud:
+        "変更のすぐあと（勤務中は1時間ごと）に、バックアップをiCloud Driveへ渡します。アップロードはiPhoneが順次行います。",
       folder:
-        "退勤後とアプリを閉じたときに保存します。クラウドドライブの空のフォルダを選んでください。",
+        "変更のすぐあと（勤務中は1時間ごと）に、選んだクラウドドライブのフォルダへ保存します。フォルダを選べないときは、バックアップファイルを保存してください。",
       none: "ブラウザでは自動で同期できません。バックアップファイルを保存して、安全な場所に置いてください。",
     },
     folderIsOnPhone:
@@ -17,7 +19,6 @@ export default {
     turnOff: "同期をオフにする",
     changeFolder: "フォルダを変える",
     now: "今すぐバックアップ",
-    done: "バックアップしました。",
     saveFile: "バックアップファイルを保存",
     saveFileHint: "すべての記録を、暗号化した1つのファイルに",
     code: "復元コード",
@@ -26,6 +27,11 @@ export default {
     copyCode: "コードをコピー",
     saveCodeFirst: "まず復元コードを控えてください",
     codeSaved: "控えました",
+    movedBanner: "機種変更後のバックアップを確認",
+    moved:
+      "別のスマホから引き継いだため、同期はオフです。クラウドに、これより新しい記録があるかもしれません。",
+    reminder: "30日以上、スマホの外にバックアップがありません。",
+    noThanks: "保存しない",
     offerBanner: "別のスマホのバックアップがあります",
     offer:
       "別のスマホのバックアップ（{{date}}）がクラウドにあります。記録を合わせることはできません。",
@@ -40,10 +46,18 @@ export default {
     fromFile: "ファイルから復元",
     fromFileHint: "「.paynote」で終わるファイル",
     inCloud: "クラウドのバックアップ",
-    newest: "最新",
+    suggested: "おすすめ",
+    earlier: "それより前のバックアップ",
+    holds: "勤務{{shifts}}件・来店{{visits}}件",
     noneYet:
       "まだ見つかりません。新しいスマホでは表示まで数分かかることがあります。少し待って、もう一度探してください。",
+    noneInICloud:
+      "別のiPhoneのバックアップは、ここに出ないことがあります。「ファイルから復元」で、iCloud Driveのこのアプリのフォルダ（pay-note）を開いてください。",
     safetyCopies: "復元する前の記録",
+    erase: "消去",
+    eraseCopy: "{{date}}の控えを消去",
+    eraseQuestion: "この控えを消去しますか？",
+    eraseWarning: "この控えにしかない記録は、元に戻せなくなります。",
     putBack: "この時点の記録に戻す",
     codeHint: "最初のバックアップのときに控えたコードです。",
     open: "バックアップを開く",
@@ -53,7 +67,15 @@ export default {
       shifts: "勤務",
       visits: "来店",
       customers: "お客様",
+      entries: "日払いなど",
+      payslips: "確認した期間",
+      lastNight: "最後の勤務日",
     },
+    inBackup: "バックアップ",
+    onPhone: "このスマホ",
+    holdsLess: "このバックアップは、このスマホより記録が少ないか古いものです（{{parts}}）。",
+    keepsCode:
+      "このバックアップは別の復元コードのものです。これからのバックアップはこのスマホのコードのままなので、両方を控えておいてください。",
     replaces:
       "このスマホの記録と入れ替えます。今の記録は控えを残すので、この画面から元に戻せます。",
     confirm: "この記録を復元する",
@@ -72,6 +94,10 @@ export default {
     backupNewer:
       "新しいバージョンで作られたバックアップです。アプリを更新してから復元してください。",
     backupTooLarge: "バックアップの上限（{{limit}}MB）を超えています。",
+    backupUnpacksTooLarge: "バックアップに入る記録の上限（{{limit}}MB）を超えています。",
+    recordsInvalid:
+      "バックアップできない記録があるため、作成しませんでした。以前のバックアップは無事です。設定からお問い合わせください。",
+    cloudSilent: "クラウドから応答がありません。通信を確認してお試しください。",
     backupInvalid:
       "正しくない記録が含まれているため、復元しませんでした。別のものを選んでください。",
     backupFailed:

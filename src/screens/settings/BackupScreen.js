@@ -5,16 +5,16 @@ import Card from "../../components/common/Card";
 import { MenuGroup, MenuItem } from "../../components/common/Menu";
 import Notice from "../../components/common/Notice";
 import Screen, { Body } from "../../components/common/Screen";
-import Sheet from "../../components/common/Sheet";
+import CodeSheet from "../../components/settings/CodeSheet";
 import RecoveryCode from "../../components/settings/RecoveryCode";
 import SyncCard from "../../components/settings/SyncCard";
 import { formatSavedAt } from "../../helpers/format";
 import useBackup from "../../hooks/settings/useBackup";
-import useSyncStatus from "../../hooks/settings/useSyncStatus";
+import useFreshSyncStatus from "../../hooks/settings/useFreshSyncStatus";
 
 export default function BackupScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
-  const status = useSyncStatus();
+  const status = useFreshSyncStatus();
   const backup = useBackup();
   const { code, codeQuestion } = backup;
   const offer = status?.offer;
@@ -33,6 +33,15 @@ export default function BackupScreen({ navigation: { navigate } }) {
               label={t("backup.decline")}
               onPress={() => backup.decline(offer)}
             />
+          </Notice>
+        )}
+        {status?.moved && !offer && (
+          <Notice icon={Cloud} text={t("backup.moved")}>
+            <Button
+              label={t("restore.fromCloud")}
+              onPress={() => navigate("Restore", { searchCloud: true })}
+            />
+            <Button kind="outlined" label={t("backup.decline")} onPress={backup.turnOff} />
           </Notice>
         )}
         {status && <SyncCard status={status} backup={backup} />}
@@ -56,12 +65,7 @@ export default function BackupScreen({ navigation: { navigate } }) {
           </Card>
         ) : null}
       </Body>
-      {codeQuestion && (
-        <Sheet title={t("backup.saveCodeFirst")} onClose={() => codeQuestion.answer(false)}>
-          <RecoveryCode code={codeQuestion.code} />
-          <Button label={t("backup.codeSaved")} onPress={() => codeQuestion.answer(true)} />
-        </Sheet>
-      )}
+      {codeQuestion && <CodeSheet {...codeQuestion} />}
     </Screen>
   );
 }

@@ -1,22 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
-import FigureRow from "../../components/common/FigureRow";
 import Notice from "../../components/common/Notice";
 import Screen, { Body } from "../../components/common/Screen";
 import TextField from "../../components/common/TextField";
+import BackupContents from "../../components/settings/BackupContents";
 import RestoreSources from "../../components/settings/RestoreSources";
-import { formatNumber, formatSavedAt } from "../../helpers/format";
 import useRestore from "../../hooks/settings/useRestore";
-import useShops from "../../hooks/shop/useShops";
 
 export default function RestoreScreen({ route }) {
   const { t } = useTranslation();
-  const restore = useRestore(route.params?.fileName);
+  const restore = useRestore(route.params);
   const [code, setCode] = useState("");
-  const hasRecords = useShops().shops.length > 0;
   const { step, problem, isBusy } = restore;
   const { file, contents } = step;
 
@@ -53,20 +49,7 @@ export default function RestoreScreen({ route }) {
             />
           </Card>
         )}
-        {contents && (
-          <Card title={t("restore.savedAt", { date: formatSavedAt(contents.savedAt) })}>
-            <View>
-              {Object.entries(contents.counts).map(([name, count]) => (
-                <FigureRow
-                  key={name}
-                  title={t(`restore.counts.${name}`)}
-                  figure={formatNumber(count)}
-                />
-              ))}
-            </View>
-            {hasRecords && <Notice text={t("restore.replaces")} />}
-          </Card>
-        )}
+        {contents && <BackupContents contents={contents} />}
         {isBusy && <Notice text={t("restore.working")} />}
       </Body>
     </Screen>

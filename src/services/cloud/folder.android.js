@@ -1,31 +1,71 @@
-import { Directory, File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { deviceStore } from "../deviceStore";
 
 const ON_THE_PHONE = /^content:\/\/com\.android\.(externalstorage|providers\.\w+)\.documents\//;
+const OWN_FOLDER = "PayNote";
+const isBackup = ([name]) => name.endsWith(".paynote");
 
-const folder = async () => new Directory(await deviceStore.get("folderUri"));
+// The store holds `folderUri`, the folder that she picked; `folderHome`, where backups go, with
+// any that lie outside it; and `folderFiles`, the URIs of the files written or listed.
+const knownFiles = async () => (await deviceStore.get("folderFiles")) ?? {};
 
-// A cloud drive's URIs are opaque and `File.name` is only the URI's last part, so the URI of each
-// file written here is remembered. Only those files can be removed.
-const written = async () => (await deviceStore.get("folderFiles")) ?? {};
-
-// `info()` has the names and `list()` the URIs, from the same listing of the provider.
-async function findListed(name) {
-  const directory = await folder();
-  const [names, files] = [directory.info().files, directory.list()];
-  if (names.length !== files.length || !names.includes(name)) {
-    throw new Error(`${name} is not in the folder as listed`);
-  }
-  return files[names.indexOf(name)];
+/**
+ * `[name, entry]` pairs. A cloud drive's URIs are opaque, so the names come from `info()`, which
+ * holds the screen while it adds up everything beneath the folder. It is for the app's own folder,
+ * and for the picked one only until that is found.
+ */
+function entriesOf(uri) {
+  const directory = new Directory(uri);
+  const entries = directory.list();
+  // The phone's own storage has the path in each URI.
+  const names = uri.startsWith("content://com.android.externalstorage.")
+    ? entries.map((entry) => entry.name.split(":").at(-1))
+    : directory.info().files;
+  if (names.length !== entries.length) throw new Error("The folder changed while it was listed");
+  return names.map((name, index) => [name, entries[index]]);
 }
 
-/** A folder that she picks once. docs/backup.md describes the interface. */
+const backupsAmong = (entries) =>
+  Object.fromEntries(entries.filter(isBackup).map(([name, file]) => [name, file.uri]));
+
+/** `{ uri, outside }`. `uri` is null if the app's folder isn't there yet and `create` is false. */
+async function findHome({ create }) {
+  const saved = await deviceStore.get("folderHome");
+  if (saved && new Directory(saved.uri).exists) return saved;
+
+  const picked = await deviceStore.get("folderUri");
+  const entries = entriesOf(picked);
+  const own = entries.find(([name, entry]) => name === OWN_FOLDER && entry instanceof Directory);
+  // She picked the app's folder itself, or the empty one that version 0.1.1 asked for.
+  const home =
+    entries.length > 0 && entries.every(isBackup)
+      ? { uri: picked, outside: {} }
+      : { uri: own?.[1].uri ?? null, outside: backupsAmong(entries) };
+  if (!home.uri && create) home.uri = new Directory(picked).createDirectory(OWN_FOLDER).uri;
+  if (home.uri) await deviceStore.set("folderHome", home);
+  return home;
+}
+
+async function listFiles() {
+  const { uri, outside } = await findHome({ create: false });
+  const listed = {
+    ...Object.fromEntries(Object.entries(outside).filter(([, file]) => new File(file).exists)),
+    ...(uri && backupsAmong(entriesOf(uri))),
+  };
+  // A file that was just written may be listed late.
+  await deviceStore.set("folderFiles", { ...(await knownFiles()), ...listed });
+  return listed;
+}
+
+/** The app's own folder, inside one that she picks once. docs/backup.md describes the interface. */
 export const cloudFolder = {
   kind: "folder",
 
   async connect() {
     try {
-      await deviceStore.set("folderUri", (await Directory.pickDirectoryAsync()).uri);
+      const { uri } = await Directory.pickDirectoryAsync();
+      for (const key of ["folderHome", "folderFiles"]) await deviceStore.set(key, null);
+      await deviceStore.set("folderUri", uri);
       return true;
     } catch (error) {
       if (error.code === "ERR_PICKER_CANCELLED") return false;
@@ -39,22 +79,30 @@ export const cloudFolder = {
     return ON_THE_PHONE.test(uri) ? "phone" : "cloud";
   },
 
-  list: async () => (await folder()).info().files,
+  list: async () => Object.keys(await listFiles()),
 
   async open(name) {
-    const uri = (await written())[name];
-    return uri ? new File(uri) : findListed(name);
+    const uri = (await knownFiles())[name] ?? (await listFiles())[name];
+    if (!uri) throw new Error(`${name} is not in the folder`);
+    return new File(uri);
   },
 
+  // `write` would hold the screen until the drive answered. `move` copies on another thread.
   async write(name, bytes) {
-    const file = (await folder()).createFile(name, "application/octet-stream");
-    await deviceStore.set("folderFiles", { ...(await written()), [name]: file.uri });
+    const { uri } = await findHome({ create: true });
+    const file = new File(Paths.cache, name);
     file.write(bytes);
+    await file.move(new Directory(uri)).catch((error) => {
+      file.delete();
+      throw error;
+    });
+    await deviceStore.set("folderFiles", { ...(await knownFiles()), [name]: file.uri });
   },
 
   async remove(name) {
-    const { [name]: uri, ...others } = await written();
-    if (uri) new File(uri).delete();
+    const uri = (await knownFiles())[name] ?? (await listFiles())[name];
+    if (uri && new File(uri).exists) new File(uri).delete();
+    const { [name]: _, ...others } = await knownFiles();
     await deviceStore.set("folderFiles", others);
   },
 };

@@ -51,11 +51,16 @@ export const cloudFolder = {
     return { size, bytes };
   },
 
+  // Only a copy into the phone's iCloud folder. iOS uploads it later, and the library can't tell.
   write: (name, bytes) =>
     throughCache(name, (file, path) => {
       file.write(bytes);
       return CloudStorage.uploadFile(name, path, { mimeType: "application/octet-stream" }, SCOPE);
     }),
 
-  remove: (name) => CloudStorage.unlink(name, SCOPE),
+  async remove(name) {
+    for (const path of [name, `.${name}.icloud`]) {
+      if (await CloudStorage.exists(path, SCOPE)) await CloudStorage.unlink(path, SCOPE);
+    }
+  },
 };
