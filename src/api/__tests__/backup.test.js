@@ -14,6 +14,7 @@ import {
 } from "../../../test/phone";
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
+import { takeErrors } from "../../../test/unexpected";
 import * as tables from "../../db/schema";
 import { RECORDS } from "../../domain/backup/records";
 import { FORMAT } from "../../domain/backup/upgrades";
@@ -76,7 +77,13 @@ test("every table and column is in the backup, or is known to be left out", () =
       ? Object.keys(getTableColumns(table)).filter((key) => !(key in RECORDS[name].shape))
       : name,
   );
-  expect(leftOut.sort()).toEqual(["lastVisitOn", "revision", "safetyCopies", "searchText"]);
+  expect(leftOut.sort()).toEqual([
+    "lastVisitOn",
+    "ledgerRows",
+    "revision",
+    "safetyCopies",
+    "searchText",
+  ]);
 });
 
 test("no name or memo is in the file's bytes", async () => {
@@ -147,6 +154,7 @@ describe("a file that can't be restored says why and changes nothing", () => {
 
   test("a failure at each step: restoreFailed", async () => {
     const [file, before] = [await good(), allRows()];
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
     let failing = 0;
     let error;
     do {
@@ -158,6 +166,8 @@ describe("a file that can't be restored says why and changes nothing", () => {
       expect([undefined, "restoreFailed"]).toContain(error?.code);
     } while (error);
     expect(failing).toBeGreaterThan(30);
+    // The last failure came after the records were back.
+    expect(takeErrors()).toHaveLength(1);
     expect(allRows().shifts).toHaveLength(30);
   });
 });
