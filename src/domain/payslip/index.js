@@ -1,1 +1,3 @@
+export { comparePayslip, findingsOf } from "./compare.js";
 export { readPayslip } from "./read.js";
+export { figuresOf } from "./rows.js";

@@ -4,6 +4,7 @@ import { groupBy, sumOf } from "../lists.js";
 import { stretchesOf } from "./text/labels.js";
 import { readingsOf } from "./text/pairing.js";
 import { linesOf } from "./text/tokens.js";
+import { FEE_ENDING } from "./text/usualNames.js";
 import { vocabularyOf } from "./text/vocabulary.js";
 
 // A payslip may say these twice. Two advances or fees of one amount are two payments.
@@ -35,17 +36,21 @@ function agreedValue(key, claims) {
   if (SAID_ONCE.test(key) && claims.every(({ value }) => value === claims[0].value)) {
     return claims[0].value;
   }
+  // She has said that these labels all belong on one line.
+  if (!SAID_ONCE.test(key) && claims.some(({ label }) => label.meaning.isTied)) {
+    if (!claims.some(({ label }) => label.meaning.isTotal)) return sumOf(claims, (it) => it.value);
+  }
   const total = claims.find(({ label }) => label.meaning.isTotal);
   return total && sumOf(claims, ({ value }) => value) === 2 * total.value ? total.value : null;
 }
 
 /**
- * `readPayslip`, for the app: `ties` are further `{ label, key }` to know, and each of `others`
- * also says whether the payslip shows it with a minus.
+ * `readPayslip`, for the app. `known` has further `lines` of hers and the `ties` that she has made,
+ * each as `{ label, key }`. Each of `others` also says whether it is plainly a fee.
  */
-export function readPayslipWith(text, terms, ties) {
+export function readPayslipWith(text, terms, known) {
   if (text.length > MAX_TEXT_LENGTH) throw new Refusal("payslipTooLong");
-  const vocabulary = vocabularyOf(terms, ties);
+  const vocabulary = vocabularyOf(terms, known);
   const lines = linesOf(text, vocabulary.ownNames).map((line) => stretchesOf(line, vocabulary));
   const readings = readingsOf(lines, vocabulary, terms?.time?.paidBy).filter(
     ({ label }) => !label.isNotMoney && !label.meaning?.isSubtotal,
@@ -78,7 +83,8 @@ export function readPayslipWith(text, terms, ties) {
     .map(({ label, amount }) => ({
       label: label.text,
       yen: amount.value,
-      hasMinus: amount.sign === "minus" || amount.sign === "dash",
+      isFee:
+        !label.meaning && (/^(?:minus|dash)$/.test(amount.sign) || FEE_ENDING.test(label.spelling)),
     }));
   return { figures, others };
 }
@@ -88,6 +94,6 @@ export function readPayslipWith(text, terms, ties) {
  * of hers, or that could be read in two ways.
  */
 export function readPayslip(text, terms) {
-  const { figures, others } = readPayslipWith(text, terms, []);
+  const { figures, others } = readPayslipWith(text, terms, {});
   return { figures, others: others.map(({ label, yen }) => ({ label, yen })) };
 }

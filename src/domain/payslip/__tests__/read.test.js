@@ -138,7 +138,7 @@ test("a tied label means her line, whatever else it could be", () => {
     { label: "指名ﾊﾞｯｸ", key: "back:main" },
     { label: "雑 費", key: "withheld" },
   ];
-  expect(readPayslipWith("指名バック 5本 10,000\n雑費 900", terms, ties).figures).toEqual({
+  expect(readPayslipWith("指名バック 5本 10,000\n雑費 900", terms, { ties }).figures).toEqual({
     ...main(5, 10_000),
     withheld: 900,
   });

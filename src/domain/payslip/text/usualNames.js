@@ -56,3 +56,6 @@ export const NOT_MONEY =
 /** How the name of an amount usually ends. */
 export const MONEY_ENDING =
   /(?:[代費金料税額賞給掛]|手当|バック|ボーナス|積立|保険|ペナルティー?)$/;
+
+/** How the name of something that is taken off ends, and that of pay never does. */
+export const FEE_ENDING = /(?:[^通車]代|[^通]費|罰金|積立金?|ペナルティー?)$/;

@@ -43,11 +43,12 @@ function patternOf(labels) {
  * What labels mean under her `terms`. A label that she has tied to a line means that line, whatever
  * else it could be; after that her own names and the figures', and last the usual names of her items.
  */
-export function vocabularyOf(terms, ties) {
+export function vocabularyOf(terms, { lines = [], ties = [] }) {
   const [tied, exact, usual] = [new Map(), new Map(), new Map()];
   const add = (to, name, key) => name && to.set(name, (to.get(name) ?? new Set()).add(key));
 
   for (const { label, key } of ties) add(tied, spellingOf(label), key);
+  for (const { label, key } of lines) add(exact, spellingOf(label), key);
   for (const [key, names] of Object.entries(FIGURE_NAMES)) {
     for (const name of names) add(exact, name, key);
   }
@@ -67,7 +68,10 @@ export function vocabularyOf(terms, ties) {
 
   function lookUp(name) {
     const keys = tied.get(name) ?? exact.get(name) ?? usual.get(name);
-    if (keys) return keys.size === 1 ? { key: [...keys][0] } : { isAmbiguous: true };
+    if (keys)
+      return keys.size === 1
+        ? { key: [...keys][0], isTied: tied.has(name) }
+        : { isAmbiguous: true };
     return SUBTOTAL.test(name) ? { isSubtotal: true } : null;
   }
 
@@ -84,7 +88,9 @@ export function vocabularyOf(terms, ties) {
     qualified(name, /^合計/, "isTotal", /./);
 
   return {
-    ownNames: patternOf([...lists.flatMap((list) => list[1]), ...ties].map((it) => it.label ?? "")),
+    ownNames: patternOf(
+      [...lists.flatMap((list) => list[1]), ...lines, ...ties].map((it) => it.label ?? ""),
+    ),
 
     /** `{ key }`, `{ isSubtotal }`, `{ isAmbiguous }`, or null for a label that it doesn't know. */
     meaningOf(spelling) {

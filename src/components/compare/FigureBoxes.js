@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { layout } from "../../assets/theme";
+import { boxWords, rowTitle } from "../../helpers/comparisonWords";
+import Fold from "../common/Fold";
+import { FormText } from "../common/FormFields";
+import Panel from "../common/Panel";
+import Txt from "../common/Txt";
+
+// A minus needs the same keys as "39:15".
+const INPUT_KINDS = {
+  yen: "yen",
+  signedYen: "hours",
+  minutes: "hours",
+  days: "count",
+  count: "count",
+};
+
+function Box({ field, unit, label, hideLabel, name, mine, note, tone }) {
+  return (
+    <View style={[layout.half, layout.tight]}>
+      <FormText
+        name={field}
+        kind={INPUT_KINDS[unit]}
+        label={label}
+        hideLabel={hideLabel}
+        aria-label={name}
+        hint={mine}
+      />
+      {note && (
+        <Txt variant="label" tone={tone}>
+          {note}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+function Boxes({ row, fieldOf }) {
+  const boxes = boxWords(row);
+  return (
+    <View style={layout.tight}>
+      <Txt variant="strong">{rowTitle(row)}</Txt>
+      <View style={layout.wrap}>
+        {boxes.map(({ key, ...words }) => (
+          <Box key={key} field={fieldOf(key)} hideLabel={boxes.length === 1} {...words} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const isTyped = (row) => [row, ...row.quantities].some(({ theirs }) => theirs !== null);
+
+/** One row of her statement, with a box for each of the payslip's figures. */
+export default function FigureBoxes({ row, fieldOf, children }) {
+  const { t } = useTranslation();
+  // A row that only a paste brought up stays while she clears its box.
+  const [isShown, setShown] = useState(row.isUsed);
+  if (!isShown && isTyped(row)) setShown(true);
+  if (!isShown) return null;
+
+  const { parts } = row;
+  return (
+    <Panel label={rowTitle(row)}>
+      <Boxes row={row} fieldOf={fieldOf} />
+      {parts.length > 0 && (
+        <Fold
+          label={t("compare.parts", { count: parts.length })}
+          fields={parts
+            .flatMap((part) => [part, ...part.quantities])
+            .map(({ key }) => fieldOf(key))}
+          startsOpen={row.key === "timePay" || parts.some(isTyped)}
+        >
+          {parts.map((part) => (
+            <Boxes key={part.key} row={part} fieldOf={fieldOf} />
+          ))}
+        </Fold>
+      )}
+      {children}
+    </Panel>
+  );
+}

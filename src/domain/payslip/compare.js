@@ -1,0 +1,132 @@
+import { sumOf } from "../lists.js";
+import { repricer } from "../pay/index.js";
+import { boxesOf, figuresOf, rowsOf, withParts } from "./rows.js";
+import { theirPayOf } from "./theirPay.js";
+
+function amountIn(pay, { key, mine, isTotal }, typed) {
+  if (isTotal) return pay[key];
+  return pay.lines.find((line) => line.key === key)?.amount ?? typed[key] ?? mine;
+}
+
+/** Units at several prices, or at a percentage, can only be priced at their average. */
+const hasUnevenUnits = ({ prices }) =>
+  prices.filter(({ count }) => count > 0).length > 1 ||
+  prices.some(({ count, rateBp }) => rateBp > 0 && count > 1);
+
+/**
+ * A row with the payslip's side. What its yen moves by is its own `difference` if she typed
+ * something on it that differs, and otherwise a `knockOn` from other rows. Tax and percentages of
+ * pay can be both: only what the payslip's own pay doesn't account for is their difference.
+ */
+function compareRow(row, context) {
+  const { typed, their, unexplained, grossGap } = context;
+  const parts = row.parts.map((part) => compareRow(part, context));
+  const quantities = row.quantities.map((each) => ({ ...each, theirs: typed[each.key] ?? null }));
+  const moved = quantities.filter(({ mine, theirs }) => theirs !== null && theirs !== mine);
+  const theirs = row.mine === null ? null : (typed[row.key] ?? null);
+  const priced = row.mine === null ? null : amountIn(their.pay, row, typed);
+  const change = row.mine === null ? 0 : priced - row.mine - sumOf(parts, (it) => it.difference);
+
+  let difference = theirs !== null || moved.length > 0 ? change : 0;
+  if (row.isShareOfPay && difference !== 0) {
+    // The shop's gross may hold an error that she hasn't found yet, which is no fault of its tax.
+    const gaps = [...new Set([0, grossGap, unexplained ?? 0])];
+    const fair = gaps.map((gap) => amountIn(their.without(row.key, gap), row, typed));
+    difference = fair.includes(theirs) ? 0 : theirs - fair[grossGap === 0 ? 0 : 1];
+  }
+
+  const isUncertain =
+    row.line?.kind === "back"
+      ? moved[0]?.theirs > 0 && hasUnevenUnits(row.line) && unexplained !== 0
+      : row.key === "timePay" && their.isTimeUncertain;
+  return {
+    ...row,
+    parts,
+    quantities,
+    theirs,
+    priced,
+    difference,
+    knockOn: change - difference,
+    differs: difference !== 0 || moved.length > 0,
+    isEstimate: theirs === null && isUncertain,
+  };
+}
+
+/** The amount that the lines must lead to, and how far it is from the payslip's bottom line. */
+function targetOf({ paid, received, carriedOn }, bottomLine = null) {
+  // A shop hands over no negative amount, so there the payslip's own figure is the one to check.
+  const usesBottomLine = paid === null || (paid === 0 && (bottomLine < 0 || carriedOn > 0));
+  if (usesBottomLine) return { compared: bottomLine, paidGap: 0 };
+  const agrees = bottomLine === null || bottomLine === received;
+  return { compared: paid, paidGap: agrees ? 0 : paid - bottomLine };
+}
+
+/** Counts a view's period once, for comparing many payslips with it while she types. */
+export function comparer(view) {
+  const { input, statement } = view;
+  const rows = rowsOf(view);
+  const keys = boxesOf(rows).map(({ key }) => key);
+  const hers = { statement, reprice: repricer(input) };
+
+  return (payslip, account) => {
+    const figures = figuresOf(payslip);
+    // A figure for a line that has since gone from her statement is left aside.
+    const typed = Object.fromEntries(
+      keys.filter((key) => key in figures).map((key) => [key, figures[key]]),
+    );
+    const { compared, paidGap } = targetOf(account, typed.paid);
+    const leftOver = ({ due }) =>
+      compared === null ? null : compared - paidGap - (due - (typed.carried ?? account.carried));
+
+    const their = theirPayOf(hers, typed, payslip.extraLines, (pay) => leftOver(pay) === 0);
+    const grossGap = (typed.gross ?? their.pay.gross) - their.pay.gross;
+    const unexplained = leftOver(their.pay);
+    const context = { typed, their, unexplained, grossGap };
+    const earnings = rows.earnings.map((row) => compareRow(row, context));
+    const deductions = rows.deductions.map((row) => compareRow(row, context));
+    const all = [...earnings, ...deductions];
+    const checked = (row, priced) => ({ ...row, theirs: typed[row.key] ?? null, priced });
+    const statutoryTax = () => their.without("withheld", grossGap).statutoryTax;
+
+    return {
+      isTyped: Object.keys(typed).length + payslip.extraLines.length > 0,
+      earnings,
+      deductions,
+      gross: { ...checked(rows.gross, their.pay.gross), gap: grossGap },
+      bottomLine: checked(rows.bottomLine, their.pay.due - (typed.carried ?? account.carried)),
+
+      // These five add up to `difference`: each row's by its sign, and each extra line's by its kind.
+      differing: withParts(all).filter((row) => row.differs),
+      extraLines: payslip.extraLines,
+      knockOn: sumOf(all, (row) => row.sign * row.knockOn),
+      paidGap,
+      unexplained,
+
+      difference: compared === null ? null : compared - rows.bottomLine.mine,
+      aboveStatutory: "withheld" in typed ? Math.max(0, typed.withheld - statutoryTax()) : 0,
+    };
+  };
+}
+
+/** Sets a period's saved payslip beside her statement. */
+export const comparePayslip = (view) => comparer(view)(view.payslip, view.account);
+
+/**
+ * What the difference is made of, as `{ kind, yen }` with each yen's effect on the amount paid.
+ * Once there is an amount to compare, they add up to the whole difference.
+ */
+export function findingsOf(comparison) {
+  const { earnings, deductions, differing, extraLines, knockOn, paidGap, unexplained } = comparison;
+  const following = [...earnings, ...deductions].filter((row) => row.knockOn !== 0);
+  return [
+    ...differing.map((row) => ({ kind: "row", row, yen: row.sign * row.difference + 0 })),
+    ...extraLines.map((line) => ({
+      kind: "extra",
+      line,
+      yen: line.kind === "earning" ? line.yen : 0 - line.yen,
+    })),
+    knockOn !== 0 && { kind: "knockOn", rows: following, yen: knockOn },
+    paidGap !== 0 && { kind: "paidGap", yen: paidGap },
+    unexplained !== null && { kind: "unexplained", yen: unexplained },
+  ].filter(Boolean);
+}

@@ -1,0 +1,74 @@
+import { MAX_LIST_LENGTH, MAX_NAME_LENGTH } from "../../constants/limits.js";
+import { textOf } from "../input/typed.js";
+import { figureText, LEFT_OUT } from "./form.js";
+import { readPayslipWith } from "./read.js";
+import { spellingOf } from "./text/vocabulary.js";
+
+const KIND_NAMES = { bonus: ["ボーナス", "bonus"], fine: ["罰金", "fine"] };
+
+const isSameLabel = (a, b) => spellingOf(a) === spellingOf(b);
+
+/** Reads `text` with the names of this period's own lines too, and the labels that she has tied. */
+export function readFor({ input, statement }, boxes, text, labels) {
+  const hasBox = ({ key }) => boxes.some((box) => box.key === key);
+  const lines = statement.lines
+    .filter((line) => line.total !== "advances" && (line.entryId || line.adjustmentId))
+    .flatMap(({ key, kind, label, fineLabel }) =>
+      [label, fineLabel, ...(KIND_NAMES[kind] ?? [])].map((name) => ({ label: name ?? "", key })),
+    );
+  const known = { lines, ties: labels.filter(hasBox) };
+  const { figures, others } = readPayslipWith(text, input.terms, known);
+  return {
+    figures,
+    others: others
+      .filter(({ yen }) => yen > 0)
+      .slice(0, MAX_LIST_LENGTH)
+      .map((other) => ({ ...other, label: other.label.slice(0, MAX_NAME_LENGTH) })),
+  };
+}
+
+export const hasLabel = (lines, { label }) => lines.some((line) => isSameLabel(line.label, label));
+
+/**
+ * The form's values once a text that was read as `before` is read as `after`. Only what differs
+ * between the two is touched, so whatever else she has typed stays.
+ */
+export function withReading(form, boxes, before, after) {
+  const figures = boxes.map(({ key, unit }, index) =>
+    before.figures[key] === after.figures[key]
+      ? form.figures[index]
+      : figureText(unit, after.figures[key]),
+  );
+
+  const added = after.others.filter((other) => !hasLabel(before.others, other));
+  const gone = before.others.filter((other) => !hasLabel(after.others, other));
+  const extraLines = [
+    ...form.extraLines.filter((line) => !hasLabel(added, line) && !hasLabel(gone, line)),
+    ...added.map(({ label, yen, isFee }) => ({
+      label,
+      kind: isFee ? "deduction" : LEFT_OUT,
+      yen: textOf(yen),
+    })),
+  ];
+
+  // An amount that she typed is what she was handed, and a negative one is never a payment.
+  const paidText = ({ figures: { paid } }) => (paid >= 0 ? textOf(paid) : "");
+  const actualPaid = form.actualPaid === paidText(before) ? paidText(after) : form.actualPaid;
+  return { ...form, actualPaid, figures, extraLines };
+}
+
+/**
+ * A new text adds to what is there, as a payslip may come in two parts. Where it has an amount
+ * paid, that also replaces one that only the `last` text filled in.
+ */
+export function withNewReading(form, boxes, last, reading) {
+  const paid = reading.figures.paid === undefined ? undefined : last?.figures.paid;
+  return withReading(form, boxes, { figures: { paid }, others: [] }, reading);
+}
+
+export const withoutTie = (labels, label) => labels.filter((it) => !isSameLabel(it.label, label));
+
+export const withTie = (labels, label, key) => [...withoutTie(labels, label), { label, key }];
+
+/** A bonus or a fine is one period's own, so a label tied to it is no use to the next. */
+export const lastingTies = (labels) => labels.filter(({ key }) => !key.startsWith("entry:"));

@@ -1,0 +1,196 @@
+import { findingsOf } from "../domain/payslip";
+import { everyRow } from "../domain/payslip/rows";
+import { t } from "../locales";
+import { formatDate, formatDuration, formatYen, joinList, joinParts, withSign } from "./format";
+import { backName } from "./recordWords";
+import { lineWords } from "./lineWords";
+
+// A payslip beside her statement, in words. Nothing here calculates.
+
+const countUnitOf = (row) => (row?.line?.backId === "drink" ? "drinks" : "count");
+
+/** A figure of `row` in its `unit`: "5本", "12杯", "40時間30分", "¥3,500". */
+export function formatFigure(unit, value, row) {
+  if (unit === "minutes") return formatDuration(value);
+  if (unit === "days") return t("units.days", { count: value });
+  return unit === "count" ? t(`compare.units.${countUnitOf(row)}`, { value }) : formatYen(value);
+}
+
+/** A change in the amount paid, with its sign. */
+export const formatEffect = (yen) => (yen === 0 ? formatYen(0) : withSign(yen, formatYen));
+
+/** "The payslip has ¥3,500 less", for a `difference` that isn't 0. */
+export function differenceText(unit, difference, row) {
+  const direction = difference > 0 ? "more" : /^(count|days)$/.test(unit) ? "fewer" : "less";
+  return t(`compare.${direction}`, { amount: formatFigure(unit, Math.abs(difference), row) });
+}
+
+/** With `ownLabels` false, what she typed as an entry's label is left out: it may hold a name. */
+export function rowTitle({ key, line, paidBy }, { ownLabels = true } = {}) {
+  if (key === "timePay") return t(`compare.timePay.${paidBy}`);
+  if (!line) return t(`compare.rows.${key}`);
+  if (line.entryId) {
+    const title = lineWords(ownLabels ? line : { ...line, label: "" }).title;
+    return t("compare.qualified", { title, detail: formatDate(line.date) });
+  }
+  const isOneRate = line.total === "timePay";
+  const { title } = lineWords(line);
+  return isOneRate ? t("compare.qualified", { title, detail: formatYen(line.rate) }) : title;
+}
+
+/** What a quantity is called beside its row (`short`) and by itself (`full`). */
+export function quantityNames({ key, unit }, row) {
+  if (unit === "count") {
+    const short = t(`compare.counts.${countUnitOf(row)}`);
+    return { short, full: t("compare.countOf", { name: backName(row.line), unit: short }) };
+  }
+  const name = key === "rate" ? `rates.${row.paidBy}` : `rows.${key === "sales" ? key : unit}`;
+  const short = t(`compare.${name}`);
+  const isOfPart = row.line?.total === "timePay";
+  return { short, full: isOfPart ? t("compare.of", { title: rowTitle(row), name: short }) : short };
+}
+
+const figureNote = (unit, mine, theirs, row) =>
+  theirs === mine
+    ? { note: t("compare.matches"), tone: "success" }
+    : { note: differenceText(unit, theirs - mine, row), tone: "danger" };
+
+function yenNote({ mine, theirs, priced, difference, isShareOfPay, isEstimate }) {
+  if (theirs === null) {
+    const words = isEstimate ? "compare.worksOutRoughly" : "compare.worksOut";
+    return priced === mine ? {} : { note: t(words, { amount: formatYen(priced) }), tone: "muted" };
+  }
+  if (!isShareOfPay || theirs === mine) return figureNote("yen", mine, theirs);
+  return difference === 0
+    ? { note: t("compare.follows"), tone: "success" }
+    : { note: differenceText("yen", difference), tone: "danger" };
+}
+
+const box = (key, unit, label, name, mine, row) => ({
+  key,
+  unit,
+  label,
+  name: t("compare.onPayslip", { title: name }),
+  mine: t("compare.mine", { figure: formatFigure(unit, mine, row) }),
+});
+
+/** A row's boxes in the form: `{ key, unit, label, name, mine }`, and a `note` with its `tone`. */
+export function boxWords(row) {
+  const quantities = row.quantities.map(({ key, unit, mine, theirs }) => {
+    const { short, full } = quantityNames({ key, unit }, row);
+    const note = theirs === null ? {} : figureNote(unit, mine, theirs, row);
+    return { ...box(key, unit, short, full, mine, row), ...note };
+  });
+  if (row.mine === null) return quantities;
+  const yen = box(row.key, row.unit, t("compare.yen"), rowTitle(row), row.mine);
+  return [...quantities, { ...yen, ...yenNote(row) }];
+}
+
+const bothSides = (unit, mine, theirs, row) =>
+  t("compare.bothSides", {
+    mine: formatFigure(unit, mine, row),
+    theirs: formatFigure(unit, theirs, row),
+  });
+
+function rowDetail(row) {
+  const { mine, theirs, quantities, knockOn, difference, isEstimate } = row;
+  return joinParts([
+    ...quantities
+      .filter((each) => each.theirs !== null && each.theirs !== each.mine)
+      .map((each) =>
+        t("formats.pair", {
+          name: quantityNames(each, row).short,
+          value: bothSides(each.unit, each.mine, each.theirs, row),
+        }),
+      ),
+    theirs !== null && theirs !== mine && bothSides("yen", mine, theirs),
+    theirs !== null &&
+      knockOn !== 0 &&
+      t("compare.fairWouldBe", { amount: formatYen(theirs - difference) }),
+    isEstimate && t("compare.estimate"),
+  ]);
+}
+
+const FINDING_WORDS = {
+  row: ({ row }, options) => ({ title: rowTitle(row, options), detail: rowDetail(row) }),
+  extra: ({ line }, { ownLabels = true }) => ({
+    title: ownLabels ? line.label : t(`compare.kinds.${line.kind}`),
+    detail: t("compare.extraLines"),
+  }),
+  knockOn: ({ rows }, options) => ({
+    title: t("compare.knockOn"),
+    detail: joinList(rows.map((row) => rowTitle(row, options))),
+  }),
+  paidGap: () => ({ title: t("compare.paidGap"), detail: "" }),
+  unexplained: () => ({ title: t("compare.unexplained"), detail: "" }),
+};
+
+/**
+ * What the difference is made of, as `{ key, kind, title, detail, amount }`. Each `amount` is the
+ * signed effect on what was paid, and they add up to the whole difference.
+ */
+export const findingLines = (comparison, options = {}) =>
+  findingsOf(comparison).map((finding, index) => ({
+    key: finding.row?.key ?? `${finding.kind}-${index}`,
+    kind: finding.kind,
+    amount: finding.yen,
+    ...FINDING_WORDS[finding.kind](finding, options),
+  }));
+
+/** Says that the payslip's gross isn't what the lines come to, or null if it is or isn't typed. */
+export const grossCheckText = ({ gross: { gap, priced, theirs } }) =>
+  gap === 0
+    ? null
+    : t(`compare.gross.${gap < 0 ? "below" : "above"}`, {
+        theirs: formatYen(theirs),
+        amount: formatYen(Math.abs(gap)),
+        lines: formatYen(priced),
+      });
+
+/** Her statement beside the payslip: `{ key, title, mine, theirs }`, with "" for a figure not typed. */
+export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine }, options = {}) {
+  const cell = (quantities, side, yen, row) =>
+    joinParts([
+      ...quantities.map((each) => each[side] !== null && formatFigure(each.unit, each[side], row)),
+      yen !== null && formatYen(yen),
+    ]);
+  const isWorthShowing = (row) =>
+    row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);
+  const pair = (row) => ({
+    key: row.key,
+    title: rowTitle(row, options),
+    mine: cell(row.quantities, "mine", row.mine, row),
+    theirs: cell(row.quantities, "theirs", row.theirs, row),
+  });
+  const pairs = (rows, kind) => [
+    ...rows
+      .flatMap((row) => [row, ...row.parts])
+      .filter(isWorthShowing)
+      .map(pair),
+    ...extraLines
+      .filter((line) => line.kind === kind)
+      .map((line, index) => ({
+        key: `${kind}-${index}`,
+        title: FINDING_WORDS.extra({ line }, options).title,
+        mine: "",
+        theirs: formatYen(line.yen),
+      })),
+  ];
+  return [
+    ...pairs(earnings, "earning"),
+    pair(gross),
+    ...pairs(deductions, "deduction"),
+    pair(bottomLine),
+  ];
+}
+
+/** The rows that a payslip's label can be tied to, as `{ key, title }`. */
+export function tieTargets(rows) {
+  const offered = everyRow(rows).filter((row) => row.isUsed || row === rows.bottomLine);
+  return offered.flatMap((row) => [
+    ...(row.mine === null ? [] : [{ key: row.key, title: rowTitle(row) }]),
+    ...row.quantities
+      .filter(({ unit }) => unit === "yen")
+      .map((each) => ({ key: each.key, title: quantityNames(each, row).full })),
+  ]);
+}
