@@ -24,6 +24,11 @@
         max-width: 520px;
         margin: 0 auto;
       }
+      /* A field that takes the focus brings its error into view with it. */
+      input,
+      textarea {
+        scroll-margin-bottom: 48px;
+      }
     </style>
   </head>
   <body>

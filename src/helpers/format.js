@@ -51,10 +51,6 @@ export function formatShiftTimes({ businessDate, start, end }) {
   return t("formats.range", { from: time(start), to: end ? time(end) : t("shift.stillIn") });
 }
 
-/** A limit or a measure of the slide, in its own unit. */
-export const formatMeasure = (by, value) =>
-  by === "sales" ? formatYen(value) : t(`units.${by}`, { count: value });
-
 export const joinList = (names) => names.join(t("formats.listSeparator"));
 
 export const joinParts = (parts) => parts.filter(Boolean).join(t("formats.separator"));

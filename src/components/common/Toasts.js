@@ -1,12 +1,21 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { GUTTER } from "../../assets/theme";
+import { GUTTER, themedStyles } from "../../assets/theme";
 import Notice from "./Notice";
 
 const toastOf = (tone) =>
   function ToastBody({ text1, isVisible }) {
-    return <View style={styles.toast}>{isVisible && <Notice tone={tone} text={text1} />}</View>;
+    const styles = useStyles();
+    return (
+      <View style={styles.toast}>
+        {isVisible && (
+          <View style={styles.lifted}>
+            <Notice tone={tone} text={text1} />
+          </View>
+        )}
+      </View>
+    );
   };
 
 const KINDS = { success: toastOf("success"), error: toastOf("danger") };
@@ -24,6 +33,7 @@ export default function Toasts() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   toast: { width: "100%", paddingHorizontal: GUTTER, pointerEvents: "none" },
-});
+  lifted: { borderRadius: 14, boxShadow: `0 4px 20px ${colors.scrim}` },
+}));

@@ -91,11 +91,6 @@ export default {
     visits_one: "{{count}} visit",
     periods: "{{count}} pay periods",
     periods_one: "{{count}} pay period",
-    points: "{{count}} points",
-    points_one: "{{count}} point",
-    mainCount: "{{count}} main designations",
-    mainCount_one: "{{count}} main designation",
-    count: "{{count}}",
   },
   backs: {
     main: "Main designation",

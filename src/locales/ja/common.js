@@ -85,9 +85,6 @@ export default {
     drinks: "ドリンク{{count}}杯",
     visits: "来店{{count}}組",
     periods: "{{count}}期間分",
-    points: "{{count}}ポイント",
-    mainCount: "{{count}}本",
-    count: "{{count}}本",
   },
   backs: {
     main: "本指名",

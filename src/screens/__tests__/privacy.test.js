@@ -23,7 +23,8 @@ async function goTo(...states) {
   }
 }
 async function turn(label, isOn) {
-  const control = await screen.findByRole("switch", { name: label }, SLOW);
+  const labelled = await screen.findAllByLabelText(label, {}, SLOW);
+  const control = labelled.find(({ props }) => props.accessibilityRole === "switch");
   await act(async () => fireEvent(control, "valueChange", isOn));
 }
 const keepLockOn = () => device.settings.set("privacy", JSON.stringify({ locks: true }));
