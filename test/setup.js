@@ -5,7 +5,6 @@ jest.mock("expo-sqlite", () => require("./standIns/sqlite"));
 jest.mock("expo-crypto", () => require("./standIns/nativeModules"));
 jest.mock("expo-secure-store", () => require("./standIns/nativeModules"));
 jest.mock("@react-native-async-storage/async-storage", () => require("./standIns/nativeModules"));
-jest.mock("../src/services/cipher", () => require("./standIns/nativeModules"));
 jest.mock("../src/services/cloud/folder", () => require("./standIns/cloudFolder"));
 jest.mock("../src/services/polish", () => require("./standIns/polish"));
 jest.mock("../src/services/files", () => ({

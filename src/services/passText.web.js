@@ -8,5 +8,3 @@ export async function shareText(text) {
   });
   return "shared";
 }
-
-export const openMessagingApp = shareText;

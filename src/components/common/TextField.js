@@ -17,7 +17,7 @@ const KINDS = {
   hours: { keyboardType: "numbers-and-punctuation" },
 };
 
-/** With `isPrivate`, it is masked while she hides things, until she taps it. */
+/** A yen field, or one with `isPrivate`, is masked while she hides things, until she taps it. */
 export default function TextField({
   label,
   hideLabel,
@@ -28,8 +28,8 @@ export default function TextField({
   unit,
   lines,
   inSheet,
-  isPrivate = kind === "yen",
-  invalid = Boolean(error),
+  isPrivate,
+  invalid,
   value,
   onChange,
   onFocus,
@@ -41,20 +41,21 @@ export default function TextField({
   const colors = useColors();
   const [{ edition, look, initial }, noteTyped] = useUncontrolled(value);
   const [focusedEdition, setFocused] = useState(null);
+  const isInvalid = invalid ?? Boolean(error);
   const isFocused = focusedEdition === edition;
-  const isMasked = useIsVeiled() && isPrivate && !isFocused && value !== "";
+  const isMasked = useIsVeiled() && (isPrivate ?? kind === "yen") && !isFocused && value !== "";
   const { before, after = unit, inputMode, keyboardType } = KINDS[kind] ?? {};
   const Input = inSheet ? SheetTextInput : TextInput;
 
   return (
     <Labelled label={hideLabel ? null : label} hint={hint} error={error} half={half}>
-      <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {before && <Txt tone="muted">{before}</Txt>}
         <Input
           key={`${edition} ${look}`}
           autoFocus={isFocused}
           aria-label={label}
-          aria-invalid={invalid}
+          aria-invalid={isInvalid}
           defaultValue={initial}
           inputMode={inputMode}
           keyboardType={keyboardType}

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { launch } from "../../redux/slice/sessionSlice";
-import { backUpQuietly, refreshSync } from "../../redux/slice/syncSlice";
+import { startSync } from "../../redux/slice/syncSlice";
 import { followChanges } from "./queryClient";
 
 /** Opens the database, then follows the app in and out of the foreground. */
@@ -18,17 +18,15 @@ export default function useLaunch() {
   useEffect(() => followChanges(client), [client]);
   useEffect(() => void dispatch(launch()).finally(hideSplash), [dispatch]);
 
+  useEffect(() => (loads === 0 ? undefined : dispatch(startSync())), [dispatch, loads]);
+
   useEffect(() => {
-    if (loads === 0) return undefined;
-    dispatch(backUpQuietly());
-    const subscription = AppState.addEventListener("change", (state) => {
-      // Regaining focus reads the screen again, which rolls Today over to a new business day.
-      focusManager.setFocused(state === "active");
-      if (state === "active") dispatch(refreshSync());
-      if (state === "background") dispatch(backUpQuietly());
-    });
+    // Regaining focus reads the screen again, which rolls Today over to a new business day.
+    const subscription = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active"),
+    );
     return () => subscription.remove();
-  }, [dispatch, loads]);
+  }, []);
 
   return { phase, failure, loads, retry: () => dispatch(launch()) };
 }

@@ -1,7 +1,7 @@
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
 import { copyText } from "../../services/clipboard";
-import { openMessagingApp, shareText } from "../../services/passText";
+import { shareText } from "../../services/passText";
 import useAction from "./useAction";
 
 export default function usePassText() {
@@ -12,6 +12,5 @@ export default function usePassText() {
   return {
     copy: (text) => pass(copyText, text),
     share: (text) => pass(shareText, text),
-    message: (text) => pass(openMessagingApp, text),
   };
 }

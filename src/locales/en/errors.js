@@ -24,6 +24,7 @@ export default {
     loadFailed: "Couldn't read your records.",
     diskFull: "There isn't enough free space, so nothing was changed. Free some and try again.",
     databaseFailed: "Your records couldn't be opened",
+    insecureAddress: "Open this address over https, or as localhost.",
     databaseNewer: "These records were saved by a newer version. Update the app.",
     copyFailed: "Couldn't copy. Try again.",
     shareFailed: "Couldn't hand this to another app. Try again.",

@@ -24,6 +24,7 @@ export default {
     loadFailed: "記録を読み込めませんでした。",
     diskFull: "空き容量が足りません。記録は変わっていません。空きを作ってからお試しください。",
     databaseFailed: "記録を開けませんでした",
+    insecureAddress: "https のアドレスか、localhost で開いてください。",
     databaseNewer: "新しいバージョンで保存された記録です。アプリを更新してください。",
     copyFailed: "コピーできませんでした。もう一度お試しください。",
     shareFailed: "ほかのアプリに渡せませんでした。もう一度お試しください。",

@@ -81,7 +81,7 @@ export default function SettingsScreen({ navigation: { navigate } }) {
           <MenuItem
             icon={Cloud}
             label={t("backup.title")}
-            hint={sync && t(sync.phoneOnly ? "backup.phoneOnly" : "backup.inCloud")}
+            hint={sync && t(`backup.${sync.state}`)}
             onPress={() => navigate("Backup")}
           />
           <MenuItem
