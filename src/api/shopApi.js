@@ -5,6 +5,7 @@ import { entries, payslips, shifts, shops } from "../db/schema";
 import { businessDateOf } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
+import { toldApart } from "../domain/shop/sameNames";
 import { shopSchema } from "../domain/shop/schema";
 import { versionAt } from "../domain/shop/versions";
 import { deviceStore } from "../services/deviceStore";
@@ -44,7 +45,10 @@ export const shopApi = {
     database.read(async (db) => {
       const list = await readShopList(db);
       const only = await onlyWritableShopId(db, list);
-      return list.map((shop) => ({ ...shop, readOnly: only !== null && shop.id !== only }));
+      return toldApart(list).map((shop) => ({
+        ...shop,
+        readOnly: only !== null && shop.id !== only,
+      }));
     }),
 
   get: (shopId) =>

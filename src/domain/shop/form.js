@@ -1,156 +1,74 @@
 import { z } from "zod";
-import { clockText } from "../calendar/index.js";
-import { textOf, textUnlessZero, typed } from "../input/typed.js";
-import {
-  completeTerms,
-  STANDARD_BACKS,
-  USUAL_WITHHOLDING,
-  withholdingNameOf,
-} from "../pay/index.js";
-import { shopSchema } from "./schema.js";
+import { name } from "../input/stored.js";
+import { textOf, typed } from "../input/typed.js";
+import { completeTerms, STANDARD_BACKS } from "../pay/index.js";
+import { needsBaseRate } from "./paySystem.js";
+import { withTime } from "./rules/edits.js";
+import { problemsIn } from "./rules/ruleForm.js";
 
-const DEFAULT_CUTOFF_MINUTES = 5 * 60;
-const percentText = (rateBp) => textOf(rateBp / 100);
+// A shop's page is a form that holds the whole `shop` as edited so far. A new shop's page also has
+// two fields of its own: `name`, and a `rate` for each way that time is paid.
 
-export const blankBack = (id, label = "") => ({
-  id,
-  label,
-  yen: "",
-  rateBp: "",
-  tiers: [],
-  points: "",
-  tierBy: null,
-  prices: [],
-  outsideSales: false,
-  paidNightly: false,
-});
-export const blankDeduction = (id, label, kind) => ({ id, label, kind, yen: "", rateBp: "" });
-
-export const hasShare = ({ paySystem, shareOnTop }) =>
-  shareOnTop || paySystem === "split" || paySystem === "overThreshold";
-
-/** A shop as the text of its form. */
-export function formOf({ name, cutoffMinutes, paySystem, cycle, terms }) {
-  const { time, share, withholding } = terms;
-  const shareTiers = share.tiers.map((tier) => ({
-    min: textOf(tier.min),
-    rateBp: percentText(tier.rateBp),
-  }));
-  return {
-    name,
-    cutoffMinutes: clockText(cutoffMinutes),
-    paySystem,
-    shareOnTop: share.tiers.length > 0 && !hasShare({ paySystem }),
-    withholdingName: withholdingNameOf(withholding),
-    cycle: {
-      type: cycle.type,
-      anchor: textOf(cycle.type === "monthly" ? cycle.anchor : 31),
-      weekday: cycle.type === "weekly" ? cycle.anchor : 0,
-    },
-    terms: {
-      ...terms,
-      time: {
-        ...time,
-        baseRate: paySystem === "split" ? textUnlessZero(time.baseRate) : textOf(time.baseRate),
-        tiers: time.tiers.map((tier) => ({ min: textOf(tier.min), rate: textOf(tier.rate) })),
-        guaranteedRate: textOf(time.guaranteedRate),
-        standbyRate: textOf(time.standbyRate),
-      },
-      share: {
-        // The first tier is the plain "your share" field, and always starts at 0.
-        tiers: shareTiers.length > 0 ? shareTiers : [{ min: "0", rateBp: "" }],
-        threshold:
-          paySystem === "overThreshold" ? textOf(share.threshold) : textUnlessZero(share.threshold),
-        combine: share.combine,
-        tierBy: share.tierBy,
-      },
-      salesCounted: terms.salesCounted,
-      backs: terms.backs.map((back) => ({
-        ...back,
-        yen: textUnlessZero(back.yen),
-        rateBp: textUnlessZero(back.rateBp / 100),
-        points: textUnlessZero(back.points),
-        tiers: back.tiers.map((tier) => ({ min: textOf(tier.min), yen: textOf(tier.yen) })),
-      })),
-      deductions: terms.deductions.map((item) => ({
-        ...item,
-        yen: textOf(item.yen),
-        rateBp: item.kind === "percentOfGross" ? percentText(item.rateBp) : "",
-      })),
-      withholding: { method: withholding.method, rateBp: percentText(withholding.rateBp) },
-    },
-  };
-}
-
-export function blankForm() {
-  const form = formOf({
+export const NEW_SHOP = withTime(
+  {
     name: "",
-    cutoffMinutes: DEFAULT_CUTOFF_MINUTES,
+    address: "",
+    cutoffMinutes: 5 * 60,
     paySystem: "fixed",
     cycle: { type: "monthly", anchor: 31 },
+    payDays: [],
     terms: completeTerms({ backs: STANDARD_BACKS.map((id) => ({ id })) }),
+  },
+  { baseRate: null },
+);
+
+export const newShopForm = () => ({
+  shop: NEW_SHOP,
+  name: "",
+  rate: { hour: "", day: "", period: "" },
+});
+
+const rateTextOf = ({ shop, rate }) => rate[shop.terms.time.paidBy];
+
+/** The page's shop with whatever of her typing can be read so far. */
+export function shopSoFar(form) {
+  if (!form.rate) return form.shop;
+  const baseRate = typed("yen", null).safeParse(rateTextOf(form)).data ?? null;
+  return withTime({ ...form.shop, name: form.name.trim() }, { baseRate });
+}
+
+/** `[field, value]` for each of the page's fields that changes when its shop becomes `shop`. */
+export function changesFor(form, shop) {
+  if (!form.rate) return [["shop", shop]];
+  const { paidBy, baseRate } = shop.terms.time;
+  const asTyped = shopSoFar({ ...form, shop });
+  return [
+    ["shop", shop],
+    shop.name !== asTyped.name && ["name", shop.name],
+    baseRate !== null &&
+      baseRate !== asTyped.terms.time.baseRate && [`rate.${paidBy}`, textOf(baseRate)],
+  ].filter(Boolean);
+}
+
+function ownFieldIssues(form) {
+  const { terms } = form.shop;
+  const rate = typed("yen", needsBaseRate(terms) ? undefined : 0);
+  const issuesOf = (schema, text, path) =>
+    (schema.safeParse(text).error?.issues ?? []).map(({ message }) => ({ message, path }));
+  return [
+    ...issuesOf(name, form.name, ["name"]),
+    ...issuesOf(rate, rateTextOf(form), ["rate", terms.time.paidBy]),
+  ];
+}
+
+/** Reads the page as a shop. A rule that couldn't be meant in `saved` either doesn't stop her. */
+export const shopFormSchema = (saved) =>
+  z.any().transform((form, context) => {
+    const shop = shopSoFar(form);
+    const issues = form.rate ? ownFieldIssues(form) : [];
+    const known = saved ? problemsIn(saved) : {};
+    if (Object.entries(problemsIn(shop)).some(([key, code]) => known[key] !== code))
+      issues.push({ message: "checkRules", path: ["shop"] });
+    for (const issue of issues) context.addIssue({ code: "custom", ...issue });
+    return withTime(shop, { baseRate: shop.terms.time.baseRate ?? 0 });
   });
-  form.terms.time.baseRate = "";
-  return form;
-}
-
-const orZero = (text) => (text.trim() === "" ? "0" : text);
-
-/** Drops what the chosen pay system doesn't show, so that a hidden field never changes her pay. */
-function shownFields(form) {
-  const { paySystem, cycle, terms } = form;
-  const { time, share } = terms;
-  const slides = paySystem === "slide";
-  const rateIsOptional = paySystem === "split" || (slides && time.tiers.length > 0);
-  const usual = USUAL_WITHHOLDING[form.withholdingName];
-  const thresholds = { split: "0", overThreshold: share.threshold };
-  const anchors = { monthly: cycle.anchor, weekly: textOf(cycle.weekday) };
-
-  return {
-    ...form,
-    cycle: { type: cycle.type, anchor: anchors[cycle.type] ?? null },
-    terms: {
-      ...terms,
-      time: {
-        ...time,
-        baseRate: rateIsOptional ? orZero(time.baseRate) : time.baseRate,
-        tiers: slides ? time.tiers : [],
-        slideFrom: slides ? time.slideFrom : "thisPeriod",
-        standbyRate: time.paidBy === "hour" ? time.standbyRate : "",
-      },
-      share: hasShare(form)
-        ? { ...share, threshold: thresholds[paySystem] ?? orZero(share.threshold) }
-        : { tiers: [], threshold: "0", combine: "add", tierBy: "sales" },
-      withholding: usual ? { ...usual, rateBp: percentText(usual.rateBp) } : terms.withholding,
-    },
-  };
-}
-
-const asTyped = (kind, blank) =>
-  z.preprocess(
-    (value) => (typeof value === "string" ? value : textOf(value)),
-    kind === "level" ? z.union([typed("yen"), typed("points")]) : typed(kind, blank),
-  );
-
-export const shopFormSchema = z.preprocess(shownFields, shopSchema(asTyped));
-
-/** The form after she picks a pay system. Her figures stay, in case she picks the old one again. */
-export function withPaySystem(form, paySystem) {
-  const { time, share } = form.terms;
-  const needsTier = paySystem === "slide" && time.tiers.length === 0;
-  const [first, ...rest] = share.tiers;
-  const half = paySystem === "split" && first.rateBp === "";
-  return {
-    ...form,
-    paySystem,
-    terms: {
-      ...form.terms,
-      time: { ...time, tiers: needsTier ? [{ min: "", rate: "" }] : time.tiers },
-      share: {
-        ...share,
-        tiers: half ? [{ ...first, rateBp: "50" }, ...rest] : share.tiers,
-        combine: paySystem === "split" ? "higher" : "add",
-      },
-    },
-  };
-}

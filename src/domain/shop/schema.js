@@ -4,11 +4,9 @@ import { payDaysSchema } from "../payday/schema.js";
 import { termsSchema } from "./termsSchema.js";
 
 export { termsSchema } from "./termsSchema.js";
-export const DEDUCTION_KINDS = ["perShift", "perUse", "perPeriod", "percentOfGross"];
 
 export const PAY_SYSTEMS = ["fixed", "slide", "split", "overThreshold"];
-export const PERIOD_TYPES = ["monthly", "twiceMonthly", "weekly", "daily"];
-export const SLIDE_UNITS = { sales: "yen", points: "points", mainCount: "total" };
+export const PERIOD_TYPES = ["monthly", "twiceMonthly", "closingDays", "weekly", "daily"];
 
 const cycleSchema = (number) =>
   z.discriminatedUnion("type", [

@@ -1,77 +1,37 @@
-import { blankBack, blankDeduction, withPaySystem } from "./form.js";
+import { sameValue } from "./versions.js";
+import { hasFiguresInRateUnit } from "./paySystem.js";
+import { withTerms, withTime } from "./rules/edits.js";
 
-/** The deductions offered with one tap, and how shops usually charge each. */
-export const STARTER_DEDUCTIONS = { welfare: "perShift", ride: "perUse", hair: "perUse" };
+const USUAL = { paidBy: "hour", cycle: { type: "monthly", anchor: 31 }, salesCounted: "all" };
+const BY_THE_DAY = { ...USUAL, paidBy: "day", salesCounted: "mainOnly" };
 
-const KINDS = { ...STARTER_DEDUCTIONS, sundries: "perShift", travelFund: "perPeriod" };
-
+/** How a kind of shop usually pays, and the `picks` that it leaves for her to fill in. */
 export const STARTING_POINTS = {
   kyabakura: {
-    paySystem: "slide",
-    time: { paidBy: "hour", slideBy: "points" },
-    period: "twiceMonthly",
-    backs: ["bottle", "extension"],
-    deductions: ["welfare", "ride", "hair"],
+    ...USUAL,
+    cycle: { type: "twiceMonthly", anchor: null },
+    picks: ["pointSlide", "points", "usualBacks", "bottle", "extension", "welfare", "ride", "hair"],
   },
-  girlsBar: {
-    paySystem: "fixed",
-    time: { paidBy: "hour", slideBy: "sales" },
-    period: "monthly",
-    backs: ["bottle"],
-    deductions: ["ride"],
-  },
-  club: {
-    paySystem: "slide",
-    time: { paidBy: "day", slideBy: "sales" },
-    period: "monthly",
-    salesCounted: "mainOnly",
-    backs: [],
-    deductions: ["welfare", "hair"],
-  },
-  hostClub: {
-    paySystem: "split",
-    time: { paidBy: "day", slideBy: "sales" },
-    period: "monthly",
-    salesCounted: "mainOnly",
-    backs: [],
-    deductions: ["sundries", "travelFund"],
-  },
+  girlsBar: { ...USUAL, picks: ["usualBacks", "bottle", "ride"] },
+  club: { ...BY_THE_DAY, picks: ["slide", "usualBacks", "welfare", "hair"] },
+  hostClub: { ...BY_THE_DAY, picks: ["split", "sundries", "travelFund"] },
 };
 
-const starterId = (key) => `starter-${key}`;
-
-export const starterDeduction = (key, labelOf) =>
-  blankDeduction(starterId(key), labelOf(key), KINDS[key]);
-
-// Rows that an earlier starting point added go, unless she has typed a figure into them.
-function withStarters(rows, starters) {
-  const kept = rows.filter(
-    (row) => !row.id.startsWith(starterId("")) || row.yen || row.rateBp || row.points,
+/**
+ * The shop after she goes from one starting point (or none) to another. Whatever she has set
+ * herself stays, and so does the unit of any figure that she has entered.
+ */
+export function withStartingPoint(shop, from, to) {
+  const [old, next] = [STARTING_POINTS[from] ?? USUAL, STARTING_POINTS[to]];
+  const follow = (key, value) => (sameValue(value, old[key]) ? next[key] : value);
+  const { time, salesCounted } = shop.terms;
+  const paidBy = hasFiguresInRateUnit(shop.terms) ? time.paidBy : follow("paidBy", time.paidBy);
+  const cycle = shop.payDays.length > 0 ? shop.cycle : follow("cycle", shop.cycle);
+  return withTerms(
+    withTime(
+      { ...shop, cycle },
+      { paidBy, baseRate: paidBy === time.paidBy ? time.baseRate : null },
+    ),
+    { salesCounted: follow("salesCounted", salesCounted) },
   );
-  return [...kept, ...starters.filter((starter) => !kept.some((row) => row.id === starter.id))];
-}
-
-/** Sets the shape of the rules for a kind of shop. Every figure is left for her. */
-export function withStartingPoint(form, key, labelOf) {
-  const point = STARTING_POINTS[key];
-  const { terms } = withPaySystem(form, point.paySystem);
-  return {
-    ...form,
-    paySystem: point.paySystem,
-    cycle: { ...form.cycle, type: point.period },
-    terms: {
-      ...terms,
-      time: { ...terms.time, ...point.time },
-      share: { ...terms.share, tiers: form.terms.share.tiers },
-      salesCounted: point.salesCounted ?? "all",
-      backs: withStarters(
-        terms.backs,
-        point.backs.map((back) => blankBack(starterId(back), labelOf(back))),
-      ),
-      deductions: withStarters(
-        terms.deductions,
-        point.deductions.map((deduction) => starterDeduction(deduction, labelOf)),
-      ),
-    },
-  };
 }

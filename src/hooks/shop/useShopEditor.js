@@ -1,49 +1,55 @@
-import { useState } from "react";
+import { useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useDispatch } from "react-redux";
 import { shopApi } from "../../api/shopApi";
-import { termsApi } from "../../api/termsApi";
-import { blankForm, formOf, shopFormSchema } from "../../domain/shop/form";
+import { businessDateOf } from "../../domain/calendar";
+import { changesFor, NEW_SHOP, newShopForm, shopFormSchema } from "../../domain/shop/form";
+import { contentOf } from "../../domain/shop/versions";
 import { t } from "../../locales";
 import { chooseShop } from "../../redux/slice/sessionSlice";
+import { now } from "../../services/clock";
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
 import useNewId from "../common/useNewId";
 import useShops from "./useShops";
+import useTermsChange from "./useTermsChange";
 
 export const useShopForEditor = (shopId) =>
   useEditorRecord(() => (shopId ? shopApi.get(shopId) : null));
 
-/** A new shop, or the version of `shop` that starts on `startsOn` (by default the one in force). */
-export default function useShopEditor(shop, startsOn) {
+/** The page of a new shop, or of a `version` of `shop`. Its rules change together, on Save. */
+export default function useShopEditor(shop, version) {
   const dispatch = useDispatch();
   const { shops } = useShops();
   const id = useNewId(shop?.id);
-  const version =
-    shop && (shop.versions.find((each) => each.startsOn === startsOn) ?? shop.inForce);
-  const [scopeQuestion, setScopeQuestion] = useState(null);
-
-  async function askScope(values) {
-    const choices = shop.hasRecords ? await termsApi.choicesFor(id, version.startsOn, values) : [];
-    if (choices.length === 0) return "correction";
-    const scope = await new Promise((answer) => setScopeQuestion({ choices, answer }));
-    setScopeQuestion(null);
-    return scope;
-  }
+  const { propose, question } = useTermsChange(id);
+  const saved = shop ? { ...contentOf(version), cutoffMinutes: shop.cutoffMinutes } : null;
+  const [today] = useState(() => businessDateOf(now(), (shop ?? NEW_SHOP).cutoffMinutes));
 
   const editor = useEditor({
-    schema: shopFormSchema,
-    defaultValues: shop ? formOf({ ...shop, ...version }) : blankForm(),
+    schema: shopFormSchema(saved),
+    defaultValues: saved ? { shop: saved } : newShopForm(),
     async save(values) {
-      if (!shop) {
-        await shopApi.create(id, values);
-        // The shop is saved, so failing to remember it as the current one isn't a failed save.
-        return dispatch(chooseShop(id)).catch(() => {});
-      }
-      const scope = await askScope(values);
-      return scope !== null && termsApi.save(id, version.startsOn, values, scope);
+      if (shop) return propose(version?.startsOn, values);
+      await shopApi.create(id, values);
+      // The shop is saved, so failing to remember it as the current one isn't a failed save.
+      return dispatch(chooseShop(id)).catch(() => {});
     },
     remove: shop && !shop.hasRecords && shops.length > 1 ? () => shopApi.remove(id) : null,
     removeQuestion: { title: t("shop.deleteTitle") },
   });
-  return { ...editor, version, scopeQuestion };
+
+  function change(edited) {
+    for (const [name, value] of changesFor(editor.form.getValues(), edited))
+      editor.form.setValue(name, value, { shouldDirty: true });
+    editor.form.clearErrors();
+  }
+
+  // A rule's form hands the edited shop back in this route's params.
+  const edited = useRoute().params?.edited;
+  const takeBack = useEffectEvent(change);
+  useEffect(() => void (edited && takeBack(edited)), [edited]);
+
+  const sampleDate = version?.startsOn > today ? version?.startsOn : today;
+  return { ...editor, change, question, sampleDate };
 }

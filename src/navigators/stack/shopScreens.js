@@ -1,6 +1,9 @@
+import AddRule from "../../screens/shop/AddRuleScreen";
+import Rule from "../../screens/shop/RuleScreen";
 import ShopEditor from "../../screens/shop/ShopEditorScreen";
 import Versions from "../../screens/shop/VersionsScreen";
 
-export const RULE_SCREENS = {};
+/** First run needs these too. */
+export const RULE_SCREENS = { AddRule, Rule };
 
-export default { ShopEditor, Versions };
+export default { ShopEditor, Versions, ...RULE_SCREENS };

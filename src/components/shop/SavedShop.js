@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { versionEndAt } from "../../domain/shop/versions";
+import { formatSpan } from "../../helpers/format";
+import Notice from "../common/Notice";
+import { Body } from "../common/Screen";
+import ReadOnlyNotice from "./ReadOnlyNotice";
+import RuleRows from "./RuleRows";
+import ShopForm from "./ShopForm";
+
+/** The version of `shop` that starts on `startsOn`, by default the one in force. */
+export default function SavedShop({ shop, startsOn, readOnly }) {
+  const { t } = useTranslation();
+  const version = shop.versions.find((each) => each.startsOn === startsOn) ?? shop.inForce;
+  const span = formatSpan(version.startsOn, versionEndAt(shop.versions, version.startsOn));
+  const dates = shop.versions.length > 1 && <Notice text={t("shop.termsFor", { span })} />;
+
+  if (!readOnly) return <ShopForm shop={shop} version={version} intro={dates} />;
+  return (
+    <Body>
+      <ReadOnlyNotice shopId={shop.id} />
+      {dates}
+      <RuleRows shop={{ ...version, cutoffMinutes: shop.cutoffMinutes }} />
+    </Body>
+  );
+}
