@@ -23,9 +23,8 @@ test.describe(() => {
   test.beforeEach(({ app }) => app.open());
 
   test("real shop: own-shop-10pct", async ({ app }) => {
-    await app.tap("Another deduction");
-    await app.within("Deduction 1").fill({ Name: "雑費", Amount: 2000 });
-    await app.choose("Flat 10%");
+    await app.addRule("ownDeduction", { Name: "雑費", Amount: 2000 });
+    await app.chooseWithholding("flat10");
     await app.setUpShop(5000);
     await oneNight(app, "01:00");
     const { gross, withheld, net } = published("own-shop-10pct");
@@ -33,12 +32,12 @@ test.describe(() => {
   });
 
   test("real shop: champagne-extension", async ({ app }) => {
-    await app.fill({ "Main designation": 1500 });
-    await app.tap("Your own back");
-    await app.within("Own back 1").fill({ Name: "延長", "Yen each": 5000 });
-    await app.tap("Your own back");
-    await app.within("Own back 2").fill({ Name: "ボトル", "% of the price": 50 });
-    await app.choose("None");
+    await app.addRule("usualBacks", {}, () =>
+      app.within("Main designation").fill({ "Yen each": 1500 }),
+    );
+    await app.addRule("ownBack", { Name: "延長", "Yen each": 5000 });
+    await app.addRule("ownBack", { Name: "ボトル", "% of the price": 50 });
+    await app.chooseWithholding("none");
     await app.setUpShop(20_000);
     await oneNight(app, "22:00");
 
@@ -65,8 +64,7 @@ test.describe(() => {
   test("real shop: a drink back that is a percentage follows the drinks' price", async ({
     app,
   }) => {
-    await app.tap("Percentages and tiers for the four backs");
-    await app.within("Drinks").fill({ "% of the price": 20 });
+    await app.addRule(["percentBack", "Drinks"], { "% of the price": 20 });
     await app.setUpShop();
     await app.addVisit({ Customer: "Tanaka" }, async () => {
       await app.tap("Drinks: one more");
@@ -85,8 +83,7 @@ test.describe(() => {
   });
 
   test("real shop: standby-2h", async ({ app }) => {
-    await app.tap("More pay rules");
-    await app.fill({ "Standby rate": 2000 });
+    await app.addRule("standby", { "Standby rate": 2000 });
     await app.setUpShop(5000);
     await oneNight(app, "26:00", () => app.fill({ Standby: 120 }));
     await app.expectRows({
@@ -97,10 +94,14 @@ test.describe(() => {
   });
 
   test("real shop: point-slide", async ({ app }) => {
-    await app.choose("Slide");
-    await app.choose("Points");
-    await app.within("Slide tier 1").fill({ "From points": 21, Rate: 2500 });
-    await app.fill({ "Main designation points": 1, "Accompanied arrival points": 3 });
+    await app.choosePaySystem("slide", { "Hourly rate": 2000 }, async () => {
+      await app.choose("Points");
+      await app.fillRows("slideTier", [{ "From points": 21, Rate: 2500 }]);
+    });
+    await app.editRule("Points", {}, async () => {
+      await app.within("Main designation").fill({ Points: 1 });
+      await app.within("Accompanied arrival").fill({ Points: 3 });
+    });
     await app.setUpShop(2000);
     await oneNight(app, "01:00");
 
@@ -117,19 +118,15 @@ test.describe(() => {
 
   test("real shop: host-daily-guarantee", async ({ app }) => {
     await app.setTime("2027-06-23T12:00");
-    await app.tap("Start from a kind of shop");
     await app.choose("Host club");
-    await app.fill({
-      "Shop name": "Club Rose",
-      "Your share": 0,
-      "Daily guarantee (optional)": 5000,
-    });
-    await app.tap("Remove Deduction 1");
-    await app.within("Deduction 1").fill({ Amount: 10_000 });
-    await app.choose("Flat 10%");
-    await app.tap("More pay rules");
-    await app.tap("Add: Share tier");
-    await app.within("Share tier 1").fill({ "From sales of": "70万", Share: 50 });
+    await app.fill({ "Shop name": "Club Rose" });
+    await app.rule("Sales split").click();
+    await app.finishRule({ "Your share": 0, "Daily guarantee (optional)": 5000 }, () =>
+      app.fillRows("shareTier", [{ "From sales of": "70万", Share: 50 }], 0),
+    );
+    await app.rule("Travel fund").click();
+    await app.finishRule({ Amount: 10_000 });
+    await app.chooseWithholding("flat10");
     await app.save();
 
     await app.tab("Pay");
@@ -142,7 +139,7 @@ test.describe(() => {
   });
 
   test("real shop: same-day-advance", async ({ app }) => {
-    await app.choose("None");
+    await app.chooseWithholding("none");
     await app.setUpShop();
     await app.setTime("2027-06-03T20:00");
     await app.tap("Clock in");
@@ -163,9 +160,8 @@ test.describe(() => {
     await app.expectRows({ Gross: 120_000 });
     await app.fill({ "Actual paid amount": 107_748 });
 
-    await app.tab("Settings");
-    await app.row("Club Ran").click();
-    await app.fill({ "Hourly rate": 3500 });
+    await app.openShop();
+    await app.editRule("Hourly rate", { "Hourly rate": 3500 });
     await app.tap("Save");
     await app.dialog.row("From this period").click();
     await app.row("Terms history").click();
@@ -215,8 +211,7 @@ test.describe(() => {
   test("real shop: the ride is offered at clock-out as on her last night, and can be skipped", async ({
     app,
   }) => {
-    await app.tap("Ride home");
-    await app.within("Deduction 1").fill({ Amount: 1000 });
+    await app.addRule("ride", { Amount: 1000 });
     await app.setUpShop();
     await app.tab("Pay");
     await app.addShift("2027-06-02", "20:00", "01:00", () => app.toggle("Ride home ¥1,000"));

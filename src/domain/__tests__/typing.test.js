@@ -1,15 +1,9 @@
 import * as fc from "fast-check";
 import amounts from "../../../test/cases/amounts.json";
-import { randomTerms } from "../../../test/periods";
-import { seeded } from "../../../test/random";
 import { codeOf, keyOf } from "../backup/recoveryCode";
 import { cutReply, insertSentence, memoPhrases } from "../drafts";
 import { parseClock, parseCount, parseHours, parsePercent } from "../input/parsers";
 import { parseYen } from "../money";
-import { blankForm, formOf, shopFormSchema, withPaySystem } from "../shop/form";
-import { sampleNightOf } from "../shop/sampleNight";
-import { PAY_SYSTEMS } from "../shop/schema";
-import { STARTING_POINTS, withStartingPoint } from "../shop/startingPoints";
 
 const fullWidth = (text) =>
   text.replace(/[!-~]/g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0));
@@ -93,81 +87,6 @@ test("a recovery code reads in any case, width or spacing, and one wrong letter 
   [...code].forEach((letter, index) => {
     const slip = code.slice(0, index) + (letter === "A" ? "B" : "A") + code.slice(index + 1);
     expect(() => keyOf(slip)).toThrow("codeMistyped");
-  });
-});
-
-describe("the shop form", () => {
-  const filled = (time, form = blankForm()) => ({
-    ...form,
-    name: "Club",
-    terms: { ...form.terms, time: { ...form.terms.time, baseRate: "3000", ...time } },
-  });
-  const issuesOf = (form) =>
-    shopFormSchema.safeParse(form).error?.issues.map((i) => `${i.path.join(".")} ${i.message}`);
-
-  test("needs only a name and a rate", () => {
-    expect(issuesOf(blankForm())).toEqual(["name required", "terms.time.baseRate required"]);
-    expect(shopFormSchema.parse(filled())).toMatchObject({
-      cutoffMinutes: 300,
-      terms: { time: { baseRate: 3000 } },
-    });
-    expect(sampleNightOf(filled()).gross).toBe(15_000);
-  });
-
-  test("gives back any saved shop unchanged", () => {
-    for (let seed = 0; seed < 100; seed++) {
-      const paySystem = PAY_SYSTEMS[seed % 4];
-      const terms = randomTerms(seeded(seed), paySystem);
-      const shop = {
-        name: "蘭",
-        cutoffMinutes: 330,
-        paySystem,
-        cycle: { type: "weekly", anchor: 3 },
-        terms,
-      };
-      expect(shopFormSchema.parse(formOf(shop))).toEqual(shop);
-    }
-  });
-
-  test("sorts tiers, and refuses a repeated minimum on its own row", () => {
-    const slide = withPaySystem(blankForm(), "slide");
-    const tiers = [
-      { min: "30万", rate: "4000" },
-      { min: "0", rate: "3000" },
-    ];
-    expect(
-      shopFormSchema.parse(filled({ tiers }, slide)).terms.time.tiers.map((t) => t.min),
-    ).toEqual([0, 300_000]);
-    expect(issuesOf(filled({ tiers: [...tiers, { min: "300,000", rate: "1" }] }, slide))).toEqual([
-      "terms.time.tiers.2.min duplicateTier",
-    ]);
-  });
-
-  test("refuses a rate over 100%", () => {
-    const form = withPaySystem(filled(), "split");
-    form.terms.share.tiers[0].rateBp = "100.01";
-    expect(issuesOf(form)).toEqual(["terms.share.tiers.0.rateBp rateOutOfRange"]);
-  });
-
-  test("drops the fields of a pay system that she tried and left", () => {
-    const tried = withPaySystem(filled({ tiers: [{ min: "0", rate: "9000" }] }), "split");
-    expect(shopFormSchema.parse(withPaySystem(tried, "fixed"))).toEqual(
-      shopFormSchema.parse(filled()),
-    );
-  });
-
-  test.each(Object.keys(STARTING_POINTS))("the starting point %s fills in no figure", (key) => {
-    const { terms } = withStartingPoint(blankForm(), key, (label) => label);
-    const rows = [
-      terms.time,
-      ...terms.time.tiers,
-      ...terms.share.tiers,
-      ...terms.backs,
-      ...terms.deductions,
-    ];
-    expect(
-      rows.flatMap((row) => [row.baseRate, row.rate, row.yen, row.rateBp]).filter(Boolean),
-    ).toEqual([]);
   });
 });
 

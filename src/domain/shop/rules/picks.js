@@ -4,7 +4,7 @@ import { isInForce, RULE_KINDS } from "./kinds.js";
 import { countsTime } from "./time.js";
 
 // What "Add a rule" offers, in her words. Each pick opens the form of a `kind`:
-// - `start(figures, shop)` shapes that form, and gives no figure that could become her pay;
+// - `start(figures, shop)` shapes that form, which she still has to confirm;
 // - `id` is the item's, where it is always the same one, and `isNamed` names it after the pick;
 // - `backs(shop)` are those that she first chooses from; `when(shop)` is whether it is offered.
 
@@ -32,10 +32,15 @@ const tieredBack = (tierBy) => ({
   start: () => ({ tierBy, tiers: [{}] }),
 });
 
+const HALF = 5000;
+
 const slide = { kind: "slide", start: ({ tiers }) => ({ tiers: withRow(tiers) }) };
 const split = {
   kind: "share",
-  start: (_, { terms }) => ({ threshold: 0, ...(!hasShare(terms) && { combine: "higher" }) }),
+  start: (_, { terms }) => ({
+    threshold: 0,
+    ...(!hasShare(terms) && { rateBp: HALF, combine: "higher" }),
+  }),
 };
 const overThreshold = {
   kind: "share",
