@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { check, stored } from "../../input/stored.js";
+import { completeTerms } from "../../pay/index.js";
 import { paySystemOf } from "../paySystem.js";
 import { termsSchema } from "../termsSchema.js";
 import { sameValue } from "../versions.js";
@@ -14,7 +15,7 @@ const TERMS = termsSchema(stored);
 function settled(before, after) {
   // A new shop's rate may be still to come.
   const { baseRate } = after.terms.time;
-  const terms = check(TERMS, withTime(after, { baseRate: baseRate ?? 0 }).terms);
+  const terms = check(TERMS, completeTerms(after.terms));
   const system = paySystemOf(terms);
   const paySystem = system === paySystemOf(before.terms) ? before.paySystem : system;
   return withTime({ ...after, paySystem, terms }, { baseRate });
