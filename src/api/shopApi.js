@@ -1,7 +1,6 @@
-import { eq, sql } from "drizzle-orm";
 import { EARLIEST_DATE } from "../constants/limits";
 import { database } from "../db/database";
-import { entries, payslips, shifts, shops } from "../db/schema";
+import { shops } from "../db/schema";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
 import { toldApart } from "../domain/shop/sameNames";
@@ -10,21 +9,9 @@ import { versionAt } from "../domain/shop/versions";
 import { deviceStore } from "../services/deviceStore";
 import { keepWritable, onlyWritableShopId, requirePro } from "./records/access";
 import { deleteRecord, findRecord, saveRecord } from "./records/save";
-import { readShop, readShopList, saveVersions, todayAt } from "./records/shops";
+import { hasRecords, readShop, readShopList, saveVersions, todayAt } from "./records/shops";
 
 const SHOP = shopSchema(stored);
-
-async function hasRecords(db, shopId) {
-  for (const table of [shifts, entries, payslips]) {
-    const any = db
-      .select({ one: sql`1` })
-      .from(table)
-      .where(eq(table.shopId, shopId))
-      .limit(1);
-    if (await any.get()) return true;
-  }
-  return false;
-}
 
 export const shopApi = {
   list: () =>

@@ -90,8 +90,7 @@ test("any shop, opened rule by rule and saved untouched, comes back exactly as i
 });
 
 test("any shop can be entered from nothing", () => {
-  for (const shop of shops)
-    expect(inAnyOrder(entered(shop))).toEqual(inAnyOrder(shop));
+  for (const shop of shops) expect(inAnyOrder(entered(shop))).toEqual(inAnyOrder(shop));
 });
 
 test.each([...shopRules, ...statements])("$name can be entered", ({ input, expected }) => {
