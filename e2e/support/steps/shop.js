@@ -12,7 +12,7 @@ export default function shopSteps(app) {
   }
 
   const rowNamed = (title) =>
-    app.page.getByRole("button").filter({ has: app.page.getByText(title, { exact: true }) });
+    app.row(title).filter({ has: app.page.getByText(title, { exact: true }) });
 
   return {
     async setUpShop(rate = 3000, name = "Club Ran") {

@@ -1,7 +1,6 @@
 import rules from "./rules.js";
 
 export default {
-  rules,
   shop: {
     setUp: "Set up your shop",
     welcome: "A name and an hourly rate are enough to start. You can add the rest at any time.",

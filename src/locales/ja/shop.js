@@ -1,7 +1,6 @@
 import rules from "./rules.js";
 
 export default {
-  rules,
   shop: {
     setUp: "お店の設定",
     welcome: "お店の名前と時給だけで始められます。ほかはあとからでも大丈夫です。",
