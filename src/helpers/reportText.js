@@ -1,13 +1,7 @@
 import { t } from "../locales";
-import { comparisonWords, verdictText } from "./differenceWords";
-import {
-  formatDate,
-  formatPeriod,
-  formatShiftTimes,
-  formatYen,
-  joinParts,
-  withSign,
-} from "./format";
+import { findingLines, formatEffect, grossCheckText } from "./comparisonWords";
+import { formatDate, formatPeriod, formatShiftTimes, formatYen, joinParts } from "./format";
+import { verdictText } from "./paydayWords";
 import { backName, entryName, shiftNotes } from "./recordWords";
 import { statementRows } from "./statementRows";
 
@@ -35,22 +29,15 @@ function recordLine({ entry, shift, counts, sales, late, lateVisits }) {
   return `  ${joinParts(parts)}${mark(joinParts(marks))}`;
 }
 
-function differenceLines({ payslip, verdict, comparison }) {
-  const differing = comparison.rows.filter((row) => row.difference).map(comparisonWords);
-  const detailed = differing.length + payslip.extraLines.length > 0;
+function differenceLines({ account, comparison }) {
+  const findings = comparison.isTyped ? findingLines(comparison) : [];
   return [
-    payslip.actualPaid !== null && pair(t("pay.actualPaid"), formatYen(payslip.actualPaid)),
-    payslip.actualPaid !== null && verdictText(verdict),
-    ...differing.map((row) => t("report.differs", row)),
-    ...payslip.extraLines.map(({ label, kind, yen }) =>
-      t("report.onlyOnPayslip", {
-        label,
-        amount: withSign(kind === "earning" ? yen : -yen, formatYen),
-      }),
+    account.paid !== null && pair(t("pay.actualPaid"), formatYen(account.paid)),
+    verdictText(account),
+    ...findings.map(
+      ({ title, detail, amount }) => pair(title, formatEffect(amount)) + mark(detail),
     ),
-    detailed &&
-      comparison.unexplained !== null &&
-      pair(t("compare.unexplained"), formatYen(comparison.unexplained)),
+    grossCheckText(comparison),
   ].filter(Boolean);
 }
 

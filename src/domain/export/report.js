@@ -1,12 +1,15 @@
 import { compareText, groupBy } from "../lists.js";
-import { buildStatement, comparePayslip, verdictOf } from "../pay/index.js";
+import { buildStatement } from "../pay/index.js";
+import { comparePayslip } from "../payslip/index.js";
 import { latenessOf } from "../shifts/lateness.js";
 
 /**
  * What she can show the shop. It is built from counts alone, so no customer's name, memo or note
  * is in it to be leaked.
  */
-export function reportOf({ shop: { name, cutoffMinutes }, period, input, statement, payslip }) {
+export function reportOf(view) {
+  const { period, input, statement, account } = view;
+  const { name, cutoffMinutes } = view.shop;
   const lateOn = (date, record, shift) => latenessOf(record, { date, cutoffMinutes, shift });
 
   const nights = input.shifts.map((shift) => {
@@ -37,9 +40,8 @@ export function reportOf({ shop: { name, cutoffMinutes }, period, input, stateme
     shopName: name,
     period,
     statement,
-    payslip,
+    account,
     days: [...days].map(([date, records]) => ({ date, records })),
-    verdict: verdictOf(statement.due, payslip.actualPaid),
-    comparison: comparePayslip(input, statement, payslip),
+    comparison: comparePayslip(view),
   };
 }
