@@ -12,7 +12,7 @@ async function summary(year, shopIds) {
     const shops = [];
     for (const shopId of shopIds) {
       const shop = await readShop(db, shopId);
-      shops.push({ name: shop.name, periods: await readYear(db, shop, year) });
+      shops.push({ ...shop, periods: await readYear(db, shop, year) });
     }
     return summariseYear(year, shops);
   });

@@ -47,7 +47,7 @@ export default function YearExportScreen() {
             ))}
           </View>
         )}
-        <Loaded query={query}>{({ total }) => <YearTotals total={total} />}</Loaded>
+        <Loaded query={query}>{(summary) => <YearTotals summary={summary} />}</Loaded>
         <Hint>{t("export.closingYear")}</Hint>
       </Body>
     </Screen>
