@@ -3,14 +3,17 @@ import { join } from "node:path";
 import { openDatabaseAsync } from "expo-sqlite";
 import { herRows, restoreFile } from "../../../test/backups";
 import { RECOVERY_CODE } from "../../../test/history";
-import { addShift, addShop, allRows, newPhone, refusal } from "../../../test/phone";
+import { addShift, addShop, allRows, newPhone, refusal, setNow } from "../../../test/phone";
 import { device } from "../../../test/standIns/device";
 import { payApi } from "../../api/payApi";
+import { settingsApi } from "../../api/settingsApi";
 import { database } from "../database";
 import { migrate } from "../migrate";
 
-// These two files stand for what is on her phone. They are never made again.
+// These files stand for what is on her phone. They are never made again.
 const fixture = (name) => readFileSync(join(__dirname, "../../../test/fixtures", name));
+
+beforeEach(() => setNow("2027-07-01T12:00"));
 
 async function expectFormatOneRecords() {
   const counts = Object.fromEntries(
@@ -40,6 +43,45 @@ test("a format-1 backup restores whole", async () => {
   await newPhone();
   await restoreFile(fixture("format-1.paynote"), RECOVERY_CODE);
   await expectFormatOneRecords();
+});
+
+describe("four shops saved by 0.1.1", () => {
+  const openDatabase = () => newPhone(fixture("format-1-four-shops.db"));
+  async function restoreBackup() {
+    await newPhone();
+    await restoreFile(fixture("format-1-four-shops.paynote"), RECOVERY_CODE);
+  }
+
+  test.each([
+    ["database", openDatabase],
+    ["backup", restoreBackup],
+  ])("keep their periods, figures and verdicts from its %s", async (_, open) => {
+    await open();
+    // What 0.1.1 itself showed for each period.
+    for (const shown of JSON.parse(fixture("format-1-four-shops.json"))) {
+      const { shop, period, account } = await payApi.statement(shown.shopId, shown.period.start);
+      const { due, state, difference } = account;
+      expect({ shopId: shop.id, name: shop.name, period, due, status: state, difference }).toEqual(
+        shown,
+      );
+    }
+    expect((await payApi.statement("shop-1", "2027-04-01")).payslip).toMatchObject({
+      payments: [{ date: null, yen: 68_305 }],
+      actualWithheld: 4000,
+      figures: { minutes: 600, "count:main": 2, "deduction:welfare": 1000 },
+      extraLines: [{ label: "名刺代", kind: "deduction", yen: 300 }],
+    });
+    // March's advances above net were dealt with before she checked April.
+    expect((await payApi.statement("shop-1", "2027-06-01")).account.carried).toBe(0);
+    expect(await settingsApi.get()).toMatchObject({ language: "ja", dormantDays: 45 });
+  });
+
+  test("come to the same records either way", async () => {
+    await openDatabase();
+    const upgraded = herRows();
+    await restoreBackup();
+    expect(herRows()).toEqual(upgraded);
+  });
 });
 
 test("a database from a newer version is refused and left alone", async () => {
