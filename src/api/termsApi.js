@@ -59,12 +59,12 @@ const PLANS = {
     return planRemoval(shop.versions, startsOn, entered, answers);
   },
 
-  /** Takes on the tax method or rounding that explains the difference in `date`'s period. */
+  /** Takes on the setting that explains `date`'s period, which she needn't be told will change. */
   cause(shop, entered, { date, cause }, answers) {
     const base = contentOf(versionAt(shop.versions, date));
     const edited = { ...base, terms: check(SHOP.shape.terms, termsAdopting(base.terms, cause)) };
     const from = periodAt(shop.versions, date).start;
-    return editPlan(shop, entered, { base, edited, from }, answers);
+    return { ...editPlan(shop, entered, { base, edited, from }, answers), meantFor: from };
   },
 };
 
@@ -107,9 +107,10 @@ export const termsApi = {
     database.read(async (db) => {
       const { shop, entered, plan } = await readPlan(db, shopId, change, answers);
       if (plan.question) return { question: plan.question };
+      const others = entered.filter(({ periodStart }) => periodStart !== plan.meantFor);
       return {
         outranked: plan.outranked,
-        ...(await readEffects(db, shop, plan.versions, entered)),
+        ...(await readEffects(db, shop, plan.versions, others)),
       };
     }),
 

@@ -130,6 +130,7 @@ describe("with a raise waiting", () => {
 
   test("the one-tap tax fix reaches it, past a later payslip, and leaves earlier periods", async () => {
     await addShift(shopId, "2027-04-10");
+    await pay(MONTHS[0], 13_000);
     await pay(MONTHS[1], 12_969);
     const change = { kind: "cause", date: MONTHS[0], cause: FLAT_10 };
     expect(await termsApi.review(shopId, change)).toMatchObject({
