@@ -5,19 +5,52 @@ import { lineTitle } from "./statementRows";
 
 const MOST_ALTERNATIVES = 3;
 
+function missingBackValues({ backId, label, priceLabel, count, keptTiers, tables }) {
+  const back = backName({ backId, label });
+  if (tables) {
+    const dates = [...new Set(tables.map(({ date }) => formatDate(date)))];
+    return {
+      words: tables.length > 1 ? "twoTables" : "oneTable",
+      name: back,
+      date: joinList(dates),
+    };
+  }
+  return {
+    words: `${keptTiers ? "unpaid" : "missing"}${backId === "drink" ? "Drinks" : "Back"}`,
+    name: priceLabel ? t("causes.atPrice", { name: back, price: priceLabel }) : back,
+    count,
+  };
+}
+
+function missingItemValues({ backId, label, date, amount, offSales }) {
+  const name = backName({ backId, label });
+  return {
+    words: offSales ? "missingSale" : "missingItem",
+    name: amount > 0 ? t("causes.withAmount", { name, amount: formatYen(amount) }) : name,
+    date: formatDate(date),
+  };
+}
+
+/** What each cause's phrase is filled with. The phrase is its kind's, unless `words` names another. */
 const CAUSE_VALUES = {
   withholding: ({ name }) => ({ method: t(`causes.methods.${name}`) }),
   lowerTier: ({ rate }) => ({ rate: formatYen(rate) }),
   rounding: ({ roundingMinutes }) => ({ minutes: roundingMinutes }),
   missingShift: ({ date }) => ({ date: formatDate(date) }),
   missingBonus: ({ label }) => ({ name: entryName({ kind: "bonus", label }) }),
-  missingBack: (cause) => ({ name: backName(cause), count: cause.count }),
+  missingBack: missingBackValues,
+  missingItem: missingItemValues,
+  clockRounding: ({ roundingMinutes }) => ({ minutes: roundingMinutes }),
+  payRounding: ({ unit }) => ({ unit: formatYen(unit) }),
   extraDeduction: ({ label, count }) => ({ name: label, count }),
   missingTime: ({ minutes }) => ({ time: formatDuration(minutes) }),
   missingVisit: ({ date }) => ({ date: formatDate(date) }),
 };
 
-const causePhrase = (kind, details) => t(`causes.${kind}`, CAUSE_VALUES[kind](details));
+function causePhrase(kind, details) {
+  const { words = kind, ...values } = CAUSE_VALUES[kind](details);
+  return t(`causes.${words}`, values);
+}
 
 export function explanationWords({ causes }, difference) {
   const [first, second] = causes.map((cause) => causePhrase(cause.kind, cause));

@@ -24,7 +24,7 @@ const DESCRIBE = {
 
 function figuresOf(line, { quantity, count, base, price }) {
   if (line.prices) return priceFormula({ ...line.prices[price], count, base });
-  if (quantity !== undefined)
+  if (typeof quantity === "number")
     return `${timeQuantity(line.unit, quantity)} × ${formatYen(line.rate)}`;
   if (base === undefined || !(line.rateBp > 0)) return null;
   const of = line.kind === "share" ? "sales" : (line.of ?? "gross");

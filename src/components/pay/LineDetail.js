@@ -70,8 +70,7 @@ export default function LineDetail({ view: { input, statement }, rowKey }) {
     );
   }
 
-  const isSpread =
-    line && (line.adjustmentId || line.unit === "period" || records[0]?.type === "day");
+  const isSpread = line && (line.unit === "period" || records[0]?.type === "day");
   const header = (
     <View style={layout.stack}>
       <Hero icon={Wallet} label={title} figure={formatYen(amount)} below={working ?? formula} />

@@ -1,140 +1,65 @@
+import { statementAfter } from "../../../test/commitCauses";
+import { randomOwnPeriod } from "../../../test/ownRules";
 import { randomPeriod } from "../../../test/periods";
+import { PLANTS } from "../../../test/plantedCauses";
 import { seeded } from "../../../test/random";
-import { buildStatement, explainDifference, USUAL_WITHHOLDING } from "../pay";
+import { buildStatement, differenceBeforeTax, explainDifference } from "../pay";
 import { PAY_SYSTEMS } from "../shop/schema";
-
-const withTerms = (input, terms) => ({ ...input, terms: { ...input.terms, ...terms } });
-const withTime = (input, time) => withTerms(input, { time: { ...input.terms.time, ...time } });
-const withExtra = (input, shiftOf) => ({
-  ...input,
-  shifts: input.shifts.map((shift, index) => (index === 0 ? shiftOf(shift) : shift)),
-});
-
-// Each mistake made the slow way: by changing the records and building the whole statement again.
-const COMMIT = {
-  withholding: (input, { method, rateBp }) => withTerms(input, { withholding: { method, rateBp } }),
-  lowerTier: (input, { rate }) => withTime(input, { tiers: [], baseRate: rate }),
-  rounding: (input, { roundingMinutes }) => withTime(input, { roundingMinutes }),
-  missingShift: (input, { shiftId }) => ({
-    ...input,
-    shifts: input.shifts.filter((s) => s.id !== shiftId),
-  }),
-  missingBonus: (input, { entryId }) => ({
-    ...input,
-    entries: input.entries.filter((e) => e.id !== entryId),
-  }),
-  missingBack: (input, { backId, count }) =>
-    withExtra(input, (shift) => ({
-      ...shift,
-      visits: [...shift.visits, { id: "fewer", items: [{ backId, quantity: -count }] }],
-    })),
-  extraDeduction(input, { deductionId, count }) {
-    const { yen } = input.terms.deductions.find((item) => item.id === deductionId);
-    return {
-      ...input,
-      entries: [
-        ...input.entries,
-        { id: "extra", date: "2027-06-01", kind: "charge", yen: yen * count },
-      ],
-    };
-  },
-  missingTime(input, { minutes }) {
-    let left = minutes;
-    const shifts = input.shifts.map((shift) => {
-      const { paidMinutes, lines } = buildStatement({ ...input, shifts: [shift] });
-      const taken =
-        shift.rate === null || shift.rate === buildStatement(input).rate
-          ? Math.min(left, lines[0].quantity)
-          : 0;
-      left -= taken;
-      const length = (Date.parse(shift.end) - Date.parse(shift.start)) / 60_000;
-      return { ...shift, breakMinutes: length - paidMinutes + taken };
-    });
-    return withTime({ ...input, shifts }, { roundingMinutes: 1 });
-  },
-  missingVisit: (input, { visitId }) => ({
-    ...input,
-    shifts: input.shifts.map((s) => ({ ...s, visits: s.visits.filter((v) => v.id !== visitId) })),
-  }),
-};
-
-const PLANT = {
-  withholding: (input, { pick }) => pick(Object.values(USUAL_WITHHOLDING)),
-  lowerTier({ terms: { time } }, random, { slide }) {
-    const index = time.tiers.findIndex((tier) => tier.min === slide?.min);
-    return index >= 0 && { rate: time.tiers[index - 1]?.rate ?? time.baseRate };
-  },
-  rounding: ({ terms }, { pick }) => ({
-    roundingMinutes: pick([15, 30, 60].filter((u) => u > terms.time.roundingMinutes)),
-  }),
-  missingShift: ({ shifts }, { pick }) => ({ shiftId: pick(shifts).id }),
-  missingBonus: ({ entries }, { pick }) => ({
-    entryId: pick(entries.filter((e) => e.kind === "bonus"))?.id,
-  }),
-  missingBack(input, { pick, int }, { lines }) {
-    const line = pick(
-      lines.filter((each) => each.kind === "back" && each.yen > 0 && each.count > 0),
-    );
-    return line && { backId: line.backId, count: int(1, Math.min(5, line.count)) };
-  },
-  extraDeduction: (input, { pick, int }) => ({
-    deductionId: pick(["welfare", "ride", "fund"]),
-    count: int(1, 3),
-  }),
-  missingTime: ({ terms }, { int }, { paidMinutes }) =>
-    terms.time.paidBy === "hour" && paidMinutes > 600 && { minutes: int(1, 12) * 15 },
-  missingVisit: ({ shifts }, { pick }) => ({
-    visitId: pick(shifts.flatMap((shift) => shift.visits))?.id,
-  }),
-};
-
-const dueAfter = (input, causes) =>
-  buildStatement(causes.reduce((changed, cause) => COMMIT[cause.kind](changed, cause), input)).due;
 
 function expectExact(input, explanations, paid) {
   expect(explanations.length).toBeLessThanOrEqual(5);
   for (const { causes } of explanations) {
     causes.forEach(({ kind, alternatives }, index) => {
       for (const details of [causes[index], ...alternatives]) {
-        expect(dueAfter(input, causes.with(index, { kind, ...details }))).toBe(paid);
+        expect(statementAfter(input, causes.with(index, { kind, ...details })).due).toBe(paid);
       }
     });
   }
 }
 
-function* periods(count, firstSeed) {
-  for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-    const random = seeded(seed);
-    const input = randomPeriod(random, PAY_SYSTEMS[seed % 4]);
-    yield { random, input, statement: buildStatement(input) };
+describe.each([
+  ["usual terms", randomPeriod, 240],
+  ["a shop's own rules", randomOwnPeriod, 120],
+])("under %s", (terms, generate, mostPlanted) => {
+  function* periods(count, firstSeed) {
+    for (let seed = firstSeed; seed < firstSeed + count; seed++) {
+      const random = seeded(seed);
+      const input = generate(random, PAY_SYSTEMS[seed % 4]);
+      yield { random, input, statement: buildStatement(input) };
+    }
   }
-}
 
-test.each(Object.keys(PLANT))("a planted %s is among the first three 98%% of the time", (kind) => {
-  let [planted, found] = [0, 0];
-  for (const { random, input, statement } of periods(kind === "lowerTier" ? 800 : 240, 1000)) {
-    const details = PLANT[kind](input, random, statement);
-    const paid = details ? dueAfter(input, [{ kind, ...details }]) : statement.due;
-    if (paid === statement.due) continue;
+  test.each(Object.keys(PLANTS))(
+    "a planted %s is among the first three 98%% of the time",
+    (name) => {
+      const [kind] = name.split(" ");
+      let [planted, found] = [0, 0];
+      for (const { random, input, statement } of periods(1000, 1000)) {
+        const details = PLANTS[name](input, random, statement);
+        const paid = details ? statementAfter(input, [{ kind, ...details }]).due : statement.due;
+        if (paid === statement.due) continue;
 
-    const explanations = explainDifference(input, paid);
-    expectExact(input, explanations, paid);
-    planted += 1;
-    if (explanations.slice(0, 3).some(({ causes }) => causes[0].kind === kind)) found += 1;
-  }
-  expect(planted).toBeGreaterThan(80);
-  expect(found / planted).toBeGreaterThanOrEqual(0.98);
-});
+        const explanations = explainDifference(input, paid);
+        expectExact(input, explanations, paid);
+        expect(explanations.every(({ causes }) => causes.length === 1)).toBe(true);
+        if (explanations.slice(0, 3).some(({ causes }) => causes[0].kind === kind)) found += 1;
+        if (++planted === mostPlanted) break;
+      }
+      expect(planted).toBeGreaterThanOrEqual(120);
+      expect(found / planted).toBeGreaterThanOrEqual(0.98);
+    },
+  );
 
-test("an arbitrary difference has no explanation 95% of the time", () => {
-  let empty = 0;
-  for (const { random, input, statement } of periods(500, 5000)) {
-    const paid = statement.due + random.pick([-1, -1, 1]) * random.int(1, 30_000);
-    const explanations = explainDifference(input, paid);
-    expectExact(input, explanations, paid);
-    if (explanations.length === 0) empty += 1;
-  }
-  expect(empty / 500).toBeGreaterThanOrEqual(0.95);
+  test("an arbitrary difference has no explanation 95% of the time", () => {
+    let empty = 0;
+    for (const { random, input, statement } of periods(500, 5000)) {
+      const paid = statement.due + random.pick([-1, -1, 1]) * random.int(1, 30_000);
+      const explanations = explainDifference(input, paid);
+      expectExact(input, explanations, paid);
+      if (explanations.length === 0) empty += 1;
+    }
+    expect(empty / 500).toBeGreaterThanOrEqual(0.95);
+  });
 });
 
 describe("twelve identical shifts", () => {
@@ -169,6 +94,39 @@ describe("twelve identical shifts", () => {
         ],
       },
     ]);
+  });
+
+  test("a real 15% tax is that alone, and no pair", () => {
+    expect(explainDifference(input, 180_000 - 27_000)).toEqual([
+      {
+        causes: [
+          { kind: "withholding", name: "flat15", method: "A", rateBp: 1500, alternatives: [] },
+        ],
+        beforeTax: 0,
+      },
+    ]);
+  });
+
+  test("the payslip's figures rule causes out, but not those that move no money", () => {
+    const paid = 177_000 - 18_071;
+    const kindsWith = (figures, withheld = null) =>
+      explainDifference(input, paid, { figures, withheld }).map(({ causes }) => causes[0].kind);
+    expect(kindsWith({})).toEqual(["missingTime"]);
+    expect(kindsWith({ minutes: 59 * 60, timePay: 177_000, sales: 5000 }, 18_071)).toEqual([
+      "missingTime",
+    ]);
+    expect(kindsWith({ minutes: 60 * 60 })).toEqual([]);
+    expect(kindsWith({ rate: 2950 })).toEqual([]);
+    expect(kindsWith({ time: 180_000 })).toEqual([]);
+    expect(kindsWith({}, 18_378)).toEqual([]);
+  });
+
+  test("the difference before tax, with a cause, with the payslip's tax, and with neither", () => {
+    const paid = 177_000 - 18_071;
+    expect(explainDifference(input, paid)[0].beforeTax).toBe(-3000);
+    expect(differenceBeforeTax(input, paid, 18_378)).toBe(-2693);
+    expect(differenceBeforeTax(input, paid)).toBe(-3000);
+    expect(differenceBeforeTax(input, 190_000 - 19_399)).toBe(9999);
   });
 
   test("no difference, or no amount, has no explanation", () => {

@@ -74,10 +74,7 @@ test("a line carries its figures, its records and the minutes lost to rounding",
   expect(lines.find((line) => line.kind === "back")).toMatchObject({
     count: 3,
     yen: 2000,
-    records: [
-      { type: "visit", id: "2027-06-01/1", count: 1, amount: 2000 },
-      { type: "visit", id: "2027-06-01/1", count: 2, amount: 4000 },
-    ],
+    records: [{ type: "visit", id: "2027-06-01/1", count: 3, amount: 6000 }],
   });
 });
 

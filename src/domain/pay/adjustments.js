@@ -1,9 +1,11 @@
 import { applyRate } from "../money/index.js";
-import { shareByBase, shareEvenly, sharesBy, shiftRecord } from "./records.js";
+import { dayRecord, shareByBase, shareEvenly, sharesByDate } from "./records.js";
 import { tierReached } from "./tiers.js";
 
 /** The totals that make up the `pay` on which an adjustment takes a rate. */
 const PAY_TOTALS = ["timePay", "salesPay", "backPay"];
+
+const NONE = [];
 
 function adjustmentLine(adjustment, kind, { facts, measure, totals }) {
   const value = measure(adjustment.measure);
@@ -30,21 +32,20 @@ function adjustmentLine(adjustment, kind, { facts, measure, totals }) {
 
 /** The formula and the records of the adjustments with one `effect`, as lines of one `kind`. */
 export const adjustmentRule = (effect, kind) => ({
-  lines(work) {
-    const lines = [];
-    const { adjustments } = work.rules;
-    for (let i = 0; i < adjustments.length; i++) {
-      if (adjustments[i].effect === effect) lines.push(adjustmentLine(adjustments[i], kind, work));
-    }
-    return lines;
-  },
+  lines: (work) =>
+    work.rules.adjustmentsBy.get(effect)?.map((it) => adjustmentLine(it, kind, work)) ?? NONE,
 
-  records({ of, yen, amount }, { facts, lines }) {
+  records({ of, yen, amount }, report) {
     if (amount === 0) return [];
-    const payLines = of === "pay" ? lines.filter((line) => PAY_TOTALS.includes(line.total)) : [];
-    const pay = sharesBy("shiftId", amount === yen ? [] : payLines);
-    const records = facts.shifts.map((shift) =>
-      shiftRecord(shift, { base: of === "sales" ? shift.tally.sales : (pay.get(shift.id) ?? 0) }),
+    const { facts, lines } = report;
+    const bases = new Map(facts.shifts.map(({ date }) => [date, 0]));
+    if (of === "sales") {
+      for (const { date, tally } of facts.shifts) bases.set(date, bases.get(date) + tally.sales);
+    } else {
+      report.payByDate ??= sharesByDate(lines.filter(({ total }) => PAY_TOTALS.includes(total)));
+    }
+    const records = [...bases].map(([date, sales]) =>
+      dayRecord(date, of === "sales" ? sales : (report.payByDate[date] ?? 0)),
     );
     return shareEvenly(shareByBase(records, amount - yen), yen);
   },

@@ -17,8 +17,7 @@ function priced({ counts, amounts }, source, slot, { id, label, yen, rateBp }) {
 const isUsed = ({ counts, amounts }, slot) => counts[slot] !== 0 || amounts[slot] !== 0;
 
 /** A back's line. Its `prices` are its own price, then each other one that a unit took. */
-export function backLine(back, tally, measure) {
-  const value = back.tiers.length > 0 ? measure(back.measure) : null;
+function priceBack(back, tally, value) {
   const tier = value === null ? null : tierReached(back.tiers, value);
   const yen = tier?.yen ?? back.yen;
   const rateBp = tier?.rateBp ?? back.rateBp;
@@ -48,10 +47,29 @@ export function backLine(back, tally, measure) {
   };
 }
 
+function countsTheSame({ slot, lastSlot }, a, b) {
+  for (let i = slot; a !== b && i <= lastSlot; i++) {
+    if (a.counts[i] !== b.counts[i] || a.amounts[i] !== b.amounts[i]) return false;
+  }
+  return true;
+}
+
+/** Most guesses at a difference leave most backs alone, so each back keeps its last line. */
+export function backLine(back, tally, measure) {
+  const value = back.tiers.length > 0 ? measure(back.measure) : null;
+  const { last } = back;
+  if (last.line === null || last.value !== value || !countsTheSame(back, last.tally, tally)) {
+    last.line = priceBack(back, tally, value);
+    last.value = value;
+    last.tally = tally;
+  }
+  return last.line;
+}
+
 /** The units behind each of a line's prices in turn. `price` is the index of the one they took. */
 export function backRecords({ prices }, { trail }) {
   return prices.reduce((all, { slot, yen, rateBp }, price) => {
-    const records = trail.slots[slot];
+    const records = trail.slot(slot);
     let base = 0;
     let shared = 0;
     for (let i = 0; i < records.length; i++) {

@@ -2,19 +2,13 @@ import { applyRate } from "../money/index.js";
 import { adjustmentRule } from "./adjustments.js";
 import { backRecords } from "./backs.js";
 import { entryLines } from "./entries.js";
-import { entryRecords, shareByBase, shiftRecord } from "./records.js";
+import { dayRecord, entryRecords, shareByBase, shiftRecord } from "./records.js";
 import { allowanceOf, withheldFrom } from "./withholding.js";
 
 /** For what is taken from the period's gross as a whole: each day's part, by its gross. */
 function dayRecords({ amount }, { days }) {
   if (amount === 0) return [];
-  const records = days.map(({ date, gross }) => ({
-    type: "day",
-    id: date,
-    date,
-    base: gross,
-    amount: 0,
-  }));
+  const records = days.map(({ date, gross }) => dayRecord(date, gross));
   return shareByBase(records, amount);
 }
 
@@ -24,7 +18,7 @@ const chargedTimes = (timesIn) => ({
     line.amount = line.count * line.yen;
   },
   records: ({ count, yen }, { facts }) =>
-    facts.shifts.slice(0, count).map((shift) => shiftRecord(shift, { amount: yen })),
+    facts.shifts.slice(0, count).map((shift) => shiftRecord(shift, yen)),
 });
 
 /** The shop's fees, by their `kind`. `price` fills in a line's figures. */
@@ -39,7 +33,7 @@ const FEES = {
       line.hasOwnPrices = amount !== line.count * line.yen;
     },
     records: ({ deductionId }, { facts }) =>
-      facts.uses.get(deductionId).uses.map(({ shift, yen }) => shiftRecord(shift, { amount: yen })),
+      facts.uses.get(deductionId).uses.map(({ shift, yen }) => shiftRecord(shift, yen)),
   },
   percentOfGross: {
     price(line, facts, gross) {
@@ -65,13 +59,22 @@ function feeLine({ id, key, label, kind, yen, rateBp }, { facts, totals }) {
   return line;
 }
 
-function nightlyLines({ rules: { backs }, priced }) {
+function nightlyLines({ rules: { backs }, priced, amounts, losers }) {
   const lines = [];
   for (let i = 0; i < backs.length; i++) {
     if (!backs[i].paidNightly) continue;
-    const { backId, label, count, prices, amount, wouldPay = amount } = priced.backPay[i];
-    const key = `nightly:${backId}`;
-    lines.push({ kind: "nightly", key, backId, label, count, prices, amount: wouldPay });
+    const { key, backId, label, count, prices, amount } = priced.backPay[i];
+    // It was handed over before anyone knew which side of the period would be the higher.
+    const handed = losers.includes("backPay") ? amount : (amounts?.[key] ?? amount);
+    lines.push({
+      kind: "nightly",
+      key: `nightly:${backId}`,
+      backId,
+      label,
+      count,
+      prices,
+      amount: handed,
+    });
   }
   return lines;
 }

@@ -26,7 +26,7 @@ export const EARNINGS = {
         );
       }
       const { parts } = facts.sheet.at(rate).groups.find((group) => group.line.key === line.key);
-      const records = parts.map(({ shift, quantity }) => shiftRecord(shift, { quantity }));
+      const records = parts.map(({ shift, quantity }) => shiftRecord(shift, 0, quantity));
       return shareByRunningTotal(records, "quantity", (total) => timePayFor(line, total));
     },
   },
@@ -51,7 +51,7 @@ export const EARNINGS = {
       return [line];
     },
     records: (line, { trail }) =>
-      shareByRunningTotal(trail.sales, "base", (sales) => sharePayFor(line, sales)),
+      shareByRunningTotal(trail.sales(), "base", (sales) => sharePayFor(line, sales)),
   },
 
   backPay: {

@@ -14,18 +14,12 @@ const ENTRY_KINDS = ["bonus", "fine", "charge", "advance"];
 const byDateThenId = (dateKey) => (a, b) =>
   compareText(a[dateKey], b[dateKey]) || compareText(a.id, b.id);
 
-const inVisitOrder = (a, b) =>
-  (a.at === b.at ? a.id < b.id : (a.at ?? "") < (b.at ?? "")) ? -1 : 1;
+const visitsOf = ({ id, visits, totals }) =>
+  totals
+    ? [...(visits ?? []), { id, isTotals: true, sales: totals.sales, items: totals.items }]
+    : (visits ?? []);
 
-// A record's share depends on what came before it, so the order is fixed where shares are wanted.
-function visitsOf({ id, visits, totals }, sorted) {
-  const list = visits ? visits.slice() : [];
-  if (sorted) list.sort(inVisitOrder);
-  if (totals) list.push({ id, isTotals: true, sales: totals.sales, items: totals.items });
-  return list;
-}
-
-function countShift(rules, record, trail) {
+function countShift(rules, record) {
   const workedMinutes = workedMinutesOf(record);
   const shift = {
     record,
@@ -35,10 +29,10 @@ function countShift(rules, record, trail) {
     paidTime: paidTimeOf(record, rules.time, workedMinutes),
     standby: record.standbyMinutes ?? 0,
     rate: record.rate ?? null,
-    visits: visitsOf(record, trail !== null),
+    visits: visitsOf(record),
     tally: null,
   };
-  shift.tally = tallyVisits(rules, shift.visits, shift, trail);
+  shift.tally = tallyVisits(rules, shift.visits, shift);
   return shift;
 }
 
@@ -60,10 +54,10 @@ export function usesOf({ deductions }, shifts) {
   return used;
 }
 
-export function countShifts(rules, records, lastDay, trail = null) {
+export function countShifts(rules, records, lastDay) {
   const shifts = [...(records ?? [])]
     .sort(byDateThenId("businessDate"))
-    .map((record) => countShift(rules, record, trail));
+    .map((record) => countShift(rules, record));
   return {
     shifts,
     shiftCount: shifts.length,
@@ -80,10 +74,10 @@ export function countShifts(rules, records, lastDay, trail = null) {
 }
 
 /** @returns {import("./shapes.js").Facts} */
-export function factsOf(rules, { period, shifts, entries, previousShifts }, trail = null) {
+export function factsOf(rules, { period, shifts, entries, previousShifts }) {
   const { slideFrom, measure } = rules.time;
   for (const { kind } of entries ?? []) checkChoice("entry kind", kind, ENTRY_KINDS);
-  const facts = countShifts(rules, shifts, period.end, trail);
+  const facts = countShifts(rules, shifts, period.end);
   if (slideFrom === "lastPeriod") {
     const previous = countShifts(rules, previousShifts, addDays(period.start, -1));
     facts.lastPeriodMeasure = measureIn(rules, previous, measure);

@@ -1,5 +1,6 @@
 export { comparePayslip, verdictOf } from "./compare.js";
-export { explainDifference } from "./explain.js";
+export { differenceBeforeTax } from "./explain/beforeTax.js";
+export { explainDifference } from "./explain/index.js";
 export { backCountedBy, countMeasureOf, isMeasure, MEASURES, unitOfMeasure } from "./measures.js";
 export { nextTiers } from "./nextTiers.js";
 export { paidMinutesOf, workedMinutesOf } from "./paidTime.js";

@@ -1,11 +1,13 @@
+import { sumOf } from "../lists.js";
 import { DEDUCTIONS } from "./deductions.js";
 import { EARNINGS, PAY_IN_RATIO, RIVALS_OF_SALES_PAY } from "./earnings.js";
 import { guaranteed, slideAt } from "./rate.js";
 
+const RULES = { ...EARNINGS, ...DEDUCTIONS };
 const EARNING_NAMES = Object.keys(EARNINGS);
 const DEDUCTION_NAMES = Object.keys(DEDUCTIONS);
 const NO_TOTALS = { gross: 0, net: 0, due: 0 };
-for (const { total } of Object.values({ ...EARNINGS, ...DEDUCTIONS })) NO_TOTALS[total] = 0;
+for (const { total } of Object.values(RULES)) NO_TOTALS[total] = 0;
 
 /** Below every tier. */
 const UNREACHED = -1;
@@ -33,7 +35,19 @@ function startWork(rules, facts, ratiosCount) {
   const slide = slideAt(time, slideValue);
   const rate =
     (skipsSlide ? null : facts.rateOverride) ?? guaranteed(time, slide.rate, facts.lastDay);
-  return { rules, facts, measure, ratioPay, slideValue, slide, rate, priced: {}, totals: null };
+  return {
+    rules,
+    facts,
+    measure,
+    ratioPay,
+    slideValue,
+    slide,
+    rate,
+    priced: {},
+    totals: null,
+    amounts: null,
+    losers: null,
+  };
 }
 
 // Priced as if no tier or step measured by a ratio were reached, so that nothing is circular.
@@ -46,29 +60,25 @@ function payInRatio(rules, facts) {
 
 export const measureIn = (rules, facts, measure) => startWork(rules, facts, true).measure(measure);
 
-/** Under "whichever is higher", the losing side pays 0 and keeps what it `wouldPay`. */
-function chooseHigher(work) {
-  const { priced } = work;
+/** The earnings that lose under "whichever is higher". */
+function losersIn(work) {
   const rivals = RIVALS_OF_SALES_PAY[work.rules.share.combine];
-  if (rivals.length === 0) return;
-  let rivalPay = 0;
-  for (const name of rivals) rivalPay += amountOf((priced[name] = EARNINGS[name].lines(work)));
-  priced.salesPay = EARNINGS.salesPay.lines(work);
-
-  for (const name of amountOf(priced.salesPay) > rivalPay ? rivals : ["salesPay"]) {
-    priced[name] = priced[name].map((line) => ({ ...line, amount: 0, wouldPay: line.amount }));
-  }
+  if (rivals.length === 0) return rivals;
+  const offerOf = (name) => amountOf((work.priced[name] = EARNINGS[name].lines(work)));
+  return offerOf("salesPay") > sumOf(rivals, offerOf) ? rivals : ["salesPay"];
 }
+
+const paidFor = ({ amounts, losers }, name, line) =>
+  amounts?.[line.key] ?? (losers.includes(name) ? 0 : line.amount);
 
 /** Prices one rule, and returns what its lines come to. */
-function enter(work, name, rule, amounts) {
-  let lines = work.priced[name] ?? rule.lines(work);
-  if (amounts !== null) {
-    lines = lines.map((line) => ({ ...line, amount: amounts[line.key] ?? line.amount }));
-  }
-  work.priced[name] = lines;
-  return amounts?.[name] ?? amountOf(lines);
+function enter(work, name, rule) {
+  const lines = (work.priced[name] ??= rule.lines(work));
+  if (work.amounts === null) return work.losers.includes(name) ? 0 : amountOf(lines);
+  return work.amounts[name] ?? paidForAll(work, name, lines);
 }
+
+const paidForAll = (work, name, lines) => sumOf(lines, (line) => paidFor(work, name, line));
 
 /**
  * Runs the tables over some facts. `amounts` puts a yen in place of the formula's, by a line's key
@@ -78,28 +88,35 @@ function enter(work, name, rule, amounts) {
 export function price(rules, facts, amounts = null) {
   const work = startWork(rules, facts, true);
   const totals = (work.totals = { ...NO_TOTALS });
-  chooseHigher(work);
+  work.amounts = amounts;
+  work.losers = losersIn(work);
 
   for (let i = 0; i < EARNING_NAMES.length; i++) {
     const rule = EARNINGS[EARNING_NAMES[i]];
-    const yen = rule.sign * enter(work, EARNING_NAMES[i], rule, amounts);
+    const yen = rule.sign * enter(work, EARNING_NAMES[i], rule);
     totals[rule.total] += yen;
     totals.gross += yen;
   }
   for (let i = 0; i < DEDUCTION_NAMES.length; i++) {
     const rule = DEDUCTIONS[DEDUCTION_NAMES[i]];
-    totals[rule.total] += enter(work, DEDUCTION_NAMES[i], rule, amounts);
+    totals[rule.total] += enter(work, DEDUCTION_NAMES[i], rule);
   }
   totals.net = totals.gross - totals.deductionTotal - totals.withheld;
   totals.due = totals.net - totals.advances;
   return work;
 }
 
-/** The lines of one table's rules, each with its `sign` and the `total` that it is part of. */
-export function linesIn(table, work, finish = (line) => line) {
-  return Object.entries(table).flatMap(([name, rule]) =>
-    work.priced[name].map((line) => finish({ ...line, sign: rule.sign, total: rule.total }, rule)),
-  );
-}
+/**
+ * A rule's lines as they are paid, each with its `sign` and the `total` that it is part of. The
+ * losing side of "whichever is higher" pays 0, and keeps what it `wouldPay`.
+ */
+export const linesOfRule = (work, name) =>
+  work.priced[name].map((priced) => {
+    const { sign, total } = RULES[name];
+    const line = Object.assign({ sign, total }, priced);
+    line.amount = paidFor(work, name, priced);
+    if (work.losers.includes(name)) line.wouldPay = priced.amount;
+    return line;
+  });
 
-export const linesOf = (work) => [...linesIn(EARNINGS, work), ...linesIn(DEDUCTIONS, work)];
+export const linesOf = (work) => Object.keys(RULES).flatMap((name) => linesOfRule(work, name));

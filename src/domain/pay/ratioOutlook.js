@@ -25,7 +25,7 @@ function edgesOf(rule, value) {
 
 // The sales are put on a 本指名 table, where they count in every shop and raise pay the most.
 function withSales({ rules, facts: { tally } }, sales) {
-  const { slot, ownSlot } = rules.counted.get("main");
+  const { slot, ownSlot } = rules.standard.main;
   return { tally: { ...withMore(tally, [slot, ownSlot], 0, sales - tally.sales), sales } };
 }
 

@@ -4,14 +4,17 @@ import { scaleDown } from "../money/index.js";
 // The records behind a line, each with its share. A line is rounded once, so a record takes the
 // increase in the running total, and the shares add up to the line with no yen lost.
 
-export const shiftRecord = ({ id, date }, figures) => ({
+export const shiftRecord = ({ id, date }, amount = 0, quantity = null) => ({
   type: "shift",
   id,
   shiftId: id,
   date,
-  amount: 0,
-  ...figures,
+  quantity,
+  amount,
 });
+
+/** A business date's part in something that is worked out on the whole period. */
+export const dayRecord = (date, base) => ({ type: "day", id: date, date, base, amount: 0 });
 
 export const entryRecords = ({ entryId, date, amount }) => [
   { type: "entry", id: entryId, date, amount },
@@ -31,6 +34,7 @@ export function shareByRunningTotal(records, field, payFor) {
 }
 
 export function shareEvenly(records, yen) {
+  if (yen === 0) return records;
   records.forEach((record, index) => {
     record.amount +=
       scaleDown(yen, index + 1, records.length) - scaleDown(yen, index, records.length);
@@ -40,23 +44,19 @@ export function shareEvenly(records, yen) {
 
 /** Shares `yen` out in proportion to the records' `base`. */
 export function shareByBase(records, yen) {
+  if (yen === 0) return records;
   const whole = sumOf(records, (record) => record.base);
   if (whole === 0) return shareEvenly(records, yen);
   return shareByRunningTotal(records, "base", (total) => scaleDown(total, yen, whole));
 }
 
-/** The signed shares of some lines, added up by a `field` of their records. */
-export function sharesBy(field, lines) {
-  const totals = new Map();
+/** The signed shares of some lines, added up by date. */
+export function sharesByDate(lines) {
+  const totals = {};
   for (const { sign, records } of lines) {
-    // Records come in runs of one shift, and a run is added to the map once.
-    let run = 0;
     for (let i = 0; i < records.length; i++) {
-      const key = records[i][field];
-      run += records[i].amount;
-      if (i + 1 < records.length && records[i + 1][field] === key) continue;
-      totals.set(key, (totals.get(key) ?? 0) + sign * run);
-      run = 0;
+      const { date, amount } = records[i];
+      totals[date] = (totals[date] ?? 0) + sign * amount;
     }
   }
   return totals;

@@ -77,24 +77,26 @@ function factsWith(hers, changes) {
 }
 
 /**
- * Counts a period once, and returns a function that prices it with some facts or amounts replaced.
- * @returns {(changes?: import("./shapes.js").Changes) => object} the totals, and lines without records
+ * Her priced period, priced again with some facts or amounts replaced.
+ * @param {import("./shapes.js").Changes} changes
  */
+export function repriceFrom(hers, changes = {}) {
+  const facts = factsWith(hers, changes);
+  const work = price(hers.rules, facts, changes.amounts ?? null);
+  return {
+    ...work.totals,
+    daysWorked: facts.sheet.daysWorked,
+    paidMinutes: facts.sheet.paidMinutes,
+    sales: facts.tally.sales,
+    rate: work.rate,
+    statutoryTax: withheldFrom(work.totals.gross, facts, USUAL_WITHHOLDING.C),
+    lines: linesOf(work),
+  };
+}
+
+/** Counts a period once, and returns a function from changes to its totals and lines. */
 export function repricer(input) {
   const rules = rulesOf(input.terms);
   const hers = price(rules, factsOf(rules, input));
-
-  return (changes = {}) => {
-    const facts = factsWith(hers, changes);
-    const work = price(rules, facts, changes.amounts ?? null);
-    return {
-      ...work.totals,
-      daysWorked: facts.sheet.daysWorked,
-      paidMinutes: facts.sheet.paidMinutes,
-      sales: facts.tally.sales,
-      rate: work.rate,
-      statutoryTax: withheldFrom(work.totals.gross, facts, USUAL_WITHHOLDING.C),
-      lines: linesOf(work),
-    };
-  };
+  return (changes) => repriceFrom(hers, changes);
 }

@@ -1,6 +1,7 @@
+import { groupBy } from "../lists.js";
 import { countMeasureOf, measureNamed } from "./measures.js";
 import { slotsFor } from "./slots.js";
-import { completeTerms, TERM_CHOICES } from "./terms.js";
+import { completeTerms, STANDARD_BACKS, TERM_CHOICES } from "./terms.js";
 
 export function checkChoice(name, value, choices = TERM_CHOICES[name]) {
   if (!choices.includes(value)) throw new Error(`Unknown ${name}: ${value}`);
@@ -26,27 +27,28 @@ export function rulesOf(given) {
   checkChoices(terms);
   const slots = slotsFor(terms.backs);
   const slotOf = (backId) => slots.backOf(backId).slot;
-  const measured = (rule, key) => ({ ...rule, measure: measureNamed(key, slotOf) });
+  const { time, share, backs, adjustments } = terms;
 
-  return {
-    ...terms,
-    time: {
-      ...measured(terms.time, terms.time.slideBy),
-      waivingSlots: (terms.time.early?.waivedBy ?? []).map(slotOf),
-    },
-    share: measured(terms.share, terms.share.tierBy),
-    backs: terms.backs.map(({ id, tierBy }) =>
-      measured(slots.backOf(id), tierBy ?? countMeasureOf(id)),
-    ),
+  // The complete terms are a copy, so they are added to in place.
+  time.measure = measureNamed(time.slideBy, slotOf);
+  time.waivingSlots = (time.early?.waivedBy ?? []).map(slotOf);
+  share.measure = measureNamed(share.tierBy, slotOf);
+  for (const back of backs) {
+    slots.backOf(back.id).measure = measureNamed(back.tierBy ?? countMeasureOf(back.id), slotOf);
+  }
+  for (const adjustment of adjustments) {
+    adjustment.measure = measureNamed(adjustment.by, slotOf);
+    adjustment.key = `adjustment:${adjustment.id}`;
+  }
+
+  return Object.assign(terms, {
     deductions: terms.deductions.map((each) => ({ ...each, key: `deduction:${each.id}` })),
-    adjustments: terms.adjustments.map((each) => ({
-      ...measured(each, each.by),
-      key: `adjustment:${each.id}`,
-    })),
+    adjustmentsBy: groupBy(adjustments, (adjustment) => adjustment.effect),
     counted: slots.byId,
+    standard: Object.fromEntries(STANDARD_BACKS.map((id) => [id, slots.backOf(id)])),
     slotCount: slots.size(),
-    hasOutsideSales: terms.backs.some((back) => back.outsideSales),
-  };
+    hasOutsideSales: backs.some((back) => back.outsideSales),
+  });
 }
 
 /** The slide, the share, the backs and the adjustments that have tiers or steps to reach. */

@@ -15,14 +15,14 @@ export function slotsFor(backs) {
   function backOf(id) {
     if (!byId.has(id)) {
       const back = backs.find((each) => each.id === id) ?? { id, prices: [] };
-      byId.set(id, {
-        ...back,
-        key: `back:${id}`,
-        slot: size++,
-        ownSlot: size++,
-        typedSlot: size++,
-        prices: back.prices.map((price) => ({ ...price, slot: size++ })),
-      });
+      back.key = `back:${id}`;
+      back.slot = size++;
+      back.ownSlot = size++;
+      back.typedSlot = size++;
+      for (const price of back.prices) price.slot = size++;
+      back.lastSlot = size - 1;
+      back.last = { line: null, value: null, tally: null };
+      byId.set(id, back);
     }
     return byId.get(id);
   }

@@ -11,12 +11,6 @@ export const emptyTally = ({ slotCount }) => ({
   amounts: Array(slotCount).fill(0),
 });
 
-/** Collects the records behind the sales and behind each slot, as visits are tallied. */
-export const emptyTrail = ({ slotCount }) => ({
-  sales: [],
-  slots: Array.from({ length: slotCount }, () => []),
-});
-
 function salesInside({ counted }, sales, items) {
   let inside = sales;
   for (let i = 0; i < items.length; i++) {
@@ -25,55 +19,56 @@ function salesInside({ counted }, sales, items) {
   return Math.max(0, inside);
 }
 
-/** Tallies visits of one shift. A night's totals come as a visit with `isTotals`. */
-export function tallyVisits(rules, visits, { id: shiftId, date }, trail = null) {
-  const tally = emptyTally(rules);
-  const { counts, amounts } = tally;
-  const { counted, hasOutsideSales } = rules;
-  const [main, inStore, douhan, drink] = counted.values();
-  const allSalesCount = rules.salesCounted === "all";
-  let id, at, type;
+/** Adds units to their back's slot and to `slot`, where `base` is the part of `amount` that pays. */
+function add({ counts, amounts }, back, slot, count, amount, base) {
+  counts[back.slot] += count;
+  counts[slot] += count;
+  if (amount === 0 && base === 0) return;
+  amounts[back.slot] += amount;
+  amounts[slot] += base;
+}
 
-  function add(back, priceId, count, amount, cost, yen) {
-    let slot = back.ownSlot;
-    let base = cost > 0 ? Math.max(0, amount - cost) : amount;
-    if (yen !== null) {
-      slot = back.typedSlot;
-      base = yen;
-    } else if (back.prices.length > 0) {
-      slot = priceOfUnit(back, priceId, at, date)?.slot ?? slot;
-    }
-    counts[back.slot] += count;
-    amounts[back.slot] += amount;
-    counts[slot] += count;
-    amounts[slot] += base;
-    if (trail !== null)
-      trail.slots[slot].push({ type, id, shiftId, date, count, base, price: 0, amount: 0 });
-  }
+const pricedSlot = (back, priceId, at, date) =>
+  priceOfUnit(back, priceId, at, date)?.slot ?? back.ownSlot;
+
+function addMarked(tally, back, visit, date, count, sales) {
+  const slot =
+    back.prices.length === 0
+      ? back.ownSlot
+      : pricedSlot(back, visit.priceIds?.[back.id], visit.at, date);
+  add(tally, back, slot, count, sales, sales);
+}
+
+function addItem(tally, back, { priceId, quantity, amount, cost, yen }, at, date) {
+  const isTyped = typeof yen === "number";
+  const slot = isTyped ? back.typedSlot : pricedSlot(back, priceId, at, date);
+  const base = isTyped ? yen : Math.max(0, (amount ?? 0) - (cost ?? 0));
+  add(tally, back, slot, quantity ?? 1, amount ?? 0, base);
+}
+
+/** Tallies visits of one shift. A night's totals come as a visit with `isTotals`. */
+export function tallyVisits(rules, visits, { date }) {
+  const tally = emptyTally(rules);
+  const { counted, hasOutsideSales } = rules;
+  const { main, inStore, douhan, drink } = rules.standard;
+  const allSalesCount = rules.salesCounted === "all";
 
   for (let i = 0; i < visits.length; i++) {
     const visit = visits[i];
-    const { designation, priceIds, isTotals } = visit;
+    const { designation, drinks } = visit;
     const items = visit.items ?? NOTHING;
     let sales = visit.sales ?? 0;
     if (hasOutsideSales && items.length > 0) sales = salesInside(rules, sales, items);
-    id = visit.id;
-    at = visit.at;
-    type = isTotals ? "totals" : "visit";
 
-    if (designation === "main") add(main, priceIds?.main, 1, sales, 0, null);
-    else if (designation === "inStore") add(inStore, priceIds?.inStore, 1, sales, 0, null);
-    if (visit.douhan) add(douhan, priceIds?.douhan, 1, sales, 0, null);
-    if (visit.drinks) add(drink, priceIds?.drink, visit.drinks, 0, 0, null);
+    if (designation === "main") addMarked(tally, main, visit, date, 1, sales);
+    else if (designation === "inStore") addMarked(tally, inStore, visit, date, 1, sales);
+    if (visit.douhan) addMarked(tally, douhan, visit, date, 1, sales);
+    if (drinks) addMarked(tally, drink, visit, date, drinks, 0);
     for (let j = 0; j < items.length; j++) {
-      const { backId, priceId, quantity, amount, cost, yen } = items[j];
-      const back = counted.get(backId);
-      if (back) add(back, priceId, quantity ?? 1, amount ?? 0, cost, yen ?? null);
+      const back = counted.get(items[j].backId);
+      if (back) addItem(tally, back, items[j], visit.at, date);
     }
-    if (sales > 0 && (allSalesCount || designation === "main" || isTotals)) {
-      tally.sales += sales;
-      if (trail !== null) trail.sales.push({ type, id, shiftId, date, base: sales, amount: 0 });
-    }
+    if (allSalesCount || designation === "main" || visit.isTotals) tally.sales += sales;
   }
   return tally;
 }
