@@ -4,15 +4,14 @@ import { addDays, clockOf } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
 import { withOneMoreDrink } from "../domain/shifts/visitItems";
-import { likelyClock } from "../domain/shifts/visitNight";
 import { visitSchema } from "../domain/shifts/visitSchema";
 import { requireWritable } from "./records/access";
 import { customerNamed, readMatches, readRecentCustomers } from "./records/customerPicks";
 import { noteVisitOn, refreshLastVisits } from "./records/customers";
 import { deleteRecord, readRecord, saveRecord } from "./records/save";
-import { readUsual, saveTotals } from "./records/shifts";
+import { saveTotals } from "./records/shifts";
 import { readShop, termsOn } from "./records/shops";
-import { readNight, releaseNight } from "./records/visitNights";
+import { readLikelyClock, releaseNight } from "./records/visitNights";
 import { planVisit, readPlace, shiftFor } from "./records/visitPlan";
 import { totalsQuestion } from "./records/visitTotals";
 
@@ -66,24 +65,27 @@ export const visitApi = {
       const saved = visitId ? await readRecord(db, visits, visitId) : null;
       const home = saved && (await readRecord(db, shifts, saved.shiftId));
       const { shop, night, named } = await readPlace(db, place, home);
-      const [usual, recentCustomers] = await Promise.all([
-        readUsual(db, shop, night.date),
+      const [clock, recentCustomers] = await Promise.all([
+        saved ? clockOf(saved.at) : readLikelyClock(db, shop, night, named),
         readRecentCustomers(db),
       ]);
-      const own = named ? { ...night, shifts: [named] } : night;
       return {
         saved,
         shopId: shop.id,
         night,
         nearDates: [...new Set([night.date, addDays(night.today, -1), night.today])].sort(),
-        clock: saved ? clockOf(saved.at) : likelyClock(own, usual.startClock),
+        clock,
         customer: saved?.customerId ? await readRecord(db, customers, saved.customerId) : null,
         recentCustomers,
       };
     }),
 
+  /** Another night that she picks in the editor, and the time that a new visit would have on it. */
   night: (shopId, date) =>
-    database.read(async (db) => readNight(db, await readShop(db, shopId), date)),
+    database.read(async (db) => {
+      const { shop, night } = await readPlace(db, { shopId, date });
+      return { night, clock: await readLikelyClock(db, shop, night) };
+    }),
 
   customersFor: (typedName) => database.read((db) => readMatches(db, typedName)),
 

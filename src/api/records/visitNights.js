@@ -2,12 +2,12 @@ import { eq } from "drizzle-orm";
 import { entries, shifts, visits } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
 import { byStart, isUntimed } from "../../domain/shifts/times";
-import { nightInReach } from "../../domain/shifts/visitNight";
+import { likelyClock, nightInReach } from "../../domain/shifts/visitNight";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
 import { rangeReader } from "./prepared";
 import { deleteRecord, readRecord, saveRecord } from "./save";
-import { findOpenShift } from "./shifts";
+import { findOpenShift, readUsual } from "./shifts";
 import { termsOn, todayAt } from "./shops";
 
 const readShifts = rangeReader(shifts, shifts.businessDate);
@@ -34,6 +34,12 @@ export async function likelyNight(db, shop) {
   const today = todayAt(shop);
   const recent = await readShifts(db, shop.id, { start: addDays(today, -2), end: today });
   return nightInReach(recent, now()) ?? today;
+}
+
+/** A new visit's time on `night`, or in its `shift` if she came from one. */
+export async function readLikelyClock(db, shop, night, shift) {
+  const clock = likelyClock(shift ? { ...night, shifts: [shift] } : night);
+  return clock ?? (await readUsual(db, shop, night.date)).startClock;
 }
 
 /** A shift of no length, which holds a night's visits until she clocks in or gives its times. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
 import { customerMarks } from "../../helpers/recordWords";
-import useVeil from "../../hooks/common/useVeil";
+import { useIsVeiled } from "../../hooks/common/useVeil";
 import useCustomerMatches from "../../hooks/today/useCustomerMatches";
 import Chip from "../common/Chip";
 import { FormText } from "../common/FormFields";
@@ -15,7 +15,8 @@ const DIRTY = { shouldDirty: true };
 export default function CustomerField({ recent, deleted, onPick }) {
   const { t } = useTranslation();
   const { setValue, clearErrors } = useFormContext();
-  const veil = useVeil();
+  // While names are hidden, she sees only those that she asks for by typing.
+  const isVeiled = useIsVeiled();
   const [customerId, typedName] = useWatch({ name: ["customerId", "customerName"] });
   const query = typedName.trim();
   const isSearching = query !== "" && !recent.some(({ id }) => id === customerId);
@@ -56,13 +57,13 @@ export default function CustomerField({ recent, deleted, onPick }) {
         hint={isNew && t("visit.newCustomer", { name: query })}
         onChange={() => customerId && setValue("customerId", null, DIRTY)}
       />
-      {options.length > 0 && (
+      {options.length > 0 && (isTyped || !isVeiled) && (
         <View style={layout.wrap}>
           {options.map((customer) => (
             <Chip
               key={customer.id}
               role="checkbox"
-              label={veil(labelOf(customer))}
+              label={labelOf(customer)}
               checked={customer.id === meantId}
               onPress={() => pick(customer)}
             />

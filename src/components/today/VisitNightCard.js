@@ -18,16 +18,15 @@ function BeforeClockIn({ night, isNew }) {
   const untimed = t(night.date === night.today ? "visit.untilClockIn" : "visit.untilTimes");
   if (!isNew || !at || !mayClockIn(night, at)) return <Hint>{untimed}</Hint>;
 
-  const starts = wantsClockIn({ clocksIn, douhan });
   return (
     <Choice
       label={t("visit.notClockedIn")}
-      hint={!starts && untimed}
+      hint={untimed}
       options={[true, false]}
       labelOf={(each) =>
         t(each ? "visit.clockInAt" : "visit.clockInLater", { time: formatTime(at) })
       }
-      value={starts}
+      value={wantsClockIn({ clocksIn, douhan })}
       onChange={(each) => setValue("clocksIn", each, { shouldDirty: true })}
     />
   );
@@ -39,7 +38,7 @@ export default function VisitNightCard({ night, nearDates, isNew, onChange }) {
   const timed = night.shifts.filter((shift) => !isUntimed(shift));
   const title = t("visit.nightOf", { date: formatDate(night.date) });
   return (
-    <Card>
+    <>
       <Fold label={joinParts([title, ...timed.map(formatShiftTimes)])} fields={["date"]}>
         <FormChoice
           name="date"
@@ -50,7 +49,11 @@ export default function VisitNightCard({ night, nearDates, isNew, onChange }) {
         />
         <FormPicker mode="date" name="date" label={t("visit.otherNight")} onChange={onChange} />
       </Fold>
-      {timed.length === 0 && <BeforeClockIn night={night} isNew={isNew} />}
-    </Card>
+      {timed.length === 0 && (
+        <Card>
+          <BeforeClockIn night={night} isNew={isNew} />
+        </Card>
+      )}
+    </>
   );
 }

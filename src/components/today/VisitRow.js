@@ -12,19 +12,22 @@ import Touch from "../common/Touch";
 import Txt from "../common/Txt";
 
 /** A visit as a row. Its figure is the `back` that it earned where that is known, else its sales. */
-export function visitRowProps(visit, backs, when = formatTime(visit.at), veil = (text) => text) {
+export function visitRowProps(visit, backs, veil) {
   const hasBack = visit.back !== undefined;
   const sales = hasBack && visit.sales > 0 && t("visit.salesAre", { yen: formatYen(visit.sales) });
   return {
     title: visit.customerName ? veil(visit.customerName) : customerNameOf(visit),
     figure: hasBack ? t("visit.backIs", { yen: formatYen(visit.back) }) : formatYen(visit.sales),
-    details: [joinParts([when, visitSummary(visit, backs), sales]), visit.note && veil(visit.note)],
+    details: [
+      joinParts([formatTime(visit.at), visitSummary(visit, backs), sales]),
+      visit.note && veil(visit.note),
+    ],
   };
 }
 
 export default function VisitRow({ visit, backs, onOpen, onDrink }) {
   const styles = useStyles();
-  const row = visitRowProps(visit, backs, formatTime(visit.at), useVeil());
+  const row = visitRowProps(visit, backs, useVeil());
   return (
     <View style={layout.row}>
       <FigureRow {...row} onPress={() => onOpen(visit.id)} style={layout.fill} />

@@ -65,12 +65,12 @@ export const mayClockIn = ({ date, today, shifts, isClockedIn, now }, at) =>
 /** Unless she says, a table means that she is at work, and a 同伴 that she may still be at dinner. */
 export const wantsClockIn = ({ clocksIn, douhan }) => clocksIn ?? !douhan;
 
-/** A new visit's time: now while the night is going on, and else its start. */
-export function likelyClock({ date, today, shifts, now }, usualStartClock) {
+/** A new visit's time: now while the night is going on, and else its start, if it has one. */
+export function likelyClock({ date, today, shifts, now }) {
   const timed = shifts.filter((shift) => !isUntimed(shift));
   const isGoingOn = (shift) =>
     shift.end === null ? !isForgotten(shift, now) : minutesBetween(now, shift.end) >= 0;
-  if (timed.length === 0) return date === today ? clockOf(now) : usualStartClock;
+  if (timed.length === 0) return date === today ? clockOf(now) : null;
   const isNow = timed.some(
     (shift) => isGoingOn(shift) && minutesBetween(now, shift.start) < FAR_OUTSIDE,
   );

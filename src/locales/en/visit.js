@@ -42,11 +42,12 @@ export default {
     timeGives: "Arriving at {{time}} gives: {{price}}",
     night: "Night",
     nightOf: "Night of {{date}}",
+    savedOn: "Saved on the night of {{date}}",
     otherNight: "Or another night",
     notClockedIn: "You aren't clocked in",
     clockInAt: "Clock in at {{time}}",
     clockInLater: "Clock in later",
-    untilClockIn: "The visit is kept on this night. Paid time starts when you clock in.",
+    untilClockIn: "Paid time starts when you clock in.",
     untilTimes: "This night has no times yet. Add them from Pay's calendar to count its hours.",
     questions: {
       outside: {
