@@ -23,10 +23,9 @@ test("acceptance 6: ten nights of a half month show all three estimates", async 
   await app.choose("Twice monthly");
   await app.setUpShop(4000);
   await app.tab("Pay");
-  // Three taps a night: her usual times are already filled in.
-  for (const day of upTo(10)) {
+  // Two taps a night: the day and her usual times are already filled in.
+  for (let night = 0; night < 10; night++) {
     await app.tap("Add shift");
-    await app.page.getByRole("radio", { name: new RegExp(` ${day} Jun`) }).click();
     await app.save();
   }
   await app.expectRows({ Gross: 200_000 });

@@ -17,10 +17,10 @@ export default function CarryCard({ account, takesCarry, onChange }) {
       {carryWaiting > 0 && (
         <View>
           <FigureRow
-            title={t("carry.from", { period: formatPeriod(carriedFrom) })}
+            title={t("carry.row")}
             figure={formatYen(-carryWaiting)}
             tone={takesCarry ? "text" : "muted"}
-            details={[!takesCarry && t("carry.dropped")]}
+            details={[t("carry.from", { period: formatPeriod(carriedFrom) }), !takesCarry && t("carry.dropped")]}
           />
           {takesCarry && (
             <FigureRow isTotal title={t("carry.after")} figure={formatYen(due - carried)} />

@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import { explainDifference } from "../../domain/pay";
+import { amountToExplain } from "../../domain/payday/doubts";
+import { canAdopt } from "../../domain/shop/corrections";
 import { explanationWords } from "../../helpers/differenceWords";
 import useAdoptCause from "../../hooks/pay/useAdoptCause";
 import Button from "../common/Button";
@@ -10,12 +12,10 @@ import { Hint } from "../common/Card";
 import Panel from "../common/Panel";
 import Txt from "../common/Txt";
 
-const OWN_SETTINGS = ["withholding", "rounding"];
-
 /** Each setting that would explain it, for her to take on with one tap. */
 const fixesOf = ({ causes }) =>
   causes
-    .filter(({ kind }) => OWN_SETTINGS.includes(kind))
+    .filter(canAdopt)
     .flatMap(({ alternatives, ...cause }) => [
       cause,
       ...alternatives.map((each) => ({ ...cause, ...each })),
@@ -24,10 +24,10 @@ const fixesOf = ({ causes }) =>
 /** Guesses at a difference. If it `isAnswered` in another way, finding none goes without saying. */
 export default function Causes({ view, isAnswered, readOnly, onAddEntry }) {
   const { t } = useTranslation();
-  const { shop, period, input, account } = view;
-  const { due, difference } = account;
+  const { shop, period, input, account, payslip } = view;
+  const { difference } = account;
   const adopt = useAdoptCause(shop.id, period.start);
-  const explanations = explainDifference(input, due + difference);
+  const explanations = explainDifference(input, amountToExplain(account), { figures: payslip.figures, withheld: payslip.actualWithheld });
   if (isAnswered && explanations.length === 0) return null;
 
   const fixLabel = ({ kind, name, roundingMinutes }) =>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { HandCoins, History } from "../../assets/icons";
-import { layout } from "../../assets/theme";
 import { closingYearOf, totalOwed } from "../../domain/payday/account";
 import { formatYen } from "../../helpers/format";
 import Hero from "../common/Hero";
@@ -23,7 +22,7 @@ export default function HistoryList({ history, onYear, onOpen }) {
   const toYear = (other) => (other === undefined ? null : () => onYear(other));
 
   const header = (
-    <View style={layout.stack}>
+    <View style={styles.header}>
       <Hero
         icon={HandCoins}
         label={t("owed.title")}
@@ -64,3 +63,5 @@ export default function HistoryList({ history, onYear, onOpen }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: 12, marginBottom: 12 } });

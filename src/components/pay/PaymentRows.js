@@ -34,7 +34,8 @@ export function RepaymentRows({ account: { repays, repaidBy }, onTakeBack, onSho
       {repays.map((part) => (
         <View key={part.period.start} style={layout.row}>
           <FigureRow
-            title={t("owed.repays", valuesOf(part))}
+            title={t("owed.repays")}
+details={[formatPeriod(part.period)]}
             figure={formatYen(-part.yen)}
             style={layout.fill}
           />
@@ -52,8 +53,8 @@ export function RepaymentRows({ account: { repays, repaidBy }, onTakeBack, onSho
       {repaidBy.map((part) => (
         <FigureRow
           key={part.period.start}
-          title={t("owed.repaidBy", valuesOf(part))}
-          details={[part.date && formatDate(part.date, "fullDay")]}
+          title={t("owed.repaidBy")}
+          details={[t("owed.withPayFor", valuesOf(part)), part.date && formatDate(part.date, "fullDay")]}
           figure={withSign(part.yen, formatYen)}
           onPress={() => onShow(part.period.start)}
         />

@@ -1,18 +1,18 @@
 import { useDeferredValue } from "react";
-import { comparePayslip } from "../../domain/pay";
+import { comparePayslip } from "../../domain/payslip";
 import NextTiers from "./NextTiers";
 import TaxCard from "./TaxCard";
 
 function Details({ view }) {
-  const { period, input, statement, payslip, today } = view;
-  const { aboveStatutory } = comparePayslip(input, statement, payslip);
+  const { period, input, statement, today } = view;
+  const { aboveStatutory } = comparePayslip(view);
   return (
     <>
       <NextTiers input={input} isOver={period.end < today} />
       <TaxCard
         statement={statement}
         withholding={input.terms.withholding}
-        aboveStatutory={payslip.actualWithheld === null ? 0 : aboveStatutory}
+        aboveStatutory={aboveStatutory}
       />
     </>
   );

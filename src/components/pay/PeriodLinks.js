@@ -1,30 +1,41 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Check, ClipboardPaste, LifeBuoy, ListChecks, Share2, Undo2 } from "../../assets/icons";
-import { layout } from "../../assets/theme";
-import Button from "../common/Button";
+import { ClipboardPaste, LifeBuoy, ListChecks, Share2 } from "../../assets/icons";
+import { themedStyles } from "../../assets/theme";
+import IconBadge from "../common/IconBadge";
+import Touch from "../common/Touch";
+import Txt from "../common/Txt";
 
-/** What she can do next about a period's pay. `act` is null in a read-only shop. */
-export default function PeriodLinks({ view: { account, isToCheck }, act, go }) {
+/** The screens that a period's pay check leads to. */
+export default function PeriodLinks({ account: { state }, readOnly, go }) {
   const { t } = useTranslation();
-  const { state, balance, isAccepted, isRunning } = account;
+  const styles = useStyles();
   const link = (icon, label, onPress) => (
-    <Button kind="quiet" icon={icon} label={label} onPress={onPress} style={layout.grow} />
+    <Touch onPress={onPress} style={styles.link}>
+      <IconBadge icon={icon} size={36} />
+      <Txt variant="label" tone="accent" center>
+        {label}
+      </Txt>
+    </Touch>
   );
   return (
-    <View style={layout.wrap}>
+    <View style={styles.links}>
       {link(ListChecks, t("compare.open"), go.compare)}
-      {act && link(ClipboardPaste, t("compare.paste"), go.paste)}
+      {!readOnly && link(ClipboardPaste, t("compare.paste"), go.paste)}
       {link(Share2, t("report.open"), go.report)}
       {(state === "short" || state === "unpaid") &&
         link(LifeBuoy, t("pay.whereToAsk"), go.whereToAsk)}
-      {act &&
-        balance !== 0 &&
-        !isAccepted &&
-        !isRunning &&
-        link(Check, t("owed.accept"), act.accept)}
-      {act && isAccepted && link(Undo2, t("owed.unaccept"), act.reopen)}
-      {act && isToCheck && link(null, t("pay.skip"), act.skip)}
     </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  links: {
+    flexDirection: "row",
+    gap: 4,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  link: { flex: 1, alignItems: "center", gap: 4 },
+}));

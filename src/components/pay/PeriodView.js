@@ -14,7 +14,7 @@ export default function PeriodView({ view, tab, readOnly }) {
     <>
       <PeriodPager period={view.period} onChange={tab.show} />
       <SideSwitch side={tab.side} onChange={tab.showSide} />
-      <Side key={view.period.start} view={view} readOnly={readOnly} go={go} />
+      <Side key={view.period.start} view={view} readOnly={readOnly} isTurning={tab.isTurning} go={go} />
     </>
   );
 }

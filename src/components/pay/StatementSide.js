@@ -13,14 +13,14 @@ import PeriodHero from "./PeriodHero";
 import StatementCard from "./StatementCard";
 
 /** The pay check leads once a period has closed. Until then it follows the statement. */
-export default function StatementSide({ view, readOnly, go }) {
+export default function StatementSide({ view, readOnly, isTurning, go }) {
   const { t } = useTranslation();
   const { input, statement, account, payslip } = view;
   const paid = useActualPaid(view);
   const actions = usePeriodActions(view, { onAct: paid.reset, show: go.period });
   const act = readOnly ? null : actions;
   const isEmpty = input.shifts.length + input.entries.length === 0;
-  const check = <PayslipCard view={view} paid={paid} act={act} go={go} />;
+  const check = <PayslipCard view={view} paid={paid} isTurning={isTurning} act={act} go={go} />;
 
   return (
     <>

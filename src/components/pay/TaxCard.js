@@ -24,15 +24,13 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
             style={[styles.method, method === chosen && styles.chosen]}
           >
             <Txt variant="caption">{t(`tax.names.${method}`)}</Txt>
-            <Txt variant="tab" tone="muted" center>
-              {t(`tax.meanings.${method}`)}
-            </Txt>
             <Txt variant="strong">{formatYen(yen)}</Txt>
             {method === chosen && (
               <Txt variant="tab" tone="accent">
                 {t("tax.yourShop")}
               </Txt>
             )}
+            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} center>{t(`tax.bases.${method}`)}</Txt>
           </View>
         ))}
       </View>

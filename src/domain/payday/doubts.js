@@ -15,3 +15,6 @@ export function mixUpIn({ account, statement, payslip }) {
   const isGross = received === statement.gross || received === payslip.figures.gross;
   return isGross && state === "over" ? "isGross" : null;
 }
+
+/** What she was paid as the statement alone would count it, with nothing carried or repaid. */
+export const amountToExplain = ({ due, difference }) => due + difference;

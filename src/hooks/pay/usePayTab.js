@@ -40,6 +40,8 @@ export default function usePayTab(shopId) {
 
   return {
     query,
+    /** The period on screen is about to give way to the one that she has asked for. */
+    isTurning: query.isPlaceholderData && date !== query.data.period.start,
     side: params?.side ?? side,
     showSide(chosen) {
       setSide(chosen);

@@ -39,7 +39,7 @@ export default {
     stateWithAmount: "{{state}} {{amount}}",
     side: "View",
     calendar: "Calendar",
-    beforeTax: "Before tax, that is about {{amount}}.",
+    beforeTax: "A difference of {{after}} in take-home pay is about {{before}} before tax.",
     isGross:
       "That is your gross, before deductions. Enter what you really received, unless the shop took nothing off.",
     isBeforeAdvances:
@@ -49,6 +49,8 @@ export default {
     skip: "Skip this period",
     skipped: "Skipped. It stays under Past periods.",
     whereToAsk: "Where to ask",
+    chart: "Gross by day",
+    bestDay: "Best day: {{date}}, {{amount}}",
     days: "Days",
   },
   tax: {
@@ -61,11 +63,6 @@ export default {
       C: "Method C",
       none: "None",
       other: "Another rate",
-    },
-    meanings: {
-      A: "On all of gross",
-      B: "Less days worked",
-      C: "Less calendar days",
     },
     formulas: {
       flat10: "Gross × 10%.",
@@ -157,8 +154,9 @@ export default {
     assign: "Put part towards an earlier period",
     assignTo: "Period",
     choice: "{{period}}, owed {{amount}}",
-    repays: "Put towards {{period}}",
-    repaidBy: "Repaid with the pay for {{period}}",
+    repays: "For an earlier period",
+    repaidBy: "Repaid later",
+    withPayFor: "With the pay for {{period}}",
     undo: "Take back {{amount}} from {{period}}",
     accept: "Accept this difference",
     unaccept: "Reopen this difference",
@@ -166,6 +164,7 @@ export default {
   },
   carry: {
     title: "Carried over",
+    row: "From an earlier period",
     from: "Advances and deductions above the pay for {{period}}",
     after: "After the carry-over",
     inHero: "after {{amount}} carried over",
@@ -177,14 +176,15 @@ export default {
   },
   history: {
     title: "Past periods",
-    owedIn: "From {{count}} periods, over all years",
-    owedIn_one: "From {{count}} period, over all years",
+    owedIn: "{{count}} periods, in all years",
+    owedIn_one: "{{count}} period, in all years",
     nothingOwed: "Nothing is short in the periods you have checked",
     otherYears: "Still owed from other years",
     periods: "Periods closing in {{year}}",
     empty: "No periods this year",
     emptyHint: "Periods appear here once they have a shift.",
     skipped: "Skipped",
+    carriedOn: "{{amount}} carried on",
     repaid: "Repaid {{amount}}",
     accepted: "Accepted {{amount}}",
   },
