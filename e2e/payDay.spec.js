@@ -175,3 +175,51 @@ test("pay day: nothing is said of the shop's tax before a payslip, and a gross i
   await app.fill({ "Actual paid amount": 60_000 });
   await expect(app.text("That is your gross, before deductions.")).toBeVisible();
 });
+
+test("pay day: once Line by line is saved, Pay leads with what it found", async ({ app }) => {
+  const terms = { backs: [{ id: "main", yen: 3000 }], withholding: { method: "A", rateBp: 1000 } };
+  const shifts = fourNightsIn("2027-06").map((shift) => ({
+    ...shift,
+    visits: [{ id: shift.id, designation: "main" }],
+  }));
+  await start(app, "2027-07-10T18:00", { shop: { ...SHOP, terms }, shifts });
+  await app.tab("Pay");
+  await app.fill({ "Actual paid amount": 64_800 - 2700 });
+  await expect(app.text("Before tax, the difference is about −¥3,000.")).toBeVisible();
+  await expect(app.group("Possible causes")).toContainText("Main designation not counted");
+
+  await app.tap("Line by line");
+  await app.fill({ "Hours on the payslip": 19 });
+  await app.save();
+  await expect(app.group(app.t("compare.findings"))).toContainText("−¥3,000");
+  await expect(app.group("Possible causes")).toContainText("1 h not counted");
+  await expect(app.group("Possible causes")).not.toContainText("Main designation");
+});
+
+test("pay day: with daily pay, clock-out shows what is due and asks what she received", async ({
+  app,
+}) => {
+  const cycle = { type: "daily", anchor: null };
+  await start(app, "2027-07-01T20:00", { shop: { ...SHOP, cycle, payDays: [] } });
+  await app.tap("Clock in");
+  await app.setTime("2027-07-02T01:05");
+  await app.tap("Clock out");
+  await app.save();
+  await app.tap("I received ¥15,000");
+  await expect(app.text("Matches to the yen")).toBeVisible();
+});
+
+test("pay day: it is set for each closing day in the shop's terms", async ({ app }) => {
+  const cycle = { type: "twiceMonthly", anchor: null };
+  await start(app, "2027-07-20T18:00", {
+    shop: { ...SHOP, cycle, payDays: [] },
+    shifts: fourNightsIn("2027-07"),
+  });
+  await app.openShop();
+  await app.editRule("Pay period", {}, async () => {
+    const first = app.within("Pay day for the period closing on day 15");
+    await first.choose("Same month");
+    await first.fill({ "Paid on day": 25 });
+    await app.within("Pay day for the period closing at month end").choose("A weekday");
+  });
+});

@@ -6,7 +6,8 @@ import StripedRow from "../common/StripedRow";
 /** A period in a list, with where it stands. */
 export default function AccountRow({ account, onPress }) {
   const { t } = useTranslation();
-  const { period, state, payDay, expected, carriedOn, repaid, balance, isAccepted, isSkipped } = account;
+  const { period, state, payDay, expected, carriedOn, repaid, balance, isAccepted, isSkipped } =
+    account;
   return (
     <StripedRow
       stripe={STATE_TONES[state]}

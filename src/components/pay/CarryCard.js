@@ -20,7 +20,10 @@ export default function CarryCard({ account, takesCarry, onChange }) {
             title={t("carry.row")}
             figure={formatYen(-carryWaiting)}
             tone={takesCarry ? "text" : "muted"}
-            details={[t("carry.from", { period: formatPeriod(carriedFrom) }), !takesCarry && t("carry.dropped")]}
+            details={[
+              t("carry.from", { period: formatPeriod(carriedFrom) }),
+              !takesCarry && t("carry.dropped"),
+            ]}
           />
           {takesCarry && (
             <FigureRow isTotal title={t("carry.after")} figure={formatYen(due - carried)} />

@@ -2,9 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { explainDifference } from "../../domain/pay";
-import { amountToExplain } from "../../domain/payday/doubts";
 import { canAdopt } from "../../domain/shop/corrections";
+import { formatEffect } from "../../helpers/comparisonWords";
 import { explanationWords } from "../../helpers/differenceWords";
 import useAdoptCause from "../../hooks/pay/useAdoptCause";
 import Button from "../common/Button";
@@ -21,14 +20,11 @@ const fixesOf = ({ causes }) =>
       ...alternatives.map((each) => ({ ...cause, ...each })),
     ]);
 
-/** Guesses at a difference. If it `isAnswered` in another way, finding none goes without saying. */
-export default function Causes({ view, isAnswered, readOnly, onAddEntry }) {
+/** Guesses at a difference. `beforeTax` has been said already, so only another is added. */
+export default function Causes({ view, explanations, beforeTax, readOnly, onAddEntry }) {
   const { t } = useTranslation();
-  const { shop, period, input, account, payslip } = view;
-  const { difference } = account;
-  const adopt = useAdoptCause(shop.id, period.start);
-  const explanations = explainDifference(input, amountToExplain(account), { figures: payslip.figures, withheld: payslip.actualWithheld });
-  if (isAnswered && explanations.length === 0) return null;
+  const { difference } = view.account;
+  const adopt = useAdoptCause(view.shop.id, view.period.start);
 
   const fixLabel = ({ kind, name, roundingMinutes }) =>
     t(`causes.adopt.${kind}`, {
@@ -44,6 +40,7 @@ export default function Causes({ view, isAnswered, readOnly, onAddEntry }) {
         return (
           <Panel key={index}>
             <Txt>{sentence}</Txt>
+            {explanation.beforeTax !== beforeTax && <Hint>{t("pay.beforeTaxIfSo", { amount: formatEffect(explanation.beforeTax) })}</Hint>}
             {alternatives && <Hint>{alternatives}</Hint>}
             {!readOnly &&
               fixesOf(explanation).map((fix) => (

@@ -1,52 +1,45 @@
 import { useTranslation } from "react-i18next";
-import { differenceBeforeTax } from "../../domain/pay";
-import { amountToExplain, mixUpIn } from "../../domain/payday/doubts";
-import { settlementsFor } from "../../domain/payday/settling";
+import { reasonsFor } from "../../domain/payday/reasons";
 import { comparePayslip } from "../../domain/payslip";
-import { formatYen, withSign } from "../../helpers/format";
+import { formatEffect } from "../../helpers/comparisonWords";
 import { Hint } from "../common/Card";
 import Notice from "../common/Notice";
 import Findings from "../compare/Findings";
 import Causes from "./Causes";
 import SettleOffer from "./SettleOffer";
 
-function BeforeTax({ view: { input, account, payslip } }) {
-  const { t } = useTranslation();
-  const yen = differenceBeforeTax(input, amountToExplain(account), payslip.actualWithheld);
-  const [after, before] = [account.difference, yen].map((each) =>
-    each === 0 ? formatYen(0) : withSign(each, formatYen),
-  );
-  return <Hint>{t("pay.beforeTax", { after, before })}</Hint>;
-}
-
 /** What lies behind a difference: first what she has found, and only then guesses. */
 export default function Difference({ view, act, go }) {
   const { t } = useTranslation();
-  const { account, owing, payslip } = view;
+  const { account, payslip } = view;
   if (account.state === "settled") return null;
   const comparison = comparePayslip(view);
   const findings = comparison.isTyped && <Findings comparison={comparison} />;
   if (account.balance === 0) return findings;
 
-  const settlements = settlementsFor(account, owing);
-  const mixUp = mixUpIn(view);
-  const isAccountedFor = settlements.length > 0 || account.paid === 0;
+  const { settlements, mixUp, explanations, beforeTax } = reasonsFor(view);
+  // That no guess fits goes without saying after these. None could fit a shortfall partly made up.
+  const isAnswered = mixUp !== null || comparison.isTyped || payslip.payments.length > 1;
   return (
     <>
+      {mixUp ? (
+        <Notice text={t(`pay.${mixUp}`)} />
+      ) : (
+        <Hint>{t("pay.beforeTax", { amount: formatEffect(beforeTax) })}</Hint>
+      )}
       {payslip.accepted !== null && (
-        <Notice text={t("owed.lapsed", { amount: withSign(payslip.accepted, formatYen) })} />
+        <Notice text={t("owed.lapsed", { amount: formatEffect(payslip.accepted) })} />
       )}
       {settlements.map((earlier) => (
         <SettleOffer key={earlier[0].period.start} earlier={earlier} onSettle={act?.settle} />
       ))}
-      {mixUp ? <Notice text={t(`pay.${mixUp}`)} /> : <BeforeTax view={view} />}
       {findings}
       {account.state === "unpaid" && <Hint>{t("pay.unpaidHint")}</Hint>}
-      {!isAccountedFor && (
+      {explanations && (explanations.length > 0 || !isAnswered) && (
         <Causes
           view={view}
-          // Once part of a shortfall has been made up, no cause could fit the rest.
-          isAnswered={mixUp !== null || comparison.isTyped || payslip.payments.length > 1}
+          explanations={explanations}
+          beforeTax={beforeTax}
           readOnly={!act}
           onAddEntry={go.addEntry}
         />

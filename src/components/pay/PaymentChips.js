@@ -15,11 +15,12 @@ export default function PaymentChips({ view, act, onPayment, onAssign }) {
   const date = payments[0]?.date;
 
   const chips = [
-    payments.length === 1 && account.received > 0 && {
-      icon: CalendarCheck,
-      label: date ? t("payments.paidOn", { date: formatDate(date) }) : t("payments.addDate"),
-      onPress: () => onPayment(0),
-    },
+    payments.length === 1 &&
+      account.received > 0 && {
+        icon: CalendarCheck,
+        label: date ? t("payments.paidOn", { date: formatDate(date) }) : t("payments.addDate"),
+        onPress: () => onPayment(0),
+      },
     (account.balance < 0 || payments.length > 1) && {
       icon: Plus,
       label: t("payments.add"),

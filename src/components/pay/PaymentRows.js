@@ -35,7 +35,7 @@ export function RepaymentRows({ account: { repays, repaidBy }, onTakeBack, onSho
         <View key={part.period.start} style={layout.row}>
           <FigureRow
             title={t("owed.repays")}
-details={[formatPeriod(part.period)]}
+            details={[formatPeriod(part.period)]}
             figure={formatYen(-part.yen)}
             style={layout.fill}
           />
@@ -54,7 +54,10 @@ details={[formatPeriod(part.period)]}
         <FigureRow
           key={part.period.start}
           title={t("owed.repaidBy")}
-          details={[t("owed.withPayFor", valuesOf(part)), part.date && formatDate(part.date, "fullDay")]}
+          details={[
+            t("owed.withPayFor", valuesOf(part)),
+            part.date && formatDate(part.date, "fullDay"),
+          ]}
           figure={withSign(part.yen, formatYen)}
           onPress={() => onShow(part.period.start)}
         />

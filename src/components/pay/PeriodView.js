@@ -14,7 +14,13 @@ export default function PeriodView({ view, tab, readOnly }) {
     <>
       <PeriodPager period={view.period} onChange={tab.show} />
       <SideSwitch side={tab.side} onChange={tab.showSide} />
-      <Side key={view.period.start} view={view} readOnly={readOnly} isTurning={tab.isTurning} go={go} />
+      <Side
+        key={view.period.start}
+        view={view}
+        readOnly={readOnly}
+        isTurning={tab.isTurning}
+        go={go}
+      />
     </>
   );
 }

@@ -30,7 +30,9 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
                 {t("tax.yourShop")}
               </Txt>
             )}
-            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} center>{t(`tax.bases.${method}`)}</Txt>
+            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} center>
+              {t(`tax.bases.${method}`)}
+            </Txt>
           </View>
         ))}
       </View>

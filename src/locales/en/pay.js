@@ -39,7 +39,8 @@ export default {
     stateWithAmount: "{{state}} {{amount}}",
     side: "View",
     calendar: "Calendar",
-    beforeTax: "A difference of {{after}} in take-home pay is about {{before}} before tax.",
+    beforeTax: "Before tax, the difference is about {{amount}}.",
+    beforeTaxIfSo: "That would be {{amount}} before tax.",
     isGross:
       "That is your gross, before deductions. Enter what you really received, unless the shop took nothing off.",
     isBeforeAdvances:
@@ -55,7 +56,6 @@ export default {
   },
   tax: {
     estimates: "Withholding estimates",
-    howWithheld: "How the shop withholds tax",
     names: {
       flat10: "Flat 10%",
       A: "Method A",
@@ -64,16 +64,6 @@ export default {
       none: "None",
       other: "Another rate",
     },
-    formulas: {
-      flat10: "Gross × 10%.",
-      A: "Gross × 10.21%. Not sure? Leave this: your first payslip will show which it is.",
-      B: "(Gross − ¥5,000 × days worked) × 10.21%.",
-      C: "(Gross − ¥5,000 × days in the period) × 10.21%. This is the statutory method.",
-      other: "Enter the shop's own rate.",
-      none: "The shop withholds no tax.",
-    },
-    rate: "Tax rate",
-    base: "Taken from",
     bases: {
       A: "Gross",
       B: "Less ¥5,000 a day worked",

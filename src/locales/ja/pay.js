@@ -38,7 +38,8 @@ export default {
     stateWithAmount: "{{state}} {{amount}}",
     side: "表示",
     calendar: "カレンダー",
-    beforeTax: "手取りで{{after}}の差は、源泉を引く前で約{{before}}の差です。",
+    beforeTax: "源泉を引く前の差額は、約 {{amount}}です。",
+    beforeTaxIfSo: "この場合、源泉を引く前の差額は {{amount}}です。",
     isGross:
       "総支給額と同じ額です。何も引かれていないのでなければ、差引支給額（実際に受け取った額）を入れてください。",
     isBeforeAdvances:
@@ -54,7 +55,6 @@ export default {
   },
   tax: {
     estimates: "源泉の目安",
-    howWithheld: "お店の源泉の引き方",
     names: {
       flat10: "一律10%",
       A: "方式A",
@@ -63,16 +63,6 @@ export default {
       none: "なし",
       other: "ほかの税率",
     },
-    formulas: {
-      flat10: "総支給額×10%。",
-      A: "総支給額×10.21%。わからなければこのままで。もらった額を入れると、どれか見当がつきます。",
-      B: "（総支給額−5,000円×出勤日数）×10.21%。",
-      C: "（総支給額−5,000円×期間の日数）×10.21%。法律どおりの計算です。",
-      other: "お店の税率を入力してください。",
-      none: "源泉を引かないお店です。",
-    },
-    rate: "税率",
-    base: "税率をかける額",
     bases: {
       A: "総支給額",
       B: "出勤1日5,000円を引いた額",
