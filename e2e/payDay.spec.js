@@ -222,4 +222,8 @@ test("pay day: it is set for each closing day in the shop's terms", async ({ app
     await first.fill({ "Paid on day": 25 });
     await app.within("Pay day for the period closing at month end").choose("A weekday");
   });
+  await app.tap("Save");
+  await app.dialog.row("Correct a mistake").click();
+  await app.tab("Today");
+  await expect(app.row("Pay day is Sun 25 Jul, in 5 days")).toContainText("¥60,000");
 });

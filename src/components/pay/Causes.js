@@ -40,7 +40,9 @@ export default function Causes({ view, explanations, beforeTax, readOnly, onAddE
         return (
           <Panel key={index}>
             <Txt>{sentence}</Txt>
-            {explanation.beforeTax !== beforeTax && <Hint>{t("pay.beforeTaxIfSo", { amount: formatEffect(explanation.beforeTax) })}</Hint>}
+            {explanation.beforeTax !== beforeTax && (
+              <Hint>{t("pay.beforeTaxIfSo", { amount: formatEffect(explanation.beforeTax) })}</Hint>
+            )}
             {alternatives && <Hint>{alternatives}</Hint>}
             {!readOnly &&
               fixesOf(explanation).map((fix) => (

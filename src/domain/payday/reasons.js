@@ -27,8 +27,6 @@ export function reasonsFor(view) {
     settlements,
     mixUp: mixUpIn(view),
     explanations,
-    beforeTax:
-      likeliest?.beforeTax ??
-      differenceBeforeTax(input, paid + account.repaid, withheld),
+    beforeTax: likeliest?.beforeTax ?? differenceBeforeTax(input, paid + account.repaid, withheld),
   };
 }

@@ -57,12 +57,9 @@ export default {
   tax: {
     estimates: "Withholding estimates",
     names: {
-      flat10: "Flat 10%",
       A: "Method A",
       B: "Method B",
       C: "Method C",
-      none: "None",
-      other: "Another rate",
     },
     bases: {
       A: "Gross",

@@ -56,12 +56,9 @@ export default {
   tax: {
     estimates: "源泉の目安",
     names: {
-      flat10: "一律10%",
       A: "方式A",
       B: "方式B",
       C: "方式C",
-      none: "なし",
-      other: "ほかの税率",
     },
     bases: {
       A: "総支給額",
