@@ -17,18 +17,25 @@ import Message from "../common/Message";
 import Notice from "../common/Notice";
 import StripedRow from "../common/StripedRow";
 
-/** What each record's id stands for, and how it opens. A day opens by any record on it. */
-function sourcesIn({ shifts, entries }) {
-  const sources = new Map();
-  for (const entry of entries) {
-    for (const id of [entry.id, entry.date]) sources.set(id, { opens: "entry", source: entry });
-  }
-  for (const shift of shifts) {
-    for (const id of [shift.id, shift.businessDate])
-      sources.set(id, { opens: "shift", source: shift });
-    for (const visit of shift.visits) sources.set(visit.id, { opens: "visit", source: visit });
-  }
-  return sources;
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+/** Finds what a record stands for, and how it opens. A day opens by any record on it. */
+function finderIn({ shifts, entries }) {
+  const sources = {
+    shift: byId(shifts),
+    visit: byId(shifts.flatMap((shift) => shift.visits)),
+    entry: byId(entries),
+  };
+  return ({ type, id, date }) => {
+    if (type !== "day") {
+      const opens = type === "totals" ? "shift" : type;
+      return { opens, source: sources[opens].get(id) };
+    }
+    const shift = shifts.find((each) => each.businessDate === date);
+    return shift
+      ? { opens: "shift", source: shift }
+      : { opens: "entry", source: entries.find((each) => each.date === date) };
+  };
 }
 
 function RoundingNotice({ line, time }) {
@@ -55,10 +62,10 @@ export default function LineDetail({ view: { input, statement }, rowKey }) {
   const { title, formula, working, note, amount, line, isRate } = row;
   const { backs, time } = input.terms;
   const records = isRate ? slideRecords(input) : (line?.records ?? []);
-  const sources = sourcesIn(input);
+  const find = finderIn(input);
 
   function renderRecord({ item: record }) {
-    const { opens, source } = sources.get(record.id);
+    const { opens, source } = find(record);
     return (
       <StripedRow
         {...shareWords(record, source, { line, title, backs, veil })}

@@ -35,12 +35,12 @@ function RatioCard({ ratio, isOver }) {
 }
 
 /** Her 給率 where the shop pays by it, and the next tiers unless the period `isOver`. */
-export default function NextTiers({ input, tiers: given, isOver = false }) {
+export default function NextTiers({ input, isOver = false }) {
   const { t } = useTranslation();
-  const tiers = given ?? (isOver ? [] : nextTiers(input));
+  const tiers = isOver ? [] : nextTiers(input);
   return (
     <>
-      {(input ? ratioOutlook(input) : []).map((ratio) => (
+      {ratioOutlook(input).map((ratio) => (
         <RatioCard key={ratio.by} ratio={ratio} isOver={isOver} />
       ))}
       {tiers.length > 0 && (
@@ -48,7 +48,7 @@ export default function NextTiers({ input, tiers: given, isOver = false }) {
           {tiers.map((tier) => (
             <Goal
               key={tier.key}
-              {...nextTierWords(tier, input?.terms.backs)}
+              {...nextTierWords(tier, input.terms.backs)}
               progress={tier.progress}
             />
           ))}

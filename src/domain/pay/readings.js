@@ -25,12 +25,14 @@ export function nightIn(statement, date) {
   };
 }
 
-/** Yen of backs by a visit's id, or by a shift's id for its night's totals. */
+/** The yen of backs that each visit earned, by its id. */
 export function backsEarned({ lines }) {
   const earned = {};
   for (const { kind, records } of lines) {
     if (kind !== "back") continue;
-    for (const { id, amount } of records) earned[id] = (earned[id] ?? 0) + amount;
+    for (const { type, id, amount } of records) {
+      if (type === "visit") earned[id] = (earned[id] ?? 0) + amount;
+    }
   }
   return earned;
 }

@@ -48,6 +48,5 @@ export default {
       rounding: "Set my shop to {{minutes}} min rounding",
       clockRounding: "Set my shop to round clock times to {{minutes}} min",
     },
-    adopted: "Setting corrected. Other periods you have checked are unchanged.",
   },
 };

@@ -46,6 +46,5 @@ export default {
       rounding: "設定を{{minutes}}分単位に直す",
       clockRounding: "設定を時刻の{{minutes}}分丸めに直す",
     },
-    adopted: "設定を直しました。確認済みのほかの期間はそのままです。",
   },
 };
