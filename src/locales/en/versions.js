@@ -3,7 +3,6 @@ export default {
     title: "Terms history",
     hint: "Each period is worked out with the terms of its time. To add a raise, edit the terms in force.",
     inForce: "In force",
-    editing: "These terms: {{span}}",
     first: "The first terms",
     changes: {
       added: "Added {{title}}: {{now}}",
@@ -52,7 +51,7 @@ export default {
       action: "Change the terms",
       repriced: "What is due changes in periods that you have checked:",
       earlierChecked_one: "{{count}} earlier checked period is worked out again too.",
-      earlierChecked_other: "{{count}} earlier checked periods are worked out again too.",
+      earlierChecked: "{{count}} earlier checked periods are worked out again too.",
       outranked: "From {{date}}, a change that you entered before still holds:",
     },
     losses: {

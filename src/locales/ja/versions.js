@@ -3,7 +3,6 @@ export default {
     title: "給料条件の履歴",
     hint: "各期間は、その時の条件で計算します。昇給は、適用中の条件を編集して追加します。",
     inForce: "適用中",
-    editing: "編集中の条件：{{span}}",
     first: "最初の条件",
     changes: {
       added: "{{title}}を追加：{{now}}",
@@ -51,7 +50,7 @@ export default {
       title: "保存する前に",
       action: "条件を変更する",
       repriced: "確認済みの期間で、もらう額が変わります。",
-      earlierChecked_other: "それより前の確認済みの{{count}}期間も計算し直します。",
+      earlierChecked: "それより前の確認済みの{{count}}期間も計算し直します。",
       outranked: "{{date}}からは、先に入力した変更がそのまま残ります。",
     },
     losses: {
