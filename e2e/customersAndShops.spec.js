@@ -89,7 +89,7 @@ test("a shift moves to another shop, and a lapse and a renewal lose nothing", as
   await app.setPro(true);
   await app.tab("Settings");
   await app.row("Add shop").click();
-  await app.fill({ "Cutoff time": "03:00" });
+  await app.editRule("Cutoff time", { "Cutoff time": "03:00" });
   await app.setUpShop(4000, "Bar Yuri");
 
   await app.tab("Pay");
@@ -97,12 +97,12 @@ test("a shift moves to another shop, and a lapse and a renewal lose nothing", as
   await app.tap("Previous period");
   await app.addShift("2027-06-30", "04:00", "08:00");
   await app.expectRows({ Gross: 12_000 });
-  await app.row("Wed 30 Jun").click();
-  await app.row("Shift").click();
+  await app.openNight("2027-06-30");
+  await app.tap("Move to another day or shop");
   await app.choose("Bar Yuri");
   await expect(app.text("At that shop, this counts as Thu 1 Jul.")).toBeVisible();
   await app.save();
-  await app.back();
+  await app.choose("Statement");
   await expect(app.text("Nothing logged in this period")).toBeVisible();
 
   await app.setPro(false);
