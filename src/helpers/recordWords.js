@@ -7,7 +7,6 @@ import {
   formatPercent,
   formatSavedAt,
   formatYen,
-  joinList,
   joinParts,
 } from "./format";
 
@@ -70,5 +69,3 @@ export const shiftNotes = ({ breakMinutes, standbyMinutes, rate }) =>
     standbyMinutes > 0 && t("shift.standbyOf", { time: formatDuration(standbyMinutes) }),
     rate !== null && t("shift.rateOf", { rate: formatYen(rate) }),
   ]);
-
-export const itemList = (items) => joinList(items.map((item) => item.label));
