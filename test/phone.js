@@ -83,9 +83,9 @@ export const visitInput = (more) => ({
   ...more,
 });
 
-export async function addVisit(place, more) {
+export async function addVisit(place, more, answers) {
   const input = visitInput(more);
-  await visitApi.save(place, input);
+  await visitApi.save(place, input, answers);
   return input;
 }
 

@@ -1,7 +1,8 @@
 import { database } from "../db/database";
-import { addDays, businessDateOf } from "../domain/calendar";
+import { addDays, businessDateOf, minutesBetween } from "../domain/calendar";
 import { sumOf } from "../domain/lists";
 import { buildStatement, grossOn, workedMinutesOf } from "../domain/pay";
+import { isPaidThatNight } from "../domain/payday/payDays";
 import { endsToOffer, minutesAway } from "../domain/shifts/habits";
 import { nightPayOf, withBacks } from "../domain/shifts/nightPay";
 import { endedAt, isForgotten, isPlanned, isUnderWay } from "../domain/shifts/times";
@@ -9,6 +10,9 @@ import { now } from "../services/clock";
 import { findMisdated, readNight } from "./records/nightView";
 import { findLastWorked, findOpenShift, readShiftRows, readUsual, thatDay } from "./records/shifts";
 import { readShop } from "./records/shops";
+
+// For this long after a shift, Today still asks what she was handed for it.
+const FRESH_MINUTES = 12 * 60;
 
 /** The shift that she forgot to end, at any of her shops, with the ends to offer. */
 async function withEnds(db, shift, moment) {
@@ -47,6 +51,7 @@ export const todayApi = {
       const pay = nightPayOf(statement, date);
       const last = open ? null : await findLastWorked(db, shopId);
       const away = minutesAway(last, date, moment);
+      const isFresh = last && minutesBetween(last.end, moment) <= FRESH_MINUTES;
 
       return {
         date,
@@ -57,7 +62,9 @@ export const todayApi = {
         forgotten,
         running: running ?? null,
         plan: shifts.find((shift) => isPlanned(shift, moment)) ?? null,
-        justLeft: away === null ? null : { shiftId: last.id, date: last.businessDate, away },
+        justLeft: away === null ? null : { shiftId: last.id, away },
+        paidTonight:
+          isFresh && isPaidThatNight(shop.versions, last.businessDate) ? last.businessDate : null,
         workedMinutes: sumOf(tonight, workedMinutesOf),
         standbyMinutes: sumOf(tonight, (shift) => shift.standbyMinutes),
         estimate: pay.gross,

@@ -118,31 +118,12 @@ export async function readUsual(db, shop, date) {
   };
 }
 
-const logging = (id) => sql`(
-  exists (select 1 from json_each(shifts.uses) where value ->> 'deductionId' = ${id})
-  or exists (select 1 from json_each(shifts.totals, '$.items') where value ->> 'backId' = ${id})
-  or exists (select 1 from visits v, json_each(v.items)
-    where v.shift_id = shifts.id and v.items <> '[]' and value ->> 'backId' = ${id}))`;
-
-/** Whether one of `droppedItems` counts in any shift of the range, which may be all her years. */
-export async function isItemInUse(db, shopId, { start, end }, { id, logged }) {
-  const inRange = and(eq(shifts.shopId, shopId), between(shifts.businessDate, start, end));
-  const latest = await db
-    .select({ id: shifts.id })
-    .from(shifts)
-    .where(and(inRange, logged ? logging(id) : undefined))
-    .orderBy(desc(shifts.businessDate))
-    .limit(1)
-    .get();
-  return latest !== undefined;
-}
-
 /** Refuses an overlap in the same shop, and returns the names of other shops that it overlaps. */
 export async function checkOverlaps(db, shift) {
   // Two days either side, because shops have different cutoffs.
   const [from, to] = [addDays(shift.businessDate, -2), addDays(shift.businessDate, 2)];
   const nearby = await db
-    .select({ shopId: shifts.shopId, start: shifts.start, end: shifts.end })
+    .select()
     .from(shifts)
     .where(and(between(shifts.businessDate, from, to), ne(shifts.id, shift.id)));
 

@@ -9,7 +9,9 @@ import FigureRow from "../common/FigureRow";
 import Hero from "../common/Hero";
 import Notice from "../common/Notice";
 import { Body } from "../common/Screen";
+import DueCard from "../pay/DueCard";
 import NextTiers from "../pay/NextTiers";
+import NightlyPay from "../pay/NightlyPay";
 import SyncBanner from "../settings/SyncBanner";
 import ShopBar from "../shop/ShopBar";
 import ClockPanel from "./ClockPanel";
@@ -58,12 +60,16 @@ export default function TodayView({ shop, shops, today }) {
         clock={clock}
         onOpen={() => openNight(date)}
       />
+      {today.paidTonight && !shop.readOnly && (
+        <NightlyPay shopId={shop.id} date={today.paidTonight} />
+      )}
       {lastNight && !today.running && (
         <LastNightCard night={lastNight} onOpen={() => openNight(lastNight?.date)} />
       )}
       {!today.running && tonight}
       <TonightsVisits shifts={shifts} backs={terms.backs} readOnly={shop.readOnly} />
       {today.running && tonight}
+      <DueCard shopId={shop.id} />
       <SyncBanner />
       <Card>
         <FigureRow
@@ -76,7 +82,7 @@ export default function TodayView({ shop, shops, today }) {
               `${t("pay.net")} ${formatYen(periodSoFar.net)}`,
             ]),
           ]}
-          onPress={() => navigate("Pay", { date: null })}
+          onPress={() => navigate("Pay", { date, side: "statement" })}
         />
       </Card>
       <NextTiers input={today.input} />

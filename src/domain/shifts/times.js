@@ -19,9 +19,6 @@ import {
 } from "../calendar/index.js";
 import { Refusal } from "../errors.js";
 
-// An accompanied arrival starts at dinner, so a visit may be timed a little before its shift.
-const VISIT_LEAD_MINUTES = 4 * 60;
-
 const LONG_SHIFT_MINUTES = 10 * 60;
 
 const calendarDateOf = (businessDate, clock, cutoffMinutes) =>
@@ -121,9 +118,6 @@ export function overlap(a, b, now) {
   const [[aFrom, aTo], [bFrom, bTo]] = [spanOf(a, now), spanOf(b, now)];
   return Math.max(aFrom, bFrom) < Math.min(aTo, bTo);
 }
-
-export const visitMomentIn = (shift, clock) =>
-  firstMomentFrom(addMinutes(shift.start, -VISIT_LEAD_MINUTES), clock);
 
 /** A phone with a wrong clock can be in 1970, where no record may be dated. */
 export const isInRange = (date) => date >= EARLIEST_DATE && date <= LATEST_DATE;
