@@ -30,6 +30,9 @@ export async function polishRoute(server, { polish }) {
   server.post("/polish", async (request, reply) => {
     const body = polishRequestSchema.safeParse(request.body);
     if (!body.success) return reply.code(400).send({ error: reasonOf(body.error.issues[0]) });
-    return { text: cutReply(await polish(body.data.line)) };
+    const whole = await polish(body.data.line);
+    const text = cutReply(whole);
+    reply.header("cache-control", "no-store");
+    return text === whole ? { text } : { text, cut: true };
   });
 }
