@@ -42,13 +42,16 @@ function endingOf(phrase, sentence, next) {
 }
 
 function editOf({ words, gap, start }, { pattern, polite }, isLast) {
-  const worded = ADVERBS.reduce((text, [casual, word]) => text.replace(casual, word), words);
+  // Up to the last x, the letters may stand for a quotation or an address.
+  const from = words.lastIndexOf("x") + 1;
+  const reword = (text, [casual, word]) => text.replace(casual, word);
+  const worded = ADVERBS.reduce(reword, words.slice(from));
   const asks = QUESTION.test(gap) ? "か" : "";
   // A drawn-out vowel goes with the casual ending, unless it may be the arm of a kaomoji.
   const drawl = /^[ー〜～]*(?=$|[。！？ 　])/.exec(gap)?.[0] ?? "";
   const stop = isLast && drawl === gap ? "。" : "";
   const text = worded.replace(pattern, polite) + asks + stop;
-  return { start, end: start + words.length + drawl.length, text };
+  return { start: start + from, end: start + words.length + drawl.length, text };
 }
 
 /** Rewrites each sentence that has one of the known endings, and no other. */
