@@ -5,11 +5,14 @@ import { addShift, addShop, allRows, newPhone, refusal, setNow, setPro } from ".
 import { totalOwed } from "../../domain/payday/account";
 import { payApi } from "../payApi";
 import { paymentApi } from "../paymentApi";
+import { shopApi } from "../shopApi";
 
 const WELFARE = { id: "welfare", label: "厚生費", kind: "perShift", yen: 500 };
 const PAY_DAYS = [{ closingDay: 31, kind: "date", monthsLater: 1, day: 10 }];
 const DUE = 12_969;
 const MAY = { start: "2027-05-01", end: "2027-05-31" };
+
+const fixture = (name) => readFileSync(join(__dirname, "../../../test/fixtures", name));
 
 let shopId;
 const viewOn = (date) => payApi.statement(shopId, date);
@@ -132,9 +135,7 @@ test("a read-only shop takes no payment, and still shows what is owed", async ()
 });
 
 test("amounts saved by 0.1.1 come through as payments, with the same verdicts", async () => {
-  const old = new (await initSqlJs()).Database(
-    readFileSync(join(__dirname, "../../../test/fixtures/format-1.db")),
-  );
+  const old = new (await initSqlJs()).Database(fixture("format-1.db"));
   // Its May is 112,524 short. February and March hold only advances, which 0.1.1 never carried.
   const at = "'2027-04-01T12:00+09:00'";
   old.exec(`
@@ -155,4 +156,18 @@ test("amounts saved by 0.1.1 come through as payments, with the same verdicts", 
   ]);
   const { payslip } = await payApi.statement("shop", MAY.end);
   expect(payslip.payments).toEqual([{ date: null, yen: 200_000 }]);
+});
+
+test("a payslip saved under a wrong clock can be reached and cleared", async () => {
+  await newPhone(fixture("format-1-wrong-clock.db"));
+  const [{ id }] = await shopApi.list();
+  const { years } = await payApi.history(id, 2027);
+  expect(years).toEqual(expect.arrayContaining([2100, 1970]));
+
+  for (const year of [1970, 2100]) {
+    const { periods } = await payApi.history(id, year);
+    for (const { period } of periods)
+      await payApi.savePayslip(id, period.start, { actualPaid: null });
+  }
+  expect(allRows().payslips.filter((row) => /^(1970|2100)/.test(row[2]))).toEqual([]);
 });

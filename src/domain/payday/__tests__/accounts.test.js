@@ -4,7 +4,7 @@ import { sumOf } from "../../lists.js";
 import { accountsOf, owingAmong, totalOwed } from "../account.js";
 import { accountToCheck, likeliestPaid, nextToBePaid } from "../expecting.js";
 import { NO_PAYMENTS } from "../schema.js";
-import { partFor, repaysWith, settlementsFor } from "../settling.js";
+import { extraOf, partFor, repaysWith, settlementsFor } from "../settling.js";
 
 const LATER = "2028-06-01";
 const startOf = (month) => `2027-${String(month).padStart(2, "0")}-01`;
@@ -181,7 +181,7 @@ describe("in any year of pay", () => {
           // Giving away all of a period's pay can leave its advances to carry into later ones.
           const reach = after[index].carriedOn > 0 ? index : undefined;
           const [was, is] = [before, after].map((accounts) => totalOwed(accounts.slice(0, reach)));
-          expect([is, after[index].balance]).toEqual([was - totalOwed(earlier), 0]);
+          expect([is, extraOf(after[index])]).toEqual([was - totalOwed(earlier), 0]);
           expect(repaysWith(after, after[index], parts)).toEqual(repays);
           settled++;
         }
