@@ -1,3 +1,4 @@
+import { countMeasureOf, MEASURES } from "../domain/pay";
 import { t } from "../locales";
 import { formatDate, formatDuration, formatPercent, formatYen as yen, joinParts } from "./format";
 import { measureName, measureValue } from "./measureWords";
@@ -96,7 +97,10 @@ const WORDS = {
 export const lineWords = (line) => WORDS[line.kind](line);
 
 /** Which tier a measure's `value` reached. `backs` name a count. */
-export function tierWords({ by, from = "thisPeriod", value, min }, backs) {
+export function tierWords({ by: measure, from = "thisPeriod", value, min }, backs) {
+  // The measure is named here, so a count needs no noun of its own.
+  const backId = MEASURES[measure]?.backId;
+  const by = backId ? countMeasureOf(backId) : measure;
   const measured = t(`statement.tier.${from}`, {
     name: measureName(by, backs),
     value: measureValue(by, value),

@@ -29,14 +29,14 @@ const TARGETS = {
   deduct: lessened,
 };
 
+const sentences = (parts) => parts.filter(Boolean).join("\n");
+
 function gainWords({ adds, saves }) {
   if (adds === null) return t("tiers.nextPeriod");
-  return [
+  return sentences([
     adds > 0 && t("tiers.adds", { amount: formatYen(adds) }),
     saves > 0 && t("tiers.saves", { amount: formatYen(saves) }),
-  ]
-    .filter(Boolean)
-    .join(" ");
+  ]);
 }
 
 export function nextTierWords(tier, backs) {
@@ -46,16 +46,20 @@ export function nextTierWords(tier, backs) {
   return { target: t(`tiers.${words}`, { gap, ...values }), gain: gainWords(tier) };
 }
 
-export function ratioWords({ by, value, pay, sales, next }) {
+export function ratioWords({ by, value, pay, sales, leavesTiersOut, needsMain, next }) {
   const amounts = { pay: formatYen(pay), sales: formatYen(sales) };
   // With nothing to divide by, the figure is only the cap that picks the top band.
   const isDefined = (by === "payRatio" ? sales : pay) > 0;
   return {
     title: measureName(by),
     figure: isDefined ? measureValue(by, value) : "—",
-    working: t(`ratio.${isDefined ? "working" : "undefined"}.${by}`, amounts),
+    working: sentences([
+      t(`ratio.${isDefined ? "working" : "undefined"}.${by}`, amounts),
+      leavesTiersOut && t("ratio.beforeTiers"),
+    ]),
     target:
       next && t("ratio.next", { gap: formatYen(next.gap), value: measureValue(by, next.value) }),
-    gain: next && `${gainWords(next)} ${t("ratio.sameHours")}`,
+    gain:
+      next && sentences([gainWords(next), needsMain && t("ratio.asMain"), t("ratio.sameHours")]),
   };
 }

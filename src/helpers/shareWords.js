@@ -1,5 +1,5 @@
 import { t } from "../locales";
-import { formatDate, formatShiftTimes, formatTime, formatYen, joinParts } from "./format";
+import { formatDate, formatShiftTimes, formatTime, formatYen, joinList, joinParts } from "./format";
 import { priceFormula, timeQuantity } from "./lineWords";
 import { customerNameOf, entryName, shiftNotes, visitSummary } from "./recordWords";
 
@@ -31,9 +31,28 @@ function figuresOf(line, { quantity, count, base, price }) {
   return t(`statement.lines.of.${of}`, { formula: formatYen(base) });
 }
 
+/** A percentage is taken after an item's cost, which the visit's summary doesn't show. */
+function costWords({ backId }, { type }, source) {
+  const items = { visit: source.items, totals: source.totals?.items }[type] ?? [];
+  const costs = items.filter(
+    (item) => item.backId === backId && item.cost > 0 && (item.yen ?? null) === null,
+  );
+  return (
+    costs.length > 0 &&
+    t("statement.records.cost", { list: joinList(costs.map(({ cost }) => formatYen(cost))) })
+  );
+}
+
 /** `source` is the shift, visit or entry itself. The slide's records come with no `line`. */
 export function shareWords(record, source, { line, title, backs, veil }) {
   const context = { backs, veil, title: line?.entryId ? title : null };
   const described = DESCRIBE[record.type](record, source, context);
-  return { title: described.title, details: [described.about, line && figuresOf(line, record)] };
+  return {
+    title: described.title,
+    details: [
+      described.about,
+      line && costWords(line, record, source),
+      line && figuresOf(line, record),
+    ],
+  };
 }

@@ -62,6 +62,7 @@ function bandPast(now, measure, edge) {
 /**
  * Each ratio that the shop pays by: its `value`, the `pay` and `sales` that give it, and `next`,
  * the least further sales (`gap`) that bring her into a better band with no more hours worked.
+ * It says if that pay `leavesTiersOut`, and if it matters that those sales are 本指名 (`needsMain`).
  */
 export function ratioOutlook(input) {
   const rules = rulesOf(input.terms);
@@ -69,6 +70,17 @@ export function ratioOutlook(input) {
   if (measured.length === 0) return [];
   const now = price(rules, factsOf(rules, input));
   const measures = new Map(measured.map(({ measure }) => [measure.key, measure]));
+
+  const { main } = rules.standard;
+  const pricedIn = rules.ratioPay === "time" ? [rules.time] : [rules.time, ...rules.backs];
+  const basis = {
+    pay: now.ratioPay(),
+    sales: now.facts.tally.sales,
+    leavesTiersOut: measured.some((rule) => pricedIn.includes(rule)),
+    needsMain:
+      rules.salesCounted === "mainOnly" ||
+      [main, ...(main.tiers ?? [])].some((it) => it.rateBp > 0),
+  };
 
   return [...measures.values()].map((measure) => {
     const value = now.measure(measure);
@@ -79,6 +91,6 @@ export function ratioOutlook(input) {
       .map((edge) => bandPast(now, measure, edge))
       .filter(Boolean)
       .sort((a, b) => a.gap - b.gap);
-    return { by: measure.key, value, pay: now.ratioPay(), sales: now.facts.tally.sales, next };
+    return { by: measure.key, value, ...basis, next };
   });
 }

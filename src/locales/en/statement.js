@@ -9,7 +9,7 @@ export default {
       standby: "Standby pay",
       split: "Sales split",
       commission: "Commission",
-      atPrice: "{{label}}: {{formula}}",
+      atPrice: "{{label}} ({{formula}})",
       typed: "{{amount}} as typed",
       of: { pay: "Pay {{formula}}", sales: "Sales {{formula}}", gross: "Gross {{formula}}" },
       fineBlocks: "{{time}}, by each {{block}}: {{blocks}} × ({{each}})",
@@ -43,6 +43,7 @@ export default {
     },
     records: {
       totals: "The night's totals",
+      cost: "Less its cost of {{list}}",
       spread: "This is worked out on the whole period. Each day below shows its part.",
     },
     howWorkedOut: "How it adds up",
@@ -92,6 +93,8 @@ export default {
       salesRatio: "No pay yet, against sales of {{sales}}",
     },
     next: "{{gap}} more in sales brings it to {{value}}, a better band",
+    beforeTiers: "Pay is counted here before any tier that a ratio sets.",
+    asMain: "This takes them to be sales on a main designation.",
     sameHours: "More hours raise the sales you need.",
   },
 };

@@ -9,7 +9,7 @@ export default {
       standby: "待機分",
       split: "売上の歩合",
       commission: "超過分の歩合",
-      atPrice: "{{label}} {{formula}}",
+      atPrice: "{{label}}（{{formula}}）",
       typed: "入力した額 {{amount}}",
       of: { pay: "給料 {{formula}}", sales: "売上 {{formula}}", gross: "総支給額 {{formula}}" },
       fineBlocks: "{{time}}（{{block}}ごと）{{blocks}}回 ×（{{each}}）",
@@ -42,6 +42,7 @@ export default {
     },
     records: {
       totals: "まとめて入力した分",
+      cost: "原価{{list}}を引いて計算",
       spread: "期間全体で計算する金額です。下は、日ごとに割りふった分です。",
     },
     howWorkedOut: "計算の内訳",
@@ -87,6 +88,8 @@ export default {
       salesRatio: "売上 {{sales}}に対して、給料はまだありません",
     },
     next: "売上あと{{gap}}で{{value}}になり、段階がよくなります",
+    beforeTiers: "この給料は、給率・達成率で変わる前の金額です。",
+    asMain: "本指名の売上として計算しています。",
     sameHours: "勤務時間が増えると、必要な売上も増えます。",
   },
 };
