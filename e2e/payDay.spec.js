@@ -20,7 +20,7 @@ async function start(app, time, records) {
 
 test("acceptance 6: ten nights of a half month show all three estimates", async ({ app }) => {
   await app.open("2027-06-11T12:00");
-  await app.choose("Twice monthly");
+  await app.editRule("Pay period", {}, () => app.choose("Twice monthly"));
   await app.setUpShop(4000);
   await app.tab("Pay");
   // Two taps a night: the day and her usual times are already filled in.
@@ -225,5 +225,5 @@ test("pay day: it is set for each closing day in the shop's terms", async ({ app
   await app.tap("Save");
   await app.dialog.row("Correct a mistake").click();
   await app.tab("Today");
-  await expect(app.row("Pay day is Sun 25 Jul, in 5 days")).toContainText("¥60,000");
+  await expect(app.row("Pay day: Sun 25 Jul")).toContainText("¥60,000");
 });

@@ -28,9 +28,9 @@ export function verdictText({ state, paid, balance, isAccepted }) {
 /** When a period is paid, as seen from `today`. */
 export function payDayText({ payDay }, today) {
   if (payDay === null) return t("payDay.closed");
-  const count = daysBetween(today, payDay);
-  const key = count === 0 ? "today" : count > 0 ? "inDays" : "was";
-  return t(`payDay.${key}`, { date: formatDate(payDay), count });
+  const days = daysBetween(today, payDay);
+  const key = days < 0 ? "was" : (["today", "tomorrow"][days] ?? "on");
+  return t(`payDay.${key}`, { date: formatDate(payDay) });
 }
 
 function ruleText({ kind, monthsLater, day, weekday }) {

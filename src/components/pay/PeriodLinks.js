@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ClipboardPaste, LifeBuoy, ListChecks, Share2 } from "../../assets/icons";
 import { themedStyles } from "../../assets/theme";
+import Button from "../common/Button";
 import IconBadge from "../common/IconBadge";
 import Touch from "../common/Touch";
 import Txt from "../common/Txt";
@@ -19,13 +20,15 @@ export default function PeriodLinks({ account: { state }, readOnly, go }) {
     </Touch>
   );
   return (
+    <>
+    {(state === "short" || state === "unpaid") && (
+      <Button kind="quiet" icon={LifeBuoy} label={t("pay.whereToAsk")} onPress={go.whereToAsk} />
+    )}
     <View style={styles.links}>
       {link(ListChecks, t("compare.open"), go.compare)}
       {!readOnly && link(ClipboardPaste, t("compare.paste"), go.paste)}
       {link(Share2, t("report.open"), go.report)}
-      {(state === "short" || state === "unpaid") &&
-        link(LifeBuoy, t("pay.whereToAsk"), go.whereToAsk)}
-    </View>
+    </View></>
   );
 }
 
