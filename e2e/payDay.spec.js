@@ -202,6 +202,7 @@ test("pay day: with daily pay, clock-out shows what is due and asks what she rec
   const cycle = { type: "daily", anchor: null };
   await start(app, "2027-07-01T20:00", { shop: { ...SHOP, cycle, payDays: [] } });
   await app.tap("Clock in");
+  await expect(app.button("Clock out")).toBeEnabled();
   await app.setTime("2027-07-02T01:05");
   await app.tap("Clock out");
   await app.save();

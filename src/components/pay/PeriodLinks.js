@@ -21,14 +21,15 @@ export default function PeriodLinks({ account: { state }, readOnly, go }) {
   );
   return (
     <>
-    {(state === "short" || state === "unpaid") && (
-      <Button kind="quiet" icon={LifeBuoy} label={t("pay.whereToAsk")} onPress={go.whereToAsk} />
-    )}
-    <View style={styles.links}>
-      {link(ListChecks, t("compare.open"), go.compare)}
-      {!readOnly && link(ClipboardPaste, t("compare.paste"), go.paste)}
-      {link(Share2, t("report.open"), go.report)}
-    </View></>
+      {(state === "short" || state === "unpaid") && (
+        <Button kind="quiet" icon={LifeBuoy} label={t("pay.whereToAsk")} onPress={go.whereToAsk} />
+      )}
+      <View style={styles.links}>
+        {link(ListChecks, t("compare.open"), go.compare)}
+        {!readOnly && link(ClipboardPaste, t("compare.paste"), go.paste)}
+        {link(Share2, t("report.open"), go.report)}
+      </View>
+    </>
   );
 }
 

@@ -1,16 +1,18 @@
 import { useState } from "react";
 import { z } from "zod";
 import { paymentApi } from "../../api/paymentApi";
+import { addDays } from "../../domain/calendar";
 import { textOf, textUnlessZero, typed } from "../../domain/input/typed";
 import { paymentSchema } from "../../domain/payday/schema";
 import { t } from "../../locales";
 import useCheckedForm from "../common/useCheckedForm";
 import useConfirm from "../common/useConfirm";
 
+// After midnight the calendar is a day ahead of her business day.
 const schemaOn = (today) =>
   z.preprocess(
     (form) => ({ ...form, date: form.date || null }),
-    paymentSchema(typed).refine(({ date }) => date === null || date <= today, {
+    paymentSchema(typed).refine(({ date }) => date === null || date <= addDays(today, 1), {
       message: "paidInFuture",
       path: ["date"],
     }),
