@@ -31,7 +31,7 @@ export function rowTitle({ key, line, paidBy }, { ownLabels = true } = {}) {
   if (!line) return t(`compare.rows.${key}`);
   if (line.entryId) {
     const title = lineWords(ownLabels ? line : { ...line, label: "" }).title;
-    return t("compare.qualified", { title, detail: formatDate(line.date) });
+    return joinParts([title, formatDate(line.date)]);
   }
   const isOneRate = line.total === "timePay";
   const { title } = lineWords(line);
@@ -186,7 +186,9 @@ export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine
 
 /** The rows that a payslip's label can be tied to, as `{ key, title }`. */
 export function tieTargets(rows) {
-  const offered = everyRow(rows).filter((row) => row.isUsed || row === rows.bottomLine);
+  const offered = everyRow(rows).filter(
+    (row) => (row.isUsed || row === rows.bottomLine) && row.line?.kind !== "advance",
+  );
   return offered.flatMap((row) => [
     ...(row.mine === null ? [] : [{ key: row.key, title: rowTitle(row) }]),
     ...row.quantities

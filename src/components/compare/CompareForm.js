@@ -89,10 +89,7 @@ export default function CompareForm({ view, startsWithPaste, onOpenPeriod }) {
     />,
     <Ties key="ties" rows={rows} onUntie={pasting.untie} />,
   ];
-  const figures = [
-    <AmountCard key="amount" view={view} />,
-    <Lines key="lines" comparison={comparison} boxes={boxes} />,
-  ];
+  const lines = <Lines key="lines" comparison={comparison} boxes={boxes} />;
   return (
     // The running total stays in view beside a refusal, so the summary shows both.
     <EditorBody editor={{ ...editor, problem: null }} summary={summary}>
@@ -102,8 +99,9 @@ export default function CompareForm({ view, startsWithPaste, onOpenPeriod }) {
         </Notice>
       )}
       <PasteCard pasting={pasting} startsOpen={startsWithPaste} />
+      <AmountCard view={view} />
       {/* After a paste, what needs her eye comes first. */}
-      {pasting.reading ? [findings, ...extras, ...figures] : [...figures, ...extras, findings]}
+      {pasting.reading ? [findings, ...extras, lines] : [lines, ...extras, findings]}
     </EditorBody>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
 import { boxWords, rowTitle } from "../../helpers/comparisonWords";
+import { Hint } from "../common/Card";
 import Fold from "../common/Fold";
 import { FormText } from "../common/FormFields";
 import Panel from "../common/Panel";
@@ -17,36 +18,47 @@ const INPUT_KINDS = {
   count: "count",
 };
 
-function Box({ field, unit, label, hideLabel, name, mine, note, tone }) {
+/** A row's only box has the row's `title` beside it, in place of a label above. */
+function Box({ field, unit, title, label, name, mine, note, tone }) {
+  const input = { name: field, kind: INPUT_KINDS[unit], label, "aria-label": name };
+  const verdict = note && (
+    <Txt variant="label" tone={tone}>
+      {note}
+    </Txt>
+  );
+  if (!title) {
+    return (
+      <View style={[layout.half, layout.tight]}>
+        <FormText {...input} hint={mine} />
+        {verdict}
+      </View>
+    );
+  }
   return (
-    <View style={[layout.half, layout.tight]}>
-      <FormText
-        name={field}
-        kind={INPUT_KINDS[unit]}
-        label={label}
-        hideLabel={hideLabel}
-        aria-label={name}
-        hint={mine}
-      />
-      {note && (
-        <Txt variant="label" tone={tone}>
-          {note}
-        </Txt>
-      )}
+    <View style={layout.tight}>
+      <View style={layout.wrap}>
+        <View style={layout.half}>
+          <Txt variant="strong">{title}</Txt>
+          <Hint>{mine}</Hint>
+        </View>
+        <FormText {...input} half hideLabel />
+      </View>
+      {verdict}
     </View>
   );
 }
 
 function Boxes({ row, fieldOf }) {
   const boxes = boxWords(row);
+  const title = rowTitle(row);
+  const draw = ({ key, ...words }) => (
+    <Box key={key} field={fieldOf(key)} title={boxes.length === 1 && title} {...words} />
+  );
+  if (boxes.length === 1) return draw(boxes[0]);
   return (
     <View style={layout.tight}>
-      <Txt variant="strong">{rowTitle(row)}</Txt>
-      <View style={layout.wrap}>
-        {boxes.map(({ key, ...words }) => (
-          <Box key={key} field={fieldOf(key)} hideLabel={boxes.length === 1} {...words} />
-        ))}
-      </View>
+      <Txt variant="strong">{title}</Txt>
+      <View style={layout.wrap}>{boxes.map(draw)}</View>
     </View>
   );
 }

@@ -1,27 +1,24 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { ClipboardPaste, Undo2 } from "../../assets/icons";
+import { layout } from "../../assets/theme";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import Chip from "../common/Chip";
 import Notice from "../common/Notice";
 import TextField from "../common/TextField";
 import Txt from "../common/Txt";
 
-function Filled({ reading: { figures, others }, onUndo }) {
+function Filled({ reading: { figures, others } }) {
   const { t } = useTranslation();
+  const text = t("compare.pasting.filled", { count: Object.keys(figures).length });
   return (
-    <>
-      <Notice
-        tone="success"
-        text={t("compare.pasting.filled", { count: Object.keys(figures).length })}
-      >
-        {others.length > 0 && (
-          <Txt variant="small">{t("compare.pasting.others", { count: others.length })}</Txt>
-        )}
-      </Notice>
-      <Button kind="quiet" icon={Undo2} label={t("compare.pasting.undo")} onPress={onUndo} />
-    </>
+    <Notice tone="success" text={text}>
+      {others.length > 0 && (
+        <Txt variant="small">{t("compare.pasting.others", { count: others.length })}</Txt>
+      )}
+    </Notice>
   );
 }
 
@@ -42,16 +39,16 @@ export default function PasteCard({ pasting, startsOpen }) {
   }
 
   if (!isOpen) {
+    const { reading, undo } = pasting;
+    const label = t(reading ? "compare.pasting.more" : "compare.paste");
     return (
-      <Card>
-        {pasting.reading && <Filled reading={pasting.reading} onUndo={pasting.undo} />}
-        <Button
-          kind="quiet"
-          icon={ClipboardPaste}
-          label={t(pasting.reading ? "compare.pasting.more" : "compare.paste")}
-          onPress={() => setOpen(true)}
-        />
-      </Card>
+      <>
+        {reading && <Filled reading={reading} />}
+        <View style={layout.wrap}>
+          <Chip icon={ClipboardPaste} label={label} onPress={() => setOpen(true)} />
+          {reading && <Chip icon={Undo2} label={t("compare.pasting.undo")} onPress={undo} />}
+        </View>
+      </>
     );
   }
   return (

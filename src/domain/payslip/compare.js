@@ -8,11 +8,6 @@ function amountIn(pay, { key, mine, isTotal }, typed) {
   return pay.lines.find((line) => line.key === key)?.amount ?? typed[key] ?? mine;
 }
 
-/** Units at several prices, or at a percentage, can only be priced at their average. */
-const hasUnevenUnits = ({ prices }) =>
-  prices.filter(({ count }) => count > 0).length > 1 ||
-  prices.some(({ count, rateBp }) => rateBp > 0 && count > 1);
-
 /**
  * A row with the payslip's side. What its yen moves by is its own `difference` if she typed
  * something on it that differs, and otherwise a `knockOn` from other rows. Tax and percentages of
@@ -35,10 +30,6 @@ function compareRow(row, context) {
     difference = fair.includes(theirs) ? 0 : theirs - fair[grossGap === 0 ? 0 : 1];
   }
 
-  const isUncertain =
-    row.line?.kind === "back"
-      ? moved[0]?.theirs > 0 && hasUnevenUnits(row.line) && unexplained !== 0
-      : row.key === "timePay" && their.isTimeUncertain;
   return {
     ...row,
     parts,
@@ -48,7 +39,7 @@ function compareRow(row, context) {
     difference,
     knockOn: change - difference,
     differs: difference !== 0 || moved.length > 0,
-    isEstimate: theirs === null && isUncertain,
+    isEstimate: theirs === null && their.uncertain.includes(row.key),
   };
 }
 

@@ -26,9 +26,23 @@ function timeSplits({ lines, paidBy }, typed) {
   return splits.length > 0 ? splits : [quantities];
 }
 
+/** Units at several prices, or at a percentage, aren't all worth the same. */
+const hasUnevenUnits = ({ prices }) =>
+  prices.filter(({ count }) => count > 0).length > 1 ||
+  prices.some(({ count, rateBp }) => rateBp > 0 && count > 1);
+
+/** For a back that is one unit short: what it would pay without each of the units that she logged. */
+function withoutOneUnit({ key, backId, count, amount, records }, typed) {
+  if (typed[`count:${backId}`] !== count - 1) return [];
+  const units = records.filter((record) => record.count > 0);
+  const worths = new Set(units.map((record) => Math.round(record.amount / record.count)));
+  return [...worths].map((worth) => ({ ...typed, [key]: amount - worth }));
+}
+
 /**
- * Her period priced again with each of the payslip's figures in place of her own. `fits(pay)` says
- * whether a pricing leads to the amount paid, which settles the rate of time that is missing.
+ * Her period priced again with each of the payslip's figures in place of her own. A quantity alone
+ * doesn't say which hour or bottle is missing: the one that `fits` the amount paid is taken, and
+ * with none the rows that had to be guessed at are `uncertain`.
  */
 export function theirPayOf({ statement, reprice }, typed, extraLines, fits) {
   const backs = statement.lines.filter((line) => line.kind === "back");
@@ -36,27 +50,39 @@ export function theirPayOf({ statement, reprice }, typed, extraLines, fits) {
   const { minutes, days, sales, rate } = typed;
   const typedLines = statement.lines.filter(({ key }) => key in typed);
 
-  const ways = timeSplits(statement, typed).map((quantities) => {
-    const changes = { minutes, days, sales, rate, counts, quantities, amounts: typed, extraLines };
+  function priced(quantities, amounts) {
+    const changes = { minutes, days, sales, rate, counts, quantities, amounts, extraLines };
     const pay = reprice(changes);
-    // At a new rate that another line already has, the two would merge and lose a typed amount.
     if (typedLines.every(({ key }) => pay.lines.some((line) => line.key === key))) {
       return { changes, pay };
     }
+    // At a new rate that another line already has, the two merge and lose a typed amount.
     const apart = { ...changes, rate: statement.rate };
     return { changes: apart, pay: reprice(apart) };
-  });
+  }
+
+  const splits = timeSplits(statement, typed);
+  const uneven = backs.filter(
+    (line) =>
+      !(line.key in typed) &&
+      counts[line.backId] > 0 &&
+      counts[line.backId] !== line.count &&
+      hasUnevenUnits(line),
+  );
+  const amounts = [typed, ...uneven.flatMap((line) => withoutOneUnit(line, typed))];
+  const ways = splits.flatMap((quantities) => amounts.map((each) => priced(quantities, each)));
   const fitting = ways.find(({ pay }) => fits(pay));
   const { changes, pay } = fitting ?? ways[0];
+  const guessed = [...(splits.length > 1 ? ["timePay"] : []), ...uneven.map(({ key }) => key)];
 
   return {
     pay,
-    isTimeUncertain: ways.length > 1 && !fitting,
+    uncertain: fitting ? [] : guessed,
     /** The same without the payslip's yen for `key`, and with `moreGross` yen of other pay. */
     without: (key, moreGross) =>
       reprice({
         ...changes,
-        amounts: { ...typed, [key]: null },
+        amounts: { ...changes.amounts, [key]: null },
         extraLines: [...extraLines, { label: "", kind: "earning", yen: moreGross }],
       }),
   };

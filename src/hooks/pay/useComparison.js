@@ -17,7 +17,12 @@ export default function useComparison(view) {
   const editor = useEditor({
     schema: formSchema(boxes, false),
     defaultValues: formOf(view, boxes),
-    save: (values) => payslipApi.save(view.shop.id, view.period.start, values),
+    // Pay may still have been saving the amount when this opened, so only a changed one is sent.
+    save: ({ actualPaid, ...values }) =>
+      payslipApi.save(view.shop.id, view.period.start, {
+        ...values,
+        ...(actualPaid !== view.payslip.actualPaid && { actualPaid }),
+      }),
   });
   return { editor, rows, boxes };
 }

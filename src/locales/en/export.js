@@ -30,7 +30,7 @@ export default {
     rows: {
       extraTaken: "Only on the payslips",
       tax: "Tax withheld",
-      due: "Due",
+      due: "Due by these figures",
     },
     periodRow: "Period",
     shopTotal: "Shop total",

@@ -40,8 +40,8 @@ export default {
     },
     parts: "1件ずつ（{{count}}件）",
     gross: {
-      below: "明細の総支給額{{theirs}}は、{{amount}}少ないです（各行の合計は{{lines}}）。",
-      above: "明細の総支給額{{theirs}}は、{{amount}}多いです（各行の合計は{{lines}}）。",
+      below: "明細の総支給額{{theirs}}は、各行の合計{{lines}}より{{amount}}少ないです。",
+      above: "明細の総支給額{{theirs}}は、各行の合計{{lines}}より{{amount}}多いです。",
     },
     extraLines: "お店の明細にだけある項目",
     extraLine: "明細の項目{{number}}",

@@ -28,7 +28,7 @@ export default {
     rows: {
       extraTaken: "お店の明細にだけある項目",
       tax: "源泉徴収税額",
-      due: "もらうはずの額",
+      due: "差引支給額",
     },
     periodRow: "期間",
     shopTotal: "お店の合計",
@@ -57,7 +57,7 @@ export default {
       tax: "源泉徴収税額（申告用）",
       usedAdvances: "日払い（集計用）",
       carried: "日払いの繰越（前回から−次回へ）",
-      due: "もらうはずの額（集計用）",
+      due: "差引支給額（集計用）",
       difference: "差額",
       notEntered: "もらった額が未入力の分",
       received: "もらった額",

@@ -238,7 +238,10 @@ describe("ten nights of five hours at ¥4,000", () => {
   });
 
   test("a percentage back's count moves money, and its wrong price can be typed", () => {
-    const bottle = (id) => ({ id, items: [{ backId: "bottle", amount: 50_000 }] });
+    const bottle = (at) => ({
+      id: `${at}`,
+      items: [{ backId: "bottle", amount: [20_000, 80_000][at] }],
+    });
     const bottles = {
       ...input,
       terms: {
@@ -246,12 +249,15 @@ describe("ten nights of five hours at ¥4,000", () => {
         backs: [{ id: "bottle", rateBp: 1000 }],
         withholding: { rateBp: 0 },
       },
-      shifts: input.shifts.map((it, at) => ({ ...it, visits: at < 2 ? [bottle(it.id)] : [] })),
+      shifts: input.shifts.map((it, at) => ({ ...it, visits: at < 2 ? [bottle(at)] : [] })),
     };
-    expect(found(compare(bottles, 205_000, { "count:bottle": 1 }))).toEqual({
-      "back:bottle": -5000,
+    expect(found(compare(bottles, 202_000, { "count:bottle": 1 }))).toEqual({
+      "back:bottle": -8000,
       unexplained: 0,
     });
+    expect(compare(bottles, 201_000, { "count:bottle": 1 }).differing).toMatchObject([
+      { key: "back:bottle", difference: -5000, isEstimate: true },
+    ]);
     expect(found(compare(bottles, 206_500, { "count:bottle": 2, "back:bottle": 6500 }))).toEqual({
       "back:bottle": -3500,
       unexplained: 0,
