@@ -25,16 +25,12 @@ export function differenceText(unit, difference, row) {
   return t(`compare.${direction}`, { amount: formatFigure(unit, Math.abs(difference), row) });
 }
 
-/** With `ownLabels` false, what she typed as an entry's label is left out: it may hold a name. */
-export function rowTitle({ key, line, paidBy }, { ownLabels = true } = {}) {
+export function rowTitle({ key, line, paidBy }) {
   if (key === "timePay") return t(`compare.timePay.${paidBy}`);
   if (!line) return t(`compare.rows.${key}`);
-  if (line.entryId) {
-    const title = lineWords(ownLabels ? line : { ...line, label: "" }).title;
-    return joinParts([title, formatDate(line.date)]);
-  }
-  const isOneRate = line.total === "timePay";
   const { title } = lineWords(line);
+  if (line.entryId) return joinParts([title, formatDate(line.date)]);
+  const isOneRate = line.total === "timePay";
   return isOneRate ? t("compare.qualified", { title, detail: formatYen(line.rate) }) : title;
 }
 
@@ -112,14 +108,14 @@ function rowDetail(row) {
 }
 
 const FINDING_WORDS = {
-  row: ({ row }, options) => ({ title: rowTitle(row, options), detail: rowDetail(row) }),
-  extra: ({ line }, { ownLabels = true }) => ({
-    title: ownLabels ? line.label : t(`compare.kinds.${line.kind}`),
+  row: ({ row }) => ({ title: rowTitle(row), detail: rowDetail(row) }),
+  extra: ({ line }) => ({
+    title: line.label || t(`compare.kinds.${line.kind}`),
     detail: t("compare.extraLines"),
   }),
-  knockOn: ({ rows }, options) => ({
+  knockOn: ({ rows }) => ({
     title: t("compare.knockOn"),
-    detail: joinList(rows.map((row) => rowTitle(row, options))),
+    detail: joinList(rows.map(rowTitle)),
   }),
   paidGap: () => ({ title: t("compare.paidGap"), detail: "" }),
   unexplained: () => ({ title: t("compare.unexplained"), detail: "" }),
@@ -129,12 +125,12 @@ const FINDING_WORDS = {
  * What the difference is made of, as `{ key, kind, title, detail, amount }`. Each `amount` is the
  * signed effect on what was paid, and they add up to the whole difference.
  */
-export const findingLines = (comparison, options = {}) =>
+export const findingLines = (comparison) =>
   findingsOf(comparison).map((finding, index) => ({
     key: finding.row?.key ?? `${finding.kind}-${index}`,
     kind: finding.kind,
     amount: finding.yen,
-    ...FINDING_WORDS[finding.kind](finding, options),
+    ...FINDING_WORDS[finding.kind](finding),
   }));
 
 /** Says that the payslip's gross isn't what the lines come to, or null if it is or isn't typed. */
@@ -148,7 +144,7 @@ export const grossCheckText = ({ gross: { gap, priced, theirs } }) =>
       });
 
 /** Her statement beside the payslip: `{ key, title, mine, theirs }`, with "" for a figure not typed. */
-export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine }, options = {}) {
+export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine }) {
   const cell = (quantities, side, yen, row) =>
     joinParts([
       ...quantities.map((each) => each[side] !== null && formatFigure(each.unit, each[side], row)),
@@ -158,7 +154,7 @@ export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine
     row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);
   const pair = (row) => ({
     key: row.key,
-    title: rowTitle(row, options),
+    title: rowTitle(row),
     mine: cell(row.quantities, "mine", row.mine, row),
     theirs: cell(row.quantities, "theirs", row.theirs, row),
   });
@@ -171,7 +167,7 @@ export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine
       .filter((line) => line.kind === kind)
       .map((line, index) => ({
         key: `${kind}-${index}`,
-        title: FINDING_WORDS.extra({ line }, options).title,
+        title: FINDING_WORDS.extra({ line }).title,
         mine: "",
         theirs: formatYen(line.yen),
       })),

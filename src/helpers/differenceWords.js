@@ -1,7 +1,6 @@
 import { t } from "../locales";
-import { formatDate, formatDuration, formatNumber, formatYen, joinList, withSign } from "./format";
+import { formatDate, formatDuration, formatYen, joinList } from "./format";
 import { backName, entryName } from "./recordWords";
-import { lineTitle } from "./statementRows";
 
 const MOST_ALTERNATIVES = 3;
 
@@ -73,25 +72,5 @@ export function explanationWords({ causes }, difference) {
   return {
     sentence: sentence[0].toUpperCase() + sentence.slice(1),
     alternatives: shown.length > 0 ? t("causes.alsoFits", { list: joinList(shown) }) : null,
-  };
-}
-
-export const verdictText = ({ status, difference }) =>
-  t(`pay.verdicts.${status}`, { amount: formatYen(Math.abs(difference)) });
-
-const FIGURE_FORMATS = { yen: formatYen, minutes: formatDuration, count: formatNumber };
-
-/** A row of the line-by-line comparison. */
-export function comparisonWords({ key, line, unit, mine, theirs, difference }) {
-  const format = FIGURE_FORMATS[unit];
-  const named =
-    line?.kind === "back"
-      ? t("compare.countOf", { name: backName(line) })
-      : line && lineTitle(line);
-  return {
-    title: named ?? t(`compare.rows.${key}`),
-    mine: format(mine),
-    theirs: theirs === null ? null : format(theirs),
-    difference: difference ? withSign(difference, format) : null,
   };
 }

@@ -3,7 +3,7 @@ import { randomPeriod } from "../../../test/periods";
 import { seeded } from "../../../test/random";
 import { sumOf } from "../lists";
 import { applyRate } from "../money";
-import { buildStatement, comparePayslip, nextTiers } from "../pay";
+import { buildStatement, nextTiers } from "../pay";
 import { PAY_SYSTEMS } from "../shop/schema";
 
 const caseNamed = (name) => cases.find((each) => each.name.startsWith(name)).input;
@@ -94,60 +94,4 @@ test("the next tier says how far it is and what it adds", () => {
   ]);
   expect(nextTiers(caseNamed("last period's sales"))).toMatchObject([{ gap: 299_000, adds: null }]);
   expect(nextTiers(caseNamed("acceptance 4"))).toEqual([]);
-});
-
-describe("line by line", () => {
-  const input = caseNamed("acceptance 6");
-  const compare = (payslip) =>
-    comparePayslip(input, buildStatement(input), {
-      actualWithheld: null,
-      figures: {},
-      extraLines: [],
-      ...payslip,
-    });
-
-  test("an hour less explains its pay and its tax, also when gross is typed too", () => {
-    const actualPaid = 196_000 - 20_011;
-    expect(compare({ actualPaid }).unexplained).toBe(-3591);
-    expect(compare({ actualPaid, figures: { hours: 49 * 60 } }).unexplained).toBe(0);
-    const both = compare({ actualPaid, figures: { hours: 49 * 60, gross: 196_000 } });
-    expect(both).toMatchObject({ explained: -3591, unexplained: 0 });
-    expect(both.rows.find((row) => row.key === "gross").difference).toBe(-4000);
-  });
-
-  test("a line only the payslip has, and tax above method C", () => {
-    const extraLines = [{ label: "名刺", kind: "deduction", yen: 3000 }];
-    expect(compare({ actualPaid: 176_500, actualWithheld: 20_000, extraLines })).toMatchObject({
-      unexplained: -500,
-      aboveStatutory: 20_000 - 12_762,
-    });
-  });
-
-  test("an advance that only the payslip has stands in a row of its own", () => {
-    const { rows, unexplained } = compare({ actualPaid: 169_580, figures: { advances: 10_000 } });
-    expect(rows.filter((row) => row.difference)).toMatchObject([
-      { key: "advances", mine: 0, theirs: 10_000 },
-    ]);
-    expect(unexplained).toBe(0);
-  });
-
-  test("her own figures typed back leave nothing to explain", () => {
-    for (const each of generated) {
-      const statement = buildStatement(each);
-      const blank = {
-        actualPaid: statement.due,
-        actualWithheld: null,
-        figures: {},
-        extraLines: [],
-      };
-      const { rows, unexplained } = comparePayslip(each, statement, blank);
-      const figures = Object.fromEntries(
-        rows.filter((r) => r.key !== "gross").map((r) => [r.key, r.mine]),
-      );
-      expect([
-        unexplained,
-        comparePayslip(each, statement, { ...blank, figures }).unexplained,
-      ]).toEqual([0, 0]);
-    }
-  });
 });

@@ -1,4 +1,3 @@
-export { comparePayslip, verdictOf } from "./compare.js";
 export { differenceBeforeTax } from "./explain/beforeTax.js";
 export { explainDifference } from "./explain/index.js";
 export { backCountedBy, countMeasureOf, isMeasure, MEASURES, unitOfMeasure } from "./measures.js";
