@@ -32,9 +32,7 @@ test.describe(() => {
   });
 
   test("real shop: champagne-extension", async ({ app }) => {
-    await app.addRule("usualBacks", {}, () =>
-      app.within("Main designation").fill({ "Yen each": 1500 }),
-    );
+    await app.addRule("usualBacks", { "Main designation": 1500 });
     await app.addRule("ownBack", { Name: "延長", "Yen each": 5000 });
     await app.addRule("ownBack", { Name: "ボトル", "% of the price": 50 });
     await app.chooseWithholding("none");
@@ -95,7 +93,7 @@ test.describe(() => {
 
   test("real shop: point-slide", async ({ app }) => {
     await app.choosePaySystem("slide", { "Hourly rate": 2000 }, async () => {
-      await app.choose("Points");
+      await app.goBy("Points");
       await app.fillRows("slideTier", [{ "From points": 21, Rate: 2500 }]);
     });
     await app.editRule("Points", {}, async () => {
@@ -146,7 +144,7 @@ test.describe(() => {
     await expect(app.row("Start")).toContainText("20:00");
     await app.setTime("2027-06-04T01:00");
     await app.tap("Clock out");
-    await app.dialog.fill({ "Advance received tonight": "1万" });
+    await app.fill({ "Advance received": "1万" });
     await app.save();
     await app.tab("Pay");
     const { gross, due } = published("same-day-advance");
@@ -166,7 +164,9 @@ test.describe(() => {
     await app.dialog.row("From this period").click();
     await app.row("Terms history").click();
     await expect(app.row("From 1 Jun 2027")).toContainText("¥3,500");
-    await expect(app.row("Until 31 May 2027")).toContainText("¥3,000");
+    await app.row("Until 31 May 2027").click();
+    await expect(app.rule("Hourly rate")).toContainText("¥3,000");
+    await app.back();
     await app.back();
 
     await app.tab("Pay");
@@ -178,6 +178,7 @@ test.describe(() => {
 
   test("real shop: an end of 01:30 edited to 01:00, then 23:30", async ({ app }) => {
     await app.setUpShop();
+    await app.setTime("2027-06-04T02:00");
     await oneNight(app, "01:30");
     for (const [end, hours] of [
       ["01:00", "5 h ×"],
@@ -203,8 +204,8 @@ test.describe(() => {
     await expect(app.row("Tanaka")).toContainText("1 drink");
 
     await app.tab("Pay");
-    await app.row("Thu 3 Jun").click();
-    await expect(app.row("Shift")).toHaveCount(1);
+    await app.openNight("2027-06-03");
+    await expect(app.field("Start")).toHaveCount(1);
     await expect(app.row("Tanaka")).toHaveCount(1);
   });
 
@@ -217,12 +218,18 @@ test.describe(() => {
     await app.addShift("2027-06-02", "20:00", "01:00", () => app.toggle("Ride home ¥1,000"));
 
     await app.tab("Today");
-    for (const answer of ["Skip", "Save"]) {
+    for (const [day, answer] of [
+      ["03", app.back],
+      ["04", app.save],
+    ]) {
+      await app.setTime(`2027-06-${day}T20:00`);
       await app.tap("Clock in");
+      await expect(app.button("Clock out")).toBeEnabled();
+      await app.setTime(`2027-06-${day}T23:00`);
       await app.tap("Clock out");
       await expect(app.page.getByRole("checkbox", { name: "Ride home" })).toBeChecked();
-      await app.dialog.tap(answer);
-      await expect(app.page.getByRole("dialog")).toHaveCount(0);
+      await answer();
+      await expect(app.title("Today")).toBeVisible();
     }
     await app.tab("Pay");
     await app.expectRows({ "Ride home": -2000 });
@@ -245,15 +252,18 @@ test("real shop: a Tokyo shift is unchanged in Los Angeles", async ({}, testInfo
   });
   await inZone("America/Los_Angeles", async (app) => {
     await app.tab("Pay");
-    await app.row("Thu 1 Jul").click();
-    await app.row("Shift").click();
+    await app.openNight("2027-07-01");
     await app.save();
-    await app.back();
     await app.tab("Settings");
     await app.row("Recompute all").click();
     await expect(app.text("No shift would move")).toBeVisible();
     await app.tab("Pay");
-    await expect(app.row("Thu 1 Jul")).toContainText("20:00 – 02:00 next day");
+    await app.openNight("2027-07-01");
+    await expect(app.field("Start")).toHaveValue("20:00");
+    await expect(app.field("End")).toHaveValue("02:00");
+    await expect(app.text("Next day, Fri 2 Jul")).toBeVisible();
+    await app.back();
+    await app.choose("Statement");
     await app.expectRows({ Gross: 18_000 });
   });
 });

@@ -30,9 +30,7 @@ async function logVisit(app, date, values, more) {
 test.beforeEach(({ app }) => app.open("2027-06-10T14:00"));
 
 test("rule sheet: pay-cut-by-ratio", async ({ app }) => {
-  await app.addRule("usualBacks", {}, () =>
-    app.within("In-store designation").fill({ "Yen each": 500 }),
-  );
+  await app.addRule("usualBacks", { "In-store designation": 500 });
   await app.addRule("ratioCut", {}, () =>
     app.fillRows("tier", [
       { "From ratio": 80, Cut: 10 },
@@ -55,11 +53,11 @@ test("rule sheet: pay-cut-by-ratio", async ({ app }) => {
 test("rule sheet: douhan-by-arrival", async ({ app }) => {
   await app.openNewRule("douhanByArrival");
   await app.finishRule({}, async () => {
-    await app.field("% of the price").first().fill("5");
+    await app.field("% of its sales").first().fill("5");
     await app.fillRows("price", [
-      { "Arrival by": "21:25", "% of the price": 15 },
-      { "Arrival by": "21:00", "% of the price": 20 },
-      { Name: "週末", "% of the price": 10 },
+      { "Arrival by": "21:25", "% of its sales": 15 },
+      { "Arrival by": "21:00", "% of its sales": 20 },
+      { Name: "週末", "% of its sales": 10 },
     ]);
   });
   const { backPay } = await logShifts(app, "douhan-by-arrival");
@@ -98,16 +96,15 @@ test("rule sheet: fines-by-formula", async ({ app }) => {
     "2027-06-02": () => app.addFine("Lateness", 60, 1000),
   });
   await app.openNight("2027-06-03");
+  await app.tap("Didn't work");
   await app.addFine("Same-day absence");
   await app.save();
-  await app.page.getByRole("radio", { name: "Statement" }).click();
+  await app.choose("Statement");
   await app.expectRows({ Gross: due + deductionTotal, Net: due });
 });
 
 test("rule sheet: early-rate-waived", async ({ app }) => {
-  await app.addRule("usualBacks", {}, () =>
-    app.within("Accompanied arrival").fill({ "Yen each": 3000 }),
-  );
+  await app.addRule("usualBacks", { "Accompanied arrival": 3000 });
   await app.addRule("firstHour", { "Lower rate": 4000 }, async () => {
     await app.choose("Until a set time");
     await app.fill({ Until: "21:00" });

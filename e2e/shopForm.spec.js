@@ -53,9 +53,9 @@ test("trying other pay systems keeps her figures, and counts as a change", async
 
   // Another unit has fields of its own, and her figures are still there when she comes back.
   await app.editRule("Slide", {}, async () => {
-    await app.choose("Points");
+    await app.goBy("Points");
     await expect(app.field("From points")).toHaveValue("");
-    await app.choose("Sales");
+    await app.goBy("Sales");
     await expect(app.field("From sales of")).toHaveValue("100,000");
     await expect(app.field("Rate")).toHaveValue("4,000");
   });
@@ -71,7 +71,7 @@ test("an error in a field that the pay system no longer shows can still be put r
   app,
 }) => {
   await app.choosePaySystem("slide", { "Hourly rate": 3000 }, async () => {
-    await app.choose("Points");
+    await app.goBy("Points");
     await app.fillRows("slideTier", [{ "From points": 10, Rate: 4000 }]);
   });
   await app.fill({ "Shop name": "Club Ran" });

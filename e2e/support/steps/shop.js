@@ -83,6 +83,13 @@ export default function shopSteps(app) {
         app.choose(t(`rules.withholding.${name}`)),
       ),
 
+    /** In a rule's form: what it goes by. `field` is a key of `rules.fields`. */
+    async goBy(measure, field = "slideBy") {
+      await app.row(t(`rules.fields.${field}`)).click();
+      await app.dialog.choose(measure);
+      await expect(app.page.getByRole("dialog")).toHaveCount(0);
+    },
+
     /** Fills a list in a rule's form, adding rows after the first `shown`. */
     async fillRows(list, rows, shown = 1) {
       const title = t(`rules.lists.${list}`);

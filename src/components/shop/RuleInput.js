@@ -10,6 +10,7 @@ import Choice from "../common/Choice";
 import { FormPicker, FormText, FormToggle } from "../common/FormFields";
 import Labelled from "../common/Labelled";
 import PayDayFields from "../pay/PayDayFields";
+import SheetChoice from "./SheetChoice";
 import ShopNameField from "./ShopNameField";
 
 const KEYPADS = {
@@ -27,9 +28,10 @@ const Picker = ({ field, mode = "time", shop: _, ...props }) => (
 
 function OneOf({ field, name, shop, label, hint }) {
   const { field: input, fieldState } = useController({ name });
+  const Options = field.of === "measure" ? SheetChoice : Choice;
   return (
     <Labelled hint={hint} error={fieldErrorText(fieldState.error)}>
-      <Choice
+      <Options
         label={label}
         options={field.options}
         labelOf={(option) => optionName(field, option, shop.terms)}
@@ -65,7 +67,12 @@ function AnyOf({ field, name, shop, label }) {
 }
 
 function PayDays() {
-  return <PayDayFields cycle={typedCycleOf(useWatch())} />;
+  const cycle = typedCycleOf(useWatch());
+  return (
+    <View style={layout.stack}>
+      <PayDayFields cycle={cycle} />
+    </View>
+  );
 }
 
 /** The control for each type of field. */

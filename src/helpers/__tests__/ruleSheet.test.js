@@ -42,7 +42,7 @@ test("daily pay is never called 固定時給", () => {
   applyLanguage("ja");
   expect(rowsOf({ time: { paidBy: "day" } })).toMatchObject({
     給料システム: "固定日給",
-    日給: "1日 ¥3,000",
+    日給: "日給¥3,000",
   });
 });
 

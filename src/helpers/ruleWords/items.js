@@ -1,4 +1,5 @@
 import { countMeasureOf, withholdingNameOf } from "../../domain/pay";
+import { backSortOf } from "../../domain/shop/rules/backs";
 import { t } from "../../locales";
 import { formatDuration, formatPercent, formatYen, joinParts } from "../format";
 import { measureName, measureValue } from "../measureWords";
@@ -13,24 +14,28 @@ const ofItem =
       terms,
     );
 
-const backPay = (figures) => yenAndRate(figures, "ofPrice", "each") || says("nothing");
+function backPay(id, figures) {
+  const words = `rules.backs.${backSortOf(id)}`;
+  return yenAndRate(figures, `${words}.ofPrice`, `${words}.each`) || says("nothing");
+}
 
-function priceLine(price) {
+function priceLine(id, price) {
   const time = price.until !== null && timeOf(price.until);
   const isNamedByTime = time && price.label.includes(time);
   const name = joinParts([!isNamedByTime && price.label, time && says("arrivalBy", { time })]);
-  return pair(name, backPay(price));
+  return pair(name, backPay(id, price));
 }
 
 export const back = ofItem("backs", (own, terms) => {
   const by = own.tierBy ?? countMeasureOf(own.id);
-  const payAt = (tier) => backPay({ yen: tier.yen ?? own.yen, rateBp: tier.rateBp ?? own.rateBp });
+  const payAt = (tier) =>
+    backPay(own.id, { yen: tier.yen ?? own.yen, rateBp: tier.rateBp ?? own.rateBp });
   const hasPrices = own.prices.length > 0;
   const isUnpriced = own.yen + own.rateBp + own.tiers.length === 0;
-  const usual = hasPrices ? says("otherwise", { pay: backPay(own) }) : backPay(own);
+  const usual = hasPrices ? says("otherwise", { pay: backPay(own.id, own) }) : backPay(own.id, own);
   return [
     backName(own),
-    own.prices.map(priceLine),
+    own.prices.map((price) => priceLine(own.id, price)),
     isUnpriced && !hasPrices ? says("noBack") : usual,
     own.tiers.length > 0 && goesBy(by, terms),
     tierLines(by, own.tiers, payAt),
@@ -59,8 +64,8 @@ export const bonusOrCut = ofItem("adjustments", ({ label, effect, by, of, tiers 
   function payOf(tier) {
     const pay =
       effect === "cut"
-        ? yenAndRate({ rateBp: tier.rateBp }, "of.pay")
-        : yenAndRate(tier, `of.${of}`);
+        ? yenAndRate({ rateBp: tier.rateBp }, "rules.says.of.pay")
+        : yenAndRate(tier, `rules.says.of.${of}`);
     return pay ? says(`effects.${effect}`, { pay }) : says("nothing");
   }
   return [label, goesBy(by, terms), tierLines(by, tiers, payOf)];
@@ -82,7 +87,7 @@ export const deduction = ofItem("deductions", ({ label, kind, yen, rateBp }) => 
 ]);
 
 export const fine = ofItem("fines", (own, { time }) => {
-  const pay = yenAndRate(own, `ofRate.${time.paidBy}`) || formatYen(0);
+  const pay = yenAndRate(own, `rules.says.ofRate.${time.paidBy}`) || formatYen(0);
   return [
     own.label,
     own.perMinutes

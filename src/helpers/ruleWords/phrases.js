@@ -20,11 +20,11 @@ export const goesBy = (by, { backs }, key = "goesBy") =>
 export const tierLines = (by, tiers, payOf) =>
   tiers.map((tier) => says("tier", { from: measureValue(by, tier.min), pay: payOf(tier) }));
 
-/** So much yen, a percentage, or both; "" if neither. `ofWhat` and `yenKey` are phrases. */
+/** So much yen, a percentage, or both; "" if neither. `ofWhat` and `yenKey` are keys of words. */
 export const yenAndRate = ({ yen, rateBp }, ofWhat, yenKey) =>
   [
-    yen > 0 && (yenKey ? says(yenKey, { yen: formatYen(yen) }) : formatYen(yen)),
-    rateBp > 0 && says(ofWhat, { rate: formatPercent(rateBp) }),
+    yen > 0 && (yenKey ? t(yenKey, { yen: formatYen(yen) }) : formatYen(yen)),
+    rateBp > 0 && t(ofWhat, { rate: formatPercent(rateBp) }),
   ]
     .filter(Boolean)
     .join(says("plus"));

@@ -6,6 +6,27 @@ export default {
   replaces: "次のルールと入れ替わります：{{rules}}",
   addRow: "{{title}}を追加",
   ownCount: "このバックの数",
+  choose: "選ぶ",
+  backs: {
+    table: {
+      yen: "1本あたり",
+      percent: "卓の売上の％",
+      each: "1本{{yen}}",
+      ofPrice: "その卓の売上の{{rate}}",
+    },
+    drink: {
+      yen: "1杯あたり",
+      percent: "金額に対する％",
+      each: "1杯{{yen}}",
+      ofPrice: "金額の{{rate}}",
+    },
+    item: {
+      yen: "1本あたり",
+      percent: "金額に対する％",
+      each: "1本{{yen}}",
+      ofPrice: "金額の{{rate}}",
+    },
+  },
   groups: {
     shop: "お店",
     pay: "給料",
@@ -183,8 +204,6 @@ export default {
     earlyUntil: "何時まで",
     earlyRate: "その間の時給",
     waivedBy: "これがある日は通常の時給（任意）",
-    yenEach: "1つあたり",
-    percentBack: "金額に対する％",
     arrivalBy: "入店時刻（まで）",
     outsideSales: "この金額は売上に入れない",
     paidNightly: "その日のうちにもらう",
@@ -215,7 +234,7 @@ export default {
     prices:
       "種類や入店時刻で金額が変わるときに。どれにも当たらないものは、いちばん上の金額になります。",
     usualBacks: "1本（1杯）あたりの金額です。ないものは空欄のままで大丈夫です。",
-    points: "1つごとのポイントです。金額に応じてつくものは「いくらごと」も入力します。",
+    points: "1本（1杯）ごとのポイントです。金額に応じてつくものは「いくらごと」も入力します。",
     tiers: "届いたうち、いちばん上の段階だけが適用されます。空欄の段階は0円です。",
     fineRate: "時給3時間分なら300%です。",
     perMinutes: "遅れた分数で増える罰金に。1回ごとなら空欄のままで大丈夫です。",
@@ -282,8 +301,8 @@ export default {
   says: {
     blank: "未入力",
     per: {
-      hour: "1時間 {{yen}}",
-      day: "1日 {{yen}}",
+      hour: "時給{{yen}}",
+      day: "日給{{yen}}",
       period: "出勤のある期間に {{yen}}",
     },
     noTimePay: "なし",
@@ -312,8 +331,6 @@ export default {
     earlyUntil: "{{time}}までは{{rate}}",
     waivedBy: "{{backs}}がある日は通常どおり",
     standby: "待機中は{{rate}}",
-    each: "1つ {{yen}}",
-    ofPrice: "金額の{{rate}}",
     plus: "＋",
     noBack: "数えるだけ（バックの設定なし）",
     otherwise: "そのほか：{{pay}}",

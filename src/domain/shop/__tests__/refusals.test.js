@@ -187,6 +187,7 @@ test("another pay system drops the old one's rule, and never changes how a share
   });
   expect(done(over, "toSplit")).toEqual(split);
   expect(done(split, "toFixed")).toEqual(PLAIN);
+  expect(done(done(NEW_SHOP, "split"), "toFixed")).toEqual(["baseRate_hour required"]);
 });
 
 test("a monthly minimum is paid by the period, against her share", () => {

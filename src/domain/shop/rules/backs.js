@@ -35,29 +35,36 @@ const hasRow = (each) =>
     each.paidNightly,
   ].some(Boolean);
 
-const yenAndRate = (more) => [
-  yen("yen", "rules.fields.yenEach", { ...more, half: true }),
-  percent("rateBp", "rules.fields.percentBack", { ...more, half: true }),
+/** What a back is paid for, which decides its words: a table's percentage is of its sales. */
+export function backSortOf(id) {
+  if (id === "drink") return "drink";
+  return isStandard(id) ? "table" : "item";
+}
+
+const yenAndRate = ({ id }, more) => [
+  yen("yen", `rules.backs.${backSortOf(id)}.yen`, { ...more, half: true }),
+  percent("rateBp", `rules.backs.${backSortOf(id)}.percent`, { ...more, half: true }),
 ];
 
 // A price that goes by the clock is named after its time, unless she names it.
 const nameByTime = ({ until }) => (until === null ? "" : `〜${clockText(until)}`);
 
-const prices = list(
-  "prices",
-  "rules.lists.price",
-  [
-    text("label", "rules.fields.name", { blank: "", half: true }),
-    clock("until", "rules.fields.arrivalBy", { ...OPTIONAL, half: true }),
-    ...yenAndRate(OR_ZERO),
-  ],
-  {
-    hasIds: true,
-    unique: ["until", "duplicateTime"],
-    hint: "rules.hints.prices",
-    check: ({ label, until }) => label === "" && until === null && refuse("label", "required"),
-  },
-);
+const prices = (form) =>
+  list(
+    "prices",
+    "rules.lists.price",
+    [
+      text("label", "rules.fields.name", { blank: "", half: true }),
+      clock("until", "rules.fields.arrivalBy", { ...OPTIONAL, half: true }),
+      ...yenAndRate(form, OR_ZERO),
+    ],
+    {
+      hasIds: true,
+      unique: ["until", "duplicateTime"],
+      hint: "rules.hints.prices",
+      check: ({ label, until }) => label === "" && until === null && refuse("label", "required"),
+    },
+  );
 
 export const back = {
   ids: ({ terms }) => terms.backs.filter(hasRow).map(({ id }) => id),
@@ -82,23 +89,20 @@ export const back = {
   },
   fields: (form, shop) => [
     !isStandard(form.id) && itemName,
-    ...yenAndRate(OR_ZERO),
+    ...yenAndRate(form, OR_ZERO),
     form.tiers.length > 0 &&
       goesBy("tierBy", shop, form, { first: ["own"], except: countMeasureOf(form.id) }),
     tiers(
       form.tierBy === "own" ? countMeasureOf(form.id) : form.tierBy,
       "rules.lists.backTier",
-      yenAndRate(OPTIONAL),
+      yenAndRate(form, OPTIONAL),
       { check: (tier) => tier.yen === null && tier.rateBp === null && refuse("yen", "yenOrRate") },
     ),
-    prices,
+    prices(form),
     toggle("outsideSales", "rules.fields.outsideSales"),
     toggle("paidNightly", "rules.fields.paidNightly"),
   ],
 };
-
-/** A row for each back, with the same few fields. */
-const everyBack = (fields, more) => list("backs", null, fields, { isForEachBack: true, ...more });
 
 const withBacks = (shop, backs) =>
   withTerms(shop, { backs: backs.reduce(withItem, shop.terms.backs) });
@@ -106,11 +110,16 @@ const withBacks = (shop, backs) =>
 /** Sets the four at once, which then have a row each. */
 export const usualBacks = {
   isInForce: () => false,
-  read: (shop) => ({ backs: STANDARD_BACKS.map((id) => item.read(shop, id)) }),
-  write: (shop, { backs }) => withBacks(shop, backs),
-  fields: () => [
-    everyBack([yen("yen", "rules.fields.yenEach", OR_ZERO)], { hint: "rules.hints.usualBacks" }),
-  ],
+  read: (shop) => Object.fromEntries(STANDARD_BACKS.map((id) => [id, item.read(shop, id).yen])),
+  write: (shop, each) =>
+    withBacks(
+      shop,
+      STANDARD_BACKS.map((id) => ({ ...item.read(shop, id), yen: each[id] })),
+    ),
+  fields: () =>
+    STANDARD_BACKS.map((id) =>
+      yen(id, `backs.${id}`, { ...OR_ZERO, hint: id === "drink" && "rules.hints.usualBacks" }),
+    ),
 };
 
 const givesPoints = ({ backs, salesPoints }) =>
@@ -127,12 +136,15 @@ export const points = {
       salesPoints: null,
     }),
   fields: () => [
-    everyBack(
+    list(
+      "backs",
+      null,
       [
         number("points", "points", "rules.fields.points", { ...OR_ZERO, half: true }),
         yen("pointsEvery", "rules.fields.pointsEvery", { ...OPTIONAL, half: true }),
       ],
       {
+        isForEachBack: true,
         hint: "rules.hints.points",
         check: (row) =>
           (row.pointsEvery === 0 && refuse("pointsEvery", "aboveZero")) ||

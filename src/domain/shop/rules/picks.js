@@ -9,7 +9,6 @@ import { countsTime } from "./time.js";
 // - `backs(shop)` are those that she first chooses from; `when(shop)` is whether it is offered.
 
 const isHourly = ({ terms }) => terms.time.paidBy === "hour";
-const withRow = (rows, row = {}) => (rows.length > 0 ? rows : [row]);
 
 const tiered = (kind, shape) => ({ kind, isNamed: true, start: () => ({ tiers: [{}], ...shape }) });
 const starter = (kind, key, shape) => ({
@@ -34,7 +33,9 @@ const tieredBack = (tierBy) => ({
 
 const HALF = 5000;
 
-const slide = { kind: "slide", start: ({ tiers }) => ({ tiers: withRow(tiers) }) };
+// A share alone leaves a rate of 0, which must not pass unasked into a system that pays a rate.
+const askRate = ({ baseRate }) => ({ baseRate: baseRate || null });
+const slide = { kind: "slide", start: (figures) => ({ ...askRate(figures), tiers: [{}] }) };
 const split = {
   kind: "share",
   start: (_, { terms }) => ({
@@ -50,7 +51,7 @@ const overThreshold = {
 export const PICK_GROUPS = {
   pay: {
     slide,
-    slideInSteps: { kind: "slide" },
+    slideInSteps: { kind: "slide", start: askRate },
     split,
     overThreshold,
     guarantee: { kind: "guarantee" },
@@ -118,14 +119,19 @@ export const PICK_GROUPS = {
 
 /** Choosing another pay system takes the place of the rules that made the old one. */
 export const SYSTEM_PICKS = {
-  toFixed: { system: "fixed", kind: "rate", replaces: ["slide", "share"] },
+  toFixed: { system: "fixed", kind: "rate", start: askRate, replaces: ["slide", "share"] },
   toSlide: { system: "slide", ...slide, replaces: ["share"] },
   toSplit: { system: "split", ...split, replaces: ["slide"] },
   toOverThreshold: { system: "overThreshold", ...overThreshold, replaces: ["slide"] },
 };
 
 export const PICKS = Object.assign(
-  { pointSlide: { kind: "slide", start: () => ({ slideBy: "points", tiers: [{}] }) } },
+  {
+    pointSlide: {
+      kind: "slide",
+      start: (figures) => ({ ...slide.start(figures), slideBy: "points" }),
+    },
+  },
   SYSTEM_PICKS,
   ...Object.values(PICK_GROUPS),
 );
