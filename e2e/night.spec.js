@@ -128,6 +128,7 @@ test("night: standby, a fine by rule, two advances and a mistaken clock-out", as
   await app.tap("Counts, fees and advances");
   await app.fill({ "Advance received": 30_000 });
   await app.addFine("Late", 20);
+  await expect(app.text("By the shop's rule, ¥1,000")).toBeVisible();
   await expect(app.group("What this night pays")).toContainText("−¥1,000");
   await app.save();
 
@@ -147,12 +148,14 @@ test("night: standby, a fine by rule, two advances and a mistaken clock-out", as
   await app.save();
   await app.tab("Pay");
   await app.expectRows({ Gross: 13_000, Welfare: -500 });
-  await expect(app.group("Statement")).toContainText(/−¥30,000|−¥5,000/);
   await app.openNight("2027-06-03");
   await expect(app.row("Advance")).toHaveCount(2);
+  for (const yen of ["¥30,000", "¥5,000"]) {
+    await expect(app.row("Advance").filter({ hasText: yen })).toBeVisible();
+  }
 });
 
-test("night: moved into another period it is shown there, and deleting names its advance", async ({
+test("night: it moves and goes with its advance, and a fine alone adds no shift unasked", async ({
   app,
 }) => {
   await start(app, "2027-06-20T12:00");
@@ -176,4 +179,10 @@ test("night: moved into another period it is shown there, and deleting names its
   await expect(app.dialog.text("Advance ¥8,000")).toBeVisible();
   await app.dialog.tap("Delete");
   await expect(app.day("2027-05-31")).toHaveAccessibleName("Mon 31 May");
+
+  await app.day("2027-05-31").click();
+  await app.addFine("Late", 15);
+  await app.tap("Save");
+  await app.dialog.tap("No: save it with no shift");
+  await expect(app.day("2027-05-31")).toHaveAccessibleName("Mon 31 May · Fine or charge");
 });

@@ -168,7 +168,9 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
       if (moved.end > now()) return;
       const own = entriesOf(shift);
       const move = () => editRow(shift, (row) => (row.businessDate = businessDate));
-      if (await unlessOverlapping(moved, move)) carry(own, moved);
+      if (!(await unlessOverlapping(moved, move))) return;
+      carry(own, moved);
+      for (const visit of model().visits) if (visit.shiftId === shift.id) visit.at = by(visit.at);
     },
 
     async deleteShift(shift = pick(model().shifts)) {

@@ -1,6 +1,6 @@
 import { database } from "../db/database";
 import { entries, shifts } from "../db/schema";
-import { datesBetween } from "../domain/calendar";
+import { addDays, datesBetween } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { buildStatement } from "../domain/pay";
 import { nightPayOf, withBacks } from "../domain/shifts/nightPay";
@@ -13,16 +13,25 @@ import { findRecord, readRecord } from "./records/save";
 import { readShiftDates, readUsual } from "./records/shifts";
 import { readShop, readShopList, todayAt } from "./records/shops";
 
+const LATELY_DAYS = 31;
+
 const datesWithShifts = async (db, shopId, period) =>
   (await readShiftDates(db, shopId, period)).map((shift) => shift.businessDate);
 
-/** A forgotten night is most often the latest one before tonight that has no shift. */
+async function freeDays(db, shopId, range) {
+  const logged = await datesWithShifts(db, shopId, range);
+  return datesBetween(range.start, range.end).filter((day) => !logged.includes(day));
+}
+
+/** A forgotten night is most often the period's latest with no shift. A full period has none. */
 async function likeliestDay(db, shop, date) {
   const today = todayAt(shop);
-  const period = periodAt(shop.versions, date);
-  const logged = await datesWithShifts(db, shop.id, period);
-  const free = datesBetween(period.start, period.end).filter((day) => !logged.includes(day));
-  return free.findLast((day) => day < today) ?? free[0] ?? date;
+  const lately = { start: addDays(today, -LATELY_DAYS), end: today };
+  for (const range of [periodAt(shop.versions, date), lately]) {
+    const free = await freeDays(db, shop.id, range);
+    if (free.length > 0) return free.findLast((day) => day < today) ?? free[0];
+  }
+  return addDays(today, 1);
 }
 
 async function placeOf(db, { shiftId, entryId, shopId, date, add }) {
@@ -69,7 +78,7 @@ async function writeNight(db, night) {
   for (const [index, entry] of night.entries.entries()) {
     const { shopId, date, shiftId } = await placeOfEntry(db, entry, night, lastShift);
     await writeEntry(db, { ...entry, shopId, date, shiftId }).catch(inRow(`entries.${index}`));
-    if (!place || date !== (lastShift?.businessDate ?? night.date)) place = { shopId, date };
+    if (entry.date !== night.date) place = { shopId, date };
   }
   return { warnings, place: place ?? { shopId: night.shopId, date: night.date } };
 }

@@ -1,15 +1,21 @@
 import { database } from "../db/database";
 import { addDays, businessDateOf, minutesBetween } from "../domain/calendar";
 import { sumOf } from "../domain/lists";
-import { buildStatement, grossOn, workedMinutesOf } from "../domain/pay";
+import { buildStatement, workedMinutesOf } from "../domain/pay";
 import { isPaidThatNight } from "../domain/payday/payDays";
 import { endsToOffer, minutesAway } from "../domain/shifts/habits";
 import { nightPayOf, withBacks } from "../domain/shifts/nightPay";
 import { endedAt, isForgotten, isPlanned, isUnderWay } from "../domain/shifts/times";
 import { now } from "../services/clock";
 import { findMisdated, readNight } from "./records/nightView";
-import { findLastWorked, findOpenShift, readShiftRows, readUsual, thatDay } from "./records/shifts";
-import { readShop } from "./records/shops";
+import {
+  findLastWorked,
+  findOpenShift,
+  readShiftsAsSaved,
+  readUsual,
+  thatDay,
+} from "./records/shifts";
+import { readShop, termsOn } from "./records/shops";
 
 // For this long after a shift, Today still asks what she was handed for it.
 const FRESH_MINUTES = 12 * 60;
@@ -20,11 +26,14 @@ async function withEnds(db, shift, moment) {
   return { ...shift, ends: endsToOffer(shift, usual, moment) };
 }
 
-async function readLastNight(db, shop, today) {
+/** The night before `today`, if she worked it. It is nearly always in the `current` statement. */
+async function readLastNight(db, shop, today, current) {
   const date = addDays(today, -1);
-  if ((await readShiftRows(db, shop.id, thatDay(date))).length === 0) return null;
-  const { input, shifts } = await readNight(db, shop, date);
-  return { date, shifts, gross: grossOn(buildStatement(input), date) };
+  const shifts = await readShiftsAsSaved(db, shop.id, thatDay(date));
+  if (shifts.length === 0) return null;
+  const earlier = date < current.period.start && (await readNight(db, shop, date));
+  const statement = earlier ? buildStatement(earlier.input) : current.statement;
+  return { date, shifts, terms: termsOn(shop, date), pay: nightPayOf(statement, date) };
 }
 
 export const todayApi = {
@@ -69,7 +78,7 @@ export const todayApi = {
         standbyMinutes: sumOf(tonight, (shift) => shift.standbyMinutes),
         estimate: pay.gross,
         misdated: await findMisdated(db, shopId, date),
-        lastNight: await readLastNight(db, shop, date),
+        lastNight: await readLastNight(db, shop, date, { period, statement }),
         periodSoFar: { period, gross, net, daysWorked },
         input: soFar,
       };

@@ -25,6 +25,14 @@ export const warningsQuestion = (warnings) => ({
   action: t("common.save"),
 });
 
+export const workedQuestion = ({ startClock, endClock }) => ({
+  title: t("night.workedTitle"),
+  choices: [
+    { value: "worked", label: t("night.worked", { from: startClock, to: endClock }) },
+    { value: "absent", label: t("night.absent") },
+  ],
+});
+
 /** Names everything that goes with a "night" or a "shift". `amounts` are its entries', by id. */
 export function deleteQuestion(what, shifts, entries, amounts) {
   const count = sumOf(shifts, (shift) => shift.visits.length);

@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { editNight } from "../../../test/nights";
 import {
   addShift,
   addShop,
@@ -55,7 +56,7 @@ test("today's estimate runs with the clock and keeps its day past the cutoff", a
   expect(await todayApi.get(shopId)).toMatchObject({
     date: "2027-06-04",
     estimate: 0,
-    lastNight: { date: "2027-06-03", gross: 30_500 },
+    lastNight: { date: "2027-06-03", pay: { gross: 30_500 } },
   });
 });
 
@@ -243,8 +244,10 @@ describe("under a wrong clock", () => {
     for (const day of ["2026-03-01", "2026-03-02"]) {
       const { misdated } = await todayApi.get(shopId);
       found.push(misdated);
-      const [{ id }] = await shiftsOn(misdated);
-      await addShift(shopId, day, "20:00-01:00", { id });
+      await editNight({ shopId, date: misdated }, ({ shifts: [shift] }) =>
+        Object.assign(shift, { businessDate: day, startClock: "20:00", endClock: "01:00" }),
+      );
+      expect((await nightApi.get({ shopId, date: day })).pay.advances).toBeGreaterThan(0);
     }
     expect(found).toEqual(["1969-12-31", "2100-06-01"]);
     expect((await todayApi.get(shopId)).misdated).toBeNull();

@@ -5,7 +5,13 @@ import { addShop, newPhone, setNow, visitInput } from "../../../test/phone";
 import { seeded } from "../../../test/random";
 import { shopInput } from "../../../test/shops";
 import { EARLIEST_DATE } from "../../constants/limits";
-import { addDays, addMinutes, businessDateOf, periodContaining } from "../../domain/calendar";
+import {
+  addDays,
+  addMinutes,
+  businessDateOf,
+  clockOf,
+  periodContaining,
+} from "../../domain/calendar";
 import { buildStatement } from "../../domain/pay";
 import { syncApi } from "../backup/syncApi";
 import { customerApi } from "../customerApi";
@@ -13,7 +19,7 @@ import { payApi } from "../payApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";
 
-const OPERATIONS = 1200;
+const OPERATIONS = 1300;
 const FIRST_DAY = "2027-01-01";
 const CUSTOMERS = ["a", "b", "c"];
 const CYCLES = [
@@ -83,8 +89,9 @@ test(`${OPERATIONS} random operations agree with a simple model`, async () => {
     ...nightActions(random, { shopId, model: () => model, now: () => now, recentDay }),
     async logVisit(shiftId = pick(model.shifts.slice(-8))?.id, id = random.id()) {
       if (!shiftId) return;
-      const visit = { ...randomVisit(random), id, customerId: pick(CUSTOMERS) };
-      await visitApi.save({ shiftId }, visitInput(visit));
+      const at = model.shifts.find((shift) => shift.id === shiftId).start;
+      const visit = { ...randomVisit(random), id, at, customerId: pick(CUSTOMERS) };
+      await visitApi.save({ shiftId }, visitInput({ ...visit, clock: clockOf(at) }));
       model.visits = [...without(model.visits, id), { ...visit, shiftId }];
     },
     editVisit: (visit = pick(model.visits)) =>
@@ -118,6 +125,8 @@ test(`${OPERATIONS} random operations agree with a simple model`, async () => {
     moveShift: 2,
     editVisit: 2,
     addDrink: 2,
+    changeRates: 4,
+    changePeriod: 2,
     backUp: 2,
   };
   const deck = Object.keys(operations).flatMap((name) => Array(weights[name] ?? 1).fill(name));

@@ -5,7 +5,13 @@ import { Refusal } from "../../domain/errors";
 import { check, date as dateSchema, stored } from "../../domain/input/stored";
 import { repeatedFees, unpricedItems } from "../../domain/shifts/warnings";
 import { entrySchema, shiftSchema } from "../../domain/shifts/schema";
-import { checkLength, endedAt, hasStarted, resolveTimes } from "../../domain/shifts/times";
+import {
+  checkLength,
+  endedAt,
+  hasStarted,
+  isMisdated,
+  resolveTimes,
+} from "../../domain/shifts/times";
 import { now } from "../../services/clock";
 import { requireWritable } from "./access";
 import { refreshLastVisits } from "./customers";
@@ -45,6 +51,13 @@ async function checkStillIn(db, shift, saved) {
   if (!hasStarted(shift, now())) throw new Refusal("startsLater", { field: "startClock" });
 }
 
+/** She can always clock out, so a read-only shop takes its open shift's end, and a start if need be. */
+function onlyEnds(saved, { end, ...shift }) {
+  if (saved?.end !== null || end === null) return false;
+  const { businessDate, start, ...rest } = shift;
+  return !differsFrom(saved, isMisdated(saved, now()) ? rest : shift);
+}
+
 /** Standby that was running stops with the shift, unless she has typed its minutes herself. */
 function standbyOnEnding(shift, saved) {
   if (shift.end === null || !saved?.standbySince) return {};
@@ -64,13 +77,10 @@ export async function writeShift(db, input) {
   check(dateSchema, shift.businessDate);
   checkLength(shift);
 
-  // She can always clock out: a read-only shop still takes the times of its open shift.
-  const { businessDate, start, end, ...rest } = shift;
-  const onlyEnds = saved?.end === null && end !== null && !differsFrom(saved, rest);
-  if (!onlyEnds) await requireWritable(db, shop.id, oldShop.id);
+  if (!onlyEnds(saved, shift)) await requireWritable(db, shop.id, oldShop.id);
   if (shift.end === null) await checkStillIn(db, shift, saved);
 
-  const { shopId } = shift;
+  const { shopId, businessDate, start, end } = shift;
   const isRetimed = !saved || differsFrom(saved, { shopId, start, end });
   const overlapped = isRetimed ? await checkOverlaps(db, shift) : [];
   const isMoved = Boolean(saved) && differsFrom(saved, { shopId, businessDate });

@@ -33,7 +33,7 @@ function AdvanceField({ last, isAnother }) {
   );
 }
 
-export default function EntriesCard({ night, rows, openId, isShort }) {
+export default function EntriesCard({ night, editor, rows, params, isShort }) {
   const { t } = useTranslation();
   const isSaved = (records) => (row) => records.some(({ id }) => id === row.id);
   const advances = rows.entries.filter((row) => row.kind === "advance");
@@ -48,10 +48,11 @@ export default function EntriesCard({ night, rows, openId, isShort }) {
         <EntryFields
           key={row.key}
           night={night}
+          editor={editor}
           path={`entries.${index}`}
           saved={night.entries.find(({ id }) => id === row.id)}
-          startsOpen={row.id === openId}
-          hasOwnDay={rows.shifts.every(isSaved(night.shifts))}
+          startsOpen={row.id === params.entryId}
+          hasOwnDay={params.add === "entry" && rows.shifts.every(isSaved(night.shifts))}
           onRemove={() => rows.removeEntry(index)}
         />
       ))}

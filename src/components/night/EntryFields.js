@@ -8,6 +8,7 @@ import { ENTRY_KINDS } from "../../domain/shifts/schema";
 import { isInRange } from "../../domain/shifts/times";
 import { formatYen } from "../../helpers/format";
 import { entryName } from "../../helpers/recordWords";
+import useNightPreview from "../../hooks/night/useNightPreview";
 import FigureRow from "../common/FigureRow";
 import { FormChoice, FormPicker, FormText } from "../common/FormFields";
 import Icon from "../common/Icon";
@@ -15,8 +16,12 @@ import IconButton from "../common/IconButton";
 import Txt from "../common/Txt";
 
 /** One of the shop's fines: the rule prices it, unless she types the amount. */
-function FineFields({ path, fine }) {
+function FineFields({ night, editor, path, fine }) {
   const { t } = useTranslation();
+  const [id, typedYen] = useWatch({ name: [`${path}.id`, `${path}.yen`] });
+  const priced = useNightPreview(night, editor)?.amounts[id];
+  const isByRule = typedYen === "" && priced !== undefined;
+  const hint = isByRule ? t("entry.comesTo", { amount: formatYen(priced) }) : t("entry.byRule");
   return (
     <>
       {fine?.perMinutes > 0 && (
@@ -31,7 +36,7 @@ function FineFields({ path, fine }) {
         name={`${path}.yen`}
         kind="yen"
         label={t("common.amount")}
-        hint={t(fine ? "entry.byRule" : "entry.ruleGone")}
+        hint={fine ? hint : t("entry.ruleGone")}
       />
     </>
   );
@@ -56,13 +61,22 @@ function PlainFields({ path, kind }) {
 }
 
 /** An advance, bonus, fine or charge. A saved one is a row until she opens it. */
-export default function EntryFields({ night, path, saved, startsOpen, hasOwnDay, onRemove }) {
+export default function EntryFields({
+  night,
+  editor,
+  path,
+  saved,
+  startsOpen,
+  hasOwnDay,
+  onRemove,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [kind, fineId, label] = useWatch({
     name: ["kind", "fineId", "label"].map((field) => `${path}.${field}`),
   });
-  const [isOpen, setOpen] = useState(!saved || startsOpen || !isInRange(night.date));
+  const isAstray = !isInRange(night.date) && night.shifts.length === 0;
+  const [isOpen, setOpen] = useState(!saved || startsOpen || isAstray);
 
   if (!isOpen) {
     return (
@@ -91,7 +105,12 @@ export default function EntryFields({ night, path, saved, startsOpen, hasOwnDay,
         />
       </View>
       {fineId ? (
-        <FineFields path={path} fine={night.terms.fines.find(({ id }) => id === fineId)} />
+        <FineFields
+          night={night}
+          editor={editor}
+          path={path}
+          fine={night.terms.fines.find(({ id }) => id === fineId)}
+        />
       ) : (
         <PlainFields path={path} kind={kind} />
       )}

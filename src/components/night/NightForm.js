@@ -17,7 +17,7 @@ export default function NightForm({ night, params, canGoOn, onAside }) {
   const [isShort, setShort] = useState(Boolean(params.justEndedId));
   const isAboutEntry = params.add === "entry" || Boolean(params.entryId);
   const entries = (
-    <EntriesCard night={night} rows={rows} openId={params.entryId} isShort={isShort} />
+    <EntriesCard night={night} editor={editor} rows={rows} params={params} isShort={isShort} />
   );
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarDays, Lock } from "../../assets/icons";
+import { isMisdated } from "../../domain/shifts/times";
 import { formatYen } from "../../helpers/format";
 import useNightEditor from "../../hooks/night/useNightEditor";
 import useShiftRow from "../../hooks/night/useShiftRow";
@@ -20,7 +21,7 @@ function OpenShiftFields({ night, saved }) {
   const row = useShiftRow(night, path, saved);
   return (
     <Card title={t("today.enterEnd")}>
-      <PlaceFields shops={[]} path={path} row={row} />
+      {isMisdated(saved, night.now) && <PlaceFields shops={[]} path={path} row={row} />}
       <TimeFields night={night} path={path} saved={saved} row={row} />
     </Card>
   );

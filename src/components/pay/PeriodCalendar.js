@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { layout, themedStyles } from "../../assets/theme";
 import useCalendar from "../../hooks/night/useCalendar";
 import { Hint } from "../common/Card";
@@ -14,10 +14,15 @@ export default function PeriodCalendar({ view, readOnly }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < 360;
   const weeks = useCalendar(view);
 
   return (
-    <View role="group" aria-label={t("calendar.title")} style={styles.card}>
+    <View
+      role="group"
+      aria-label={t("calendar.title")}
+      style={[styles.card, isNarrow && styles.wide]}
+    >
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
           <Txt key={weekday} variant="caption" tone="muted" center style={layout.fill}>
@@ -55,16 +60,16 @@ export default function PeriodCalendar({ view, readOnly }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Seven targets of 44 need nearly the whole width of a small phone.
   card: {
     gap: 2,
-    marginHorizontal: -12,
-    paddingHorizontal: 2,
+    paddingHorizontal: 8,
     paddingVertical: 12,
     borderRadius: 20,
     backgroundColor: colors.card,
     boxShadow: colors.shadow,
   },
+  // Seven targets of 44 need nearly the whole width of a small phone.
+  wide: { marginHorizontal: -12, paddingHorizontal: 2 },
   week: { flexDirection: "row" },
   legend: {
     flexDirection: "row",

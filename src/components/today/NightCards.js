@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Pencil } from "../../assets/icons";
+import { isLogged } from "../../domain/shifts/nightPay";
 import { formatDate, formatYen, joinParts } from "../../helpers/format";
-import { timesText } from "../../helpers/nightWords";
+import { lineWords } from "../../helpers/lineWords";
+import { timesText, totalsText } from "../../helpers/nightWords";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
@@ -21,14 +23,22 @@ export function TonightCard({ today, readOnly, onOpen }) {
   );
 }
 
-export function LastNightCard({ night: { date, shifts, gross }, onOpen }) {
+export function LastNightCard({ night, onOpen }) {
   const { t } = useTranslation();
+  const { date, shifts, pay } = night;
+  const logged = pay.lines.filter(isLogged);
   return (
     <Card>
       <FigureRow
         title={t("today.lastNight")}
-        figure={formatYen(gross)}
-        details={[joinParts([formatDate(date), ...shifts.map(timesText)])]}
+        figure={formatYen(pay.gross)}
+        details={[
+          joinParts([formatDate(date), ...shifts.map(timesText)]),
+          ...shifts.map((shift) => shift.totals && totalsText(shift, night)),
+          joinParts(
+            logged.map(({ line, amount }) => `${lineWords(line).title} ${formatYen(amount)}`),
+          ),
+        ]}
         onPress={onOpen}
       />
     </Card>

@@ -1,6 +1,6 @@
-import { clockOf, clockText } from "../calendar/index.js";
+import { addDays, clockOf, clockText } from "../calendar/index.js";
 import { textOf, textUnlessZero } from "../input/typed.js";
-import { perUseItems } from "../shop/versions.js";
+import { perUseItems, sameValue } from "../shop/versions.js";
 import { itemsAsRows, withRowsFor } from "./itemRows.js";
 import { isForgotten, isUntimed } from "./times.js";
 import { nightTotals } from "./totals.js";
@@ -62,9 +62,9 @@ export function shiftRowOf(night, { id, saved = null, justEndedId }) {
   };
 }
 
-/** A blank end means that she is still in, which she can't be in a shift that she forgot to end. */
+/** A blank end means that she is still in, which she can't be on an old night or a forgotten one. */
 export const needsEnd = (night, saved) =>
-  saved ? isForgotten(saved, night.now) : night.date < night.today;
+  saved?.end === null ? isForgotten(saved, night.now) : night.date < addDays(night.today, -1);
 
 export const entryRowOf = (night, { id, kind, label = "", yen, fineId = null, minutes, date }) => ({
   id,
@@ -94,3 +94,10 @@ export function nightFormOf(night, { add, justEndedId }, newId) {
     advance: { id: newId(), yen: "" },
   };
 }
+
+/** On an empty night she has added only an entry, such as a fine for a day off, to what `opened`. */
+export const isShiftInDoubt = (night, opened, form) =>
+  night.shifts.length === 0 &&
+  opened.shifts.length === 1 &&
+  form.entries.length > 0 &&
+  sameValue(form.shifts, opened.shifts);

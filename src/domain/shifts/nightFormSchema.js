@@ -83,16 +83,16 @@ function shiftRowSchema(night, row) {
 }
 
 const ENTRY = entrySchema(typed);
+// It will take its shift's day, so its own may still be one that a wrong clock gave it.
+const FOLLOWING_ENTRY = ENTRY.safeExtend({ date: z.string() });
 
-function entryRowSchema({ shop, terms }, row) {
+function entryRowSchema({ shop, terms, date, shifts }, row) {
   const fineId = row.kind === "fine" ? row.fineId : null;
   const isTimed = Boolean(terms.fines.find(({ id }) => id === fineId)?.perMinutes);
+  const entry = { ...row, shopId: shop.id, fineId, minutes: fineId ? row.minutes : "" };
   return z
-    .preprocess(
-      () => ({ ...row, shopId: shop.id, fineId, minutes: fineId ? row.minutes : "" }),
-      ENTRY,
-    )
-    .refine((entry) => !isTimed || entry.yen !== null || entry.minutes > 0, {
+    .preprocess(() => entry, row.date === date && shifts.length > 0 ? FOLLOWING_ENTRY : ENTRY)
+    .refine(({ yen, minutes }) => !isTimed || yen !== null || minutes > 0, {
       message: "required",
       path: ["minutes"],
     });

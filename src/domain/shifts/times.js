@@ -122,4 +122,7 @@ export function overlap(a, b, now) {
 /** A phone with a wrong clock can be in 1970, where no record may be dated. */
 export const isInRange = (date) => date >= EARLIEST_DATE && date <= LATEST_DATE;
 
+/** Its start can't be right: it is still to come, or from before any record. */
+export const isMisdated = (shift, now) => !hasStarted(shift, now) || !isInRange(shift.businessDate);
+
 export const byStart = (a, b) => minutesBetween(b.start, a.start);

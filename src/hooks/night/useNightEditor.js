@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { nightApi } from "../../api/nightApi";
 import { addDays } from "../../domain/calendar";
-import { nightFormOf } from "../../domain/shifts/nightForm";
+import { isShiftInDoubt, nightFormOf } from "../../domain/shifts/nightForm";
 import { nightFormSchema } from "../../domain/shifts/nightFormSchema";
 import { formatDate } from "../../helpers/format";
-import { deleteQuestion, warningsQuestion } from "../../helpers/nightWords";
+import { deleteQuestion, warningsQuestion, workedQuestion } from "../../helpers/nightWords";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
 import { newId } from "../../services/random";
@@ -23,6 +23,7 @@ export default function useNightEditor(night, params, onAside) {
   const [defaultValues] = useState(() => nightFormOf(night, params, newId));
   const here = { shopId: night.shop.id, date: night.date };
   const schema = nightFormSchema(night);
+  const editor = useCheckedForm({ schema, defaultValues, save, onSaved });
   const exit = useRef({ go: null, place: here, isFinished: false });
 
   /** A record that went elsewhere would look unsaved, so she is shown where it is. */
@@ -32,10 +33,21 @@ export default function useNightEditor(night, params, onAside) {
     if (!isHere) toast(t("night.savedAt", { shop: shop.name, date: formatDate(date) }));
     else if (date !== here.date) toast(t("night.savedOn", { date: formatDate(date) }));
     const isInPeriod = date >= night.period.start && date <= night.period.end;
-    if (isHere && (!isInPeriod || params.isNext)) showOnPay(date);
+    if (isHere && (!isInPeriod || params.isNext || params.add)) showOnPay(date);
   }
 
-  async function save(values) {
+  /** The suggested shift is hers to confirm when all that she entered could be for a day off. */
+  async function settled(values) {
+    const mayBeDayOff = !params.add && !exit.current.isToVisit;
+    if (!mayBeDayOff || !isShiftInDoubt(night, defaultValues, editor.form.getValues()))
+      return values;
+    const answer = await confirm(workedQuestion(defaultValues.shifts[0]));
+    return answer && (answer === "worked" ? values : { ...values, shifts: [] });
+  }
+
+  async function save(typed) {
+    const values = await settled(typed);
+    if (!values) return false;
     const tried = await nightApi.save(values);
     if (tried.warnings && !(await confirm(warningsQuestion(tried.warnings)))) return false;
     const { place } = tried.warnings ? await nightApi.save(values, { accepted: true }) : tried;
@@ -49,10 +61,9 @@ export default function useNightEditor(night, params, onAside) {
     // She may have left while it saved.
     if (navigation.isFocused()) exit.current.go(exit.current.place);
   }
-  const editor = useCheckedForm({ schema, defaultValues, save, onSaved });
 
-  function leave(go, work) {
-    if (!exit.current.isFinished) exit.current.go = go;
+  function leave(go, work, isToVisit = false) {
+    if (!exit.current.isFinished) Object.assign(exit.current, { go, isToVisit });
     return work ? editor.finishWith(work) : editor.submit();
   }
   const back = () => navigation.goBack();
@@ -65,7 +76,7 @@ export default function useNightEditor(night, params, onAside) {
       onAside(place);
       navigation.navigate("VisitEditor", visitParams);
     }
-    return leave(go, mustSave ? null : () => true);
+    return leave(go, mustSave ? null : () => true, true);
   }
 
   async function remove() {
