@@ -74,7 +74,9 @@ test("payslip: a label is tied to her line, remembered, and forgotten", async ({
   await page.reload();
   await app.tab("Pay");
   await app.tap("Previous period");
+  await expect(app.field("Actual paid amount")).toHaveValue("61,200");
   await app.tap("Paste the payslip");
+  await expect(back).toHaveValue("8,000");
   await read("指名ﾊﾞｯｸ 5,000");
   await expect(back).toHaveValue("5,000");
   await app.tap("Forget “指名バック”");

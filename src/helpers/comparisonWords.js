@@ -51,15 +51,16 @@ const figureNote = (unit, mine, theirs, row) =>
     ? { note: t("compare.matches"), tone: "success" }
     : { note: differenceText(unit, theirs - mine, row), tone: "danger" };
 
-function yenNote({ mine, theirs, priced, difference, isShareOfPay, isEstimate }) {
+function yenNote({ mine, theirs, priced, difference, knockOn, isShareOfPay, isEstimate }) {
   if (theirs === null) {
     const words = isEstimate ? "compare.worksOutRoughly" : "compare.worksOut";
     return priced === mine ? {} : { note: t(words, { amount: formatYen(priced) }), tone: "muted" };
   }
-  if (!isShareOfPay || theirs === mine) return figureNote("yen", mine, theirs);
-  return difference === 0
-    ? { note: t("compare.follows"), tone: "success" }
-    : { note: differenceText("yen", difference), tone: "danger" };
+  if (!isShareOfPay || knockOn === 0) return figureNote("yen", mine, theirs);
+  if (difference === 0) return { note: t("compare.follows"), tone: "success" };
+  const fair = t("compare.fairWouldBe", { amount: formatYen(theirs - difference) });
+  const title = differenceText("yen", difference);
+  return { note: t("compare.qualified", { title, detail: fair }), tone: "danger" };
 }
 
 const box = (key, unit, label, name, mine, row) => ({

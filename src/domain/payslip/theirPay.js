@@ -69,11 +69,16 @@ export function theirPayOf({ statement, reprice }, typed, extraLines, fits) {
       counts[line.backId] !== line.count &&
       hasUnevenUnits(line),
   );
-  const amounts = [typed, ...uneven.flatMap((line) => withoutOneUnit(line, typed))];
-  const ways = splits.flatMap((quantities) => amounts.map((each) => priced(quantities, each)));
-  const fitting = ways.find(({ pay }) => fits(pay));
-  const { changes, pay } = fitting ?? ways[0];
   const guessed = [...(splits.length > 1 ? ["timePay"] : []), ...uneven.map(({ key }) => key)];
+  const likeliest = priced(splits[0], typed);
+  // With two things to guess at, round figures would fit by chance.
+  const otherWays = () => [
+    ...splits.slice(1).map((quantities) => priced(quantities, typed)),
+    ...uneven.flatMap((line) => withoutOneUnit(line, typed)).map((it) => priced(splits[0], it)),
+  ];
+  const ways = [likeliest, ...(guessed.length === 1 ? otherWays() : [])];
+  const fitting = ways.find(({ pay }) => fits(pay));
+  const { changes, pay } = fitting ?? likeliest;
 
   return {
     pay,

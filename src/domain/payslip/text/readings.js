@@ -8,23 +8,26 @@ const HIGHEST_HOURLY_RATE = 30_000;
 export const isAmount = ({ unit, value }) =>
   Number.isInteger(value) && (unit === "yen" || (unit === null && value >= LEAST_BARE_YEN));
 
+const isRound = (yen) => yen % 50 === 0;
 const isBare = (figure) => figure.unit === null;
 const sizeOf = ({ unit, value }) =>
   unit === "minutes" ? value / 60 : unit === "percent" ? value / 100 : value;
 const multiply = (a, b, product) => Math.abs(sizeOf(a) * sizeOf(b) - product.value) < 1.01;
 
-/** One label's figures as `{ quantity, price, amounts }`: "5本 × 2,000 = 10,000" in any order. */
+/** In "120 300 36,000" and "300 × 120", 120 is a quantity after all: prices are round. */
+function largeQuantityIn(figures) {
+  const isSum = figures.length === 3 ? multiply(...figures) : figures[1]?.isFactor;
+  if (!isSum || !figures.every(isAmount)) return null;
+  const small = figures.slice(0, 2).filter((figure) => isBare(figure) && figure.value < 1000);
+  const likely = small.length > 1 ? small.filter(({ value }) => !isRound(value)) : small;
+  return likely.length === 1 ? likely[0] : null;
+}
+
+/** One label's figures as `{ quantities, price, amounts }`: "5本 × 2,000 = 10,000" in any order. */
 function partsOf(all) {
   const figures = all.filter(({ unit }) => unit !== "blank" && unit !== "points");
-  const [first, second] = figures;
-  // In "120 300 36,000" and "120 × 300", 120 is a quantity after all.
-  const leadsSum =
-    second !== undefined &&
-    isBare(first) &&
-    first.value < 1000 &&
-    figures.every(isAmount) &&
-    (figures.length === 3 ? multiply(...figures) : first.isFactor && first.value < second.value);
-  const money = figures.filter((figure) => isAmount(figure) && !(leadsSum && figure === first));
+  const counted = largeQuantityIn(figures);
+  const money = figures.filter((figure) => isAmount(figure) && figure !== counted);
   const others = figures.filter((figure) => !money.includes(figure));
   const percent = others.find(({ unit }) => unit === "percent");
   const quantities = others.filter((figure) => figure !== percent);
@@ -93,7 +96,7 @@ function readBack({ meaning: { key, isCount }, spelling }, figures) {
       return { found: [[countKey, only.value]] };
     }
     // "ドリンク 120" could be glasses or yen.
-    if (only.value < 1000 && only.value % 50 !== 0 && !saysYen)
+    if (only.value < 1000 && !isRound(only.value) && !saysYen)
       return { found: [], unsure: figures };
     return { found: [], key, amounts: figures };
   }

@@ -10,7 +10,7 @@ export const FIGURE_NAMES = {
   sales: names(`売上 売り上げ 売上げ 売上高 総売上 個人売上 売上小計 小計売上 sales`),
   timePay: names(`基本給 時間報酬 報酬時給 報酬日給 時給分 日給分 時間給 時給計 時給合計 基本報酬
     basepay basicpay hourlypay`),
-  salesPay: names(`折半 歩合 売上バック 売上折半 歩合給 売上歩合 歩合報酬 commission`),
+  salesPay: names(`折半 歩合 売上バック 売上折半 歩合給 売上歩合 歩合報酬 報酬歩合 commission`),
   gross: names(`総支給額 総支給 支給合計 支給額合計 支給計 支給総額 報酬合計 報酬総額 総報酬
     gross grosspay`),
   taxable: names(`課税対象額 課税対象 課税支給額`),
