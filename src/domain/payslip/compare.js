@@ -57,7 +57,9 @@ export function comparer(view) {
   const { input, statement } = view;
   const rows = rowsOf(view);
   const keys = boxesOf(rows).map(({ key }) => key);
-  const hers = { statement, reprice: repricer(input) };
+  // Most periods have no payslip typed, and need no second pricing.
+  let reprice = null;
+  const hers = { statement, reprice: (changes) => (reprice ??= repricer(input))(changes) };
 
   return (payslip, account) => {
     const figures = figuresOf(payslip);
@@ -69,7 +71,10 @@ export function comparer(view) {
     const leftOver = ({ due }) =>
       compared === null ? null : compared - paidGap - (due - (typed.carried ?? account.carried));
 
-    const their = theirPayOf(hers, typed, payslip.extraLines, (pay) => leftOver(pay) === 0);
+    const isTyped = Object.keys(typed).length + payslip.extraLines.length > 0;
+    const their = isTyped
+      ? theirPayOf(hers, typed, payslip.extraLines, (pay) => leftOver(pay) === 0)
+      : { pay: statement, uncertain: [] };
     const grossGap = (typed.gross ?? their.pay.gross) - their.pay.gross;
     const unexplained = leftOver(their.pay);
     const context = { typed, their, unexplained, grossGap };
@@ -80,7 +85,7 @@ export function comparer(view) {
     const statutoryTax = () => their.without("withheld", grossGap).statutoryTax;
 
     return {
-      isTyped: Object.keys(typed).length + payslip.extraLines.length > 0,
+      isTyped,
       earnings,
       deductions,
       gross: { ...checked(rows.gross, their.pay.gross), gap: grossGap },
