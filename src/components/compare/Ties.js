@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Undo2 } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { tieTargets } from "../../helpers/comparisonWords";
+import { tieTargets } from "../../helpers/payslipFormWords";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
 import IconButton from "../common/IconButton";
