@@ -154,7 +154,7 @@ test.describe(() => {
   test("real shop: a raise from June leaves May as it was", async ({ app }) => {
     await app.seed({ shifts: [...nights("2027-05", upTo(8)), ...nights("2027-06", [1])] });
     await app.tab("Pay");
-    await app.tap("Previous period");
+    await expect(app.text("1 May – 31 May 2027")).toBeVisible();
     await app.expectRows({ Gross: 120_000 });
     await app.fill({ "Actual paid amount": 107_748 });
 
@@ -219,8 +219,8 @@ test.describe(() => {
 
     await app.tab("Today");
     for (const [day, answer] of [
-      ["03", app.back],
-      ["04", app.save],
+      ["03", app.save],
+      ["04", app.back],
     ]) {
       await app.setTime(`2027-06-${day}T20:00`);
       await app.tap("Clock in");

@@ -9,9 +9,11 @@ export function shopInput({ terms = {}, ...shop } = {}) {
   ];
   return {
     name: "Club Ran",
+    address: "",
     cutoffMinutes: 300,
     paySystem: "fixed",
     cycle: { type: "monthly", anchor: 31 },
+    payDays: [],
     ...shop,
     terms: completeTerms({ ...terms, backs, time: { baseRate: 3000, ...terms.time } }),
   };

@@ -25,8 +25,7 @@ const PARSERS = {
   cutoff: parseClock,
 };
 
-/** A text field that becomes a number. Left blank it is `blank`, or an error if none is given. */
-export const typed = (kind, blank) =>
+const schemaFor = (kind, blank) =>
   z
     .string()
     .max(MAX_NAME_LENGTH, `tooLong:${MAX_NAME_LENGTH}`)
@@ -37,6 +36,16 @@ export const typed = (kind, blank) =>
       return message ? z.NEVER : (value ?? blank);
     })
     .pipe(stored(kind, blank));
+
+// A schema takes far longer to build than to run, and a shop's page reads every rule's fields.
+const built = new Map();
+
+/** A text field that becomes a number. Left blank it is `blank`, or an error if none is given. */
+export function typed(kind, blank) {
+  const key = `${kind}:${blank}`;
+  if (!built.has(key)) built.set(key, schemaFor(kind, blank));
+  return built.get(key);
+}
 
 /** A saved number as the text of its field, where 0 is usually better left blank. */
 export const textOf = (value) => formatNumber(value ?? "");

@@ -25,10 +25,10 @@ const cycleSchema = (number) =>
 export const shopSchema = (number) =>
   z.object({
     name,
-    address: label.default(""),
+    address: label,
     cutoffMinutes: number("cutoff"),
     paySystem: z.enum(PAY_SYSTEMS),
     cycle: cycleSchema(number),
-    payDays: payDaysSchema(number).default([]),
+    payDays: payDaysSchema(number),
     terms: termsSchema(number),
   });

@@ -10,7 +10,7 @@ import { applyLanguage, i18n } from "../../locales";
 import { ruleSheet } from "../ruleSheet";
 
 const shops = Array.from({ length: 40 }, (_, seed) => randomShop(seeded(seed)));
-const sheetOf = (terms) => ruleSheet(shopInput({ address: "", payDays: [], terms }));
+const sheetOf = (terms) => ruleSheet(shopInput({ terms }));
 const rowsOf = (terms) =>
   Object.fromEntries(sheetOf(terms).map(({ title, text }) => [title, text]));
 

@@ -6,7 +6,7 @@ import { toldApart } from "../sameNames";
 import { sampleNightOf } from "../sampleNight";
 import { STARTING_POINTS, withStartingPoint } from "../startingPoints";
 
-const shopWith = (terms) => shopInput({ address: "", payDays: [], terms });
+const shopWith = (terms) => shopInput({ terms });
 const PLAIN = shopWith({});
 const SLIDING = shopWith({ time: { tiers: [{ min: 100_000, rate: 4000 }] } });
 

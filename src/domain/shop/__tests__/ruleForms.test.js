@@ -73,8 +73,6 @@ test("any shop, opened rule by rule and saved untouched, comes back exactly as i
   const older = Array.from({ length: 40 }, (_, seed) => {
     const paySystem = PAY_SYSTEMS[seed % 4];
     return shopInput({
-      address: "",
-      payDays: [],
       paySystem,
       terms: randomTerms(seeded(seed), paySystem),
     });
@@ -100,8 +98,6 @@ test.each([...shopRules, ...statements])("$name can be entered", ({ input, expec
     STANDARD_BACKS.includes(back.id) ? { ...back, label: "" } : back,
   );
   const target = shopInput({
-    address: "",
-    payDays: [],
     terms: { ...input.terms, time, backs: named },
   });
   const { terms } = entered(target);

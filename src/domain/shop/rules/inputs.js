@@ -12,6 +12,10 @@ import { cycleOf } from "./calendar.js";
 const DAY_MINUTES = 24 * 60;
 const RATES = ["percent", "multiple"];
 
+const DATE_OR_BLANK = z.preprocess((text) => text || null, date.nullable());
+const IDS = z.array(z.string());
+const SWITCH = z.boolean();
+
 const isTyped = ({ type }) => ["number", "clock", "date"].includes(type);
 
 /** The name of a field's input in the form. */
@@ -56,11 +60,11 @@ const TYPES = {
   },
   date: {
     show: plainText.show,
-    schema: () => z.preprocess((text) => text || null, date.nullable()),
+    schema: () => DATE_OR_BLANK,
   },
   choice: { schema: ({ options }) => z.literal(options, "backGone") },
-  several: { schema: () => z.array(z.string()) },
-  toggle: { schema: () => z.boolean() },
+  several: { schema: () => IDS },
+  toggle: { schema: () => SWITCH },
   list: { show: ({ fields }, rows) => rows.map((row) => formOf(fields, row)) },
   payDays: {
     show: (_, payDays, figures) => payDaysFormOf(payDays, cycleOf(figures)),

@@ -4,7 +4,7 @@ import { isInForce, RULE_KINDS } from "./kinds.js";
 import { countsTime } from "./time.js";
 
 // What "Add a rule" offers, in her words. Each pick opens the form of a `kind`:
-// - `start(figures, shop)` shapes that form, which she still has to confirm;
+// - `start(figures, shop, spareId)` shapes that form, which she still has to confirm;
 // - `id` is the item's, where it is always the same one, and `isNamed` names it after the pick;
 // - `backs(shop)` are those that she first chooses from; `when(shop)` is whether it is offered.
 
@@ -21,7 +21,7 @@ const priced = (id) => ({
   kind: "back",
   id,
   when: ({ terms }) => !terms.backs.some((back) => back.id === id && back.prices.length > 0),
-  start: () => ({ prices: [{ id: `${id}-price` }] }),
+  start: (_, __, spareId) => ({ prices: [{ id: spareId }] }),
 });
 
 /** Tiers that she has already are in another unit, so such a back isn't offered. */
@@ -142,10 +142,10 @@ export function isOffered(shop, key) {
   return when ? when(shop) : !isInForce(shop, { kind, id });
 }
 
-/** The rule that a pick opens. `otherId` is for an item whose id the pick doesn't fix. */
-export function ruleOfPick(shop, pick, otherId) {
-  const { kind, id = otherId, system } = PICKS[pick];
+/** The rule that a pick opens. `spareId` is for its item or its first row, where the pick gives none. */
+export function ruleOfPick(shop, pick, spareId) {
+  const { kind, id = spareId, system } = PICKS[pick];
   // The pay system that she already has is only opened, and replaces nothing.
   if (system === paySystemOf(shop.terms)) return { kind };
-  return { kind, pick, ...(RULE_KINDS[kind].ids && { id }) };
+  return { kind, pick, spareId, ...(RULE_KINDS[kind].ids && { id }) };
 }

@@ -25,14 +25,14 @@ function settled(before, after) {
  * The form of the rule `{ kind, id }` of a shop. For a rule being added, `pick` is what she chose
  * and `label` its name. `apply` and `remove` give the shop as it would then be.
  */
-export function ruleFormOf(saved, { kind, id, pick, label }) {
+export function ruleFormOf(saved, { kind, id, pick, label, spareId }) {
   const definition = RULE_KINDS[kind];
   const { start, isNamed, system, replaces = [] } = PICKS[pick] ?? {};
   const replaced = replaces.filter((other) => isInForce(saved, { kind: other }));
   const shop = replaced.reduce((left, other) => RULE_KINDS[other].remove(left), saved);
 
   const before = definition.read(shop, id);
-  const first = { ...before, ...start?.(before, shop), ...(isNamed && { label }) };
+  const first = { ...before, ...start?.(before, shop, spareId), ...(isNamed && { label }) };
   const fieldsOf = (form) => definition.fields(form, shop, system ?? pick).filter(Boolean);
   const defaultValues = formOf(fieldsOf(first), first);
 
