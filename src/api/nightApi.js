@@ -8,7 +8,7 @@ import { periodAt } from "../domain/shop/versions";
 import { now } from "../services/clock";
 import { requireWritable } from "./records/access";
 import { removeEntry, removeShift, writeEntry, writeShift } from "./records/nights";
-import { readNight } from "./records/nightView";
+import { readDays, readNight } from "./records/nightView";
 import { findRecord, readRecord } from "./records/save";
 import { readShiftDates, readUsual } from "./records/shifts";
 import { readShop, readShopList, todayAt } from "./records/shops";
@@ -106,8 +106,12 @@ export const nightApi = {
       };
     }),
 
-  /** The days of a period that have a shift, planned ones included. */
-  shiftDates: (shopId, period) => database.read((db) => datesWithShifts(db, shopId, period)),
+  /** What a calendar of `range` needs beside its period's statement: plans, and any other periods. */
+  calendar: (shopId, range, { withDays }) =>
+    database.read(async (db) => ({
+      shiftDates: await datesWithShifts(db, shopId, range),
+      days: withDays ? await readDays(db, await readShop(db, shopId), range) : {},
+    })),
 
   /**
    * Saves `{ shopId, date, shifts, entries, removed }` whole, and gives the `place` where it went.

@@ -12,6 +12,9 @@ import {
 } from "../../../test/phone";
 import { seeded } from "../../../test/random";
 import { device } from "../../../test/standIns/device";
+import { completeTerms, STANDARD_BACKS } from "../../domain/pay";
+import { backsInUse } from "../../domain/shifts/backsInUse";
+import { rangeOf, weeksOf } from "../../domain/shifts/calendarDays";
 import { entryRowOf } from "../../domain/shifts/nightForm";
 import { previewPay } from "../../domain/shifts/nightPay";
 import { newId } from "../../services/random";
@@ -68,6 +71,41 @@ test("a new night suggests her usual times and fees, and never counts or an adva
     entries: [],
   });
   expect((await nightApi.get(on("2027-07-10", { add: "shift" }))).date).toBe("2027-07-08");
+});
+
+test("Add shift in a full period offers the latest free day", async () => {
+  setPro(true);
+  shopId = await addShop({ cycle: { type: "daily", anchor: null } });
+  for (const date of ["2027-07-01", "2027-07-09"]) await addShift(shopId, date);
+  expect((await nightApi.get(on("2027-07-01", { add: "shift" }))).date).toBe("2027-07-08");
+});
+
+test.each([
+  [{}, [], []],
+  [{}, [{ backId: "drink" }], ["drink"]],
+  [{ time: { slideBy: "mainCount", early: { waivedBy: ["douhan"] } } }, [], ["main", "douhan"]],
+  [{ adjustments: [{ by: "count:inStore" }] }, [], ["inStore"]],
+])("backs that pay nothing have a count only if %j or %j needs it", (rules, items, expected) => {
+  const terms = completeTerms({ ...rules, backs: STANDARD_BACKS.map((id) => ({ id })) });
+  expect(backsInUse(terms, items).map(({ id }) => id)).toEqual(expected);
+});
+
+test("a daily period's calendar is its month, with each day's pay, marks and plans", async () => {
+  setPro(true);
+  shopId = await addShop({ cycle: { type: "daily", anchor: null } });
+  await addShift(shopId, "2027-07-01");
+  await addEntry("2027-07-01", "advance", 5000);
+  await addEntry("2027-07-02", "fine", 5000);
+  await editNight(on("2027-07-31"));
+  const range = rangeOf({ start: "2027-07-10", end: "2027-07-10" });
+  const { days, shiftDates } = await nightApi.calendar(shopId, range, { withDays: true });
+  const weeks = weeksOf(range, days, shiftDates);
+  expect(weeks[0].slice(3, 6)).toEqual([
+    null,
+    { date: "2027-07-01", gross: 15_000, isWorked: true, isPlanned: false, hasAdvance: true },
+    { date: "2027-07-02", gross: null, isPlanned: false, hasFine: true },
+  ]);
+  expect(weeks.at(-1).at(-1)).toEqual({ date: "2027-07-31", gross: null, isPlanned: true });
 });
 
 test("clock-out adds its advance to the night's others, and takes no bonus for one", async () => {

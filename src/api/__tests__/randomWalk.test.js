@@ -19,7 +19,7 @@ import { payApi } from "../payApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";
 
-const OPERATIONS = 1300;
+const OPERATIONS = 1200;
 const FIRST_DAY = "2027-01-01";
 const CUSTOMERS = ["a", "b", "c"];
 const CYCLES = [

@@ -2,8 +2,11 @@ import { and, eq, gt, lt, or } from "drizzle-orm";
 import { EARLIEST_DATE } from "../../constants/limits";
 import { entries, shifts } from "../../db/schema";
 import { addDays } from "../../domain/calendar";
+import { buildStatement } from "../../domain/pay";
+import { daysOf } from "../../domain/shifts/calendarDays";
 import { isInRange } from "../../domain/shifts/times";
-import { readPeriodAt } from "./periods";
+import { periodAt } from "../../domain/shop/versions";
+import { readPeriodAt, readPeriods } from "./periods";
 import { readEntries, readShiftsAsSaved, thatDay } from "./shifts";
 
 /** A night's records, with its period as the engine takes it. A wrong clock's night has none. */
@@ -17,6 +20,18 @@ export async function readNight(db, shop, date) {
     shifts: await readShiftsAsSaved(db, shop.id, thatDay(date)),
     entries: await readEntries(db, shop.id, thatDay(date)),
   };
+}
+
+/** The calendar's days of every period that reaches into `range`, by date. */
+export async function readDays(db, shop, range) {
+  const periods = [];
+  for (let date = range.start; date <= range.end; date = addDays(periods.at(-1).end, 1)) {
+    periods.push(periodAt(shop.versions, date));
+  }
+  const each = (await readPeriods(db, shop, periods)).map(({ input }) =>
+    daysOf({ input, statement: buildStatement(input) }),
+  );
+  return Object.assign({}, ...each);
 }
 
 /** The date of a record that a wrong clock put where no calendar page will lead her, or null. */

@@ -43,6 +43,14 @@ export default function NightForm({ night, params, canGoOn, onAside }) {
             />
           ),
       )}
+      {!isShort && (
+        <Button
+          kind={rows.shifts.length > 0 ? "quiet" : "outlined"}
+          icon={CalendarPlus}
+          label={t(rows.shifts.length > 0 ? "shift.addAnother" : "shift.add")}
+          onPress={rows.addShift}
+        />
+      )}
       {!isAboutEntry && entries}
       {isShort ? (
         <Button
@@ -54,12 +62,6 @@ export default function NightForm({ night, params, canGoOn, onAside }) {
       ) : (
         <>
           <PayCard night={night} editor={editor} />
-          <Button
-            kind={rows.shifts.length > 0 ? "quiet" : "outlined"}
-            icon={CalendarPlus}
-            label={t(rows.shifts.length > 0 ? "shift.addAnother" : "shift.add")}
-            onPress={rows.addShift}
-          />
           {editor.remove && (
             <Button
               kind="danger"

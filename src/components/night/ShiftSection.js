@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { backsInUse } from "../../domain/shifts/backsInUse";
 import { suggestedUses } from "../../domain/shifts/nightForm";
+import { nightTotals } from "../../domain/shifts/totals";
 import useShiftRow from "../../hooks/night/useShiftRow";
 import Card from "../common/Card";
 import { FormText } from "../common/FormFields";
@@ -25,6 +27,7 @@ export default function ShiftSection({
   const row = useShiftRow(night, path, saved);
   const { backs, salesCounted } = row.terms;
   const visits = saved?.visits ?? [];
+  const counted = backsInUse(row.terms, saved ? nightTotals(saved, night).items : []);
   const suggestsFees = suggestedUses(night, saved, params.justEndedId).length > 0;
 
   return (
@@ -50,7 +53,7 @@ export default function ShiftSection({
           placeholder="0"
           hint={salesCounted === "mainOnly" && t("night.mainSalesOnly")}
         />
-        <ItemFields name={`${path}.totals.items`} backs={backs} />
+        <ItemFields name={`${path}.totals.items`} backs={counted} />
       </Card>
       <PerUseCard name={`${path}.uses`} terms={row.terms} isSuggested={suggestsFees} />
       {!isShort && (

@@ -36,7 +36,11 @@ export default function TimesCard({ title, asksDay, isShort, onRemove, ...shift 
   const hasStandby = row.terms.time.standbyRate !== null || saved?.standbyMinutes > 0;
   const writable = shops.filter((shop) => !shop.readOnly);
   const removal = onRemove && (
-    <Button kind="quiet" label={t(saved ? "shift.remove" : "shift.none")} onPress={onRemove} />
+    <Button
+      kind="quiet"
+      label={t(saved || !isSuggested ? "shift.remove" : "shift.none")}
+      onPress={onRemove}
+    />
   );
 
   return (

@@ -12,7 +12,7 @@ export function Mark({ kind }) {
   return <View style={useStyles()[kind]} />;
 }
 
-export default function CalendarDay({ day, isToday, onPress }) {
+export default function CalendarDay({ day, isPicked, isToday, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const veil = useVeil();
@@ -29,7 +29,12 @@ export default function CalendarDay({ day, isToday, onPress }) {
     <Touch
       aria-label={label}
       onPress={onPress}
-      style={[styles.day, isWorked && styles.worked, isPlanned && styles.planned]}
+      style={[
+        styles.day,
+        isWorked && styles.worked,
+        isPlanned && styles.planned,
+        isPicked && styles.picked,
+      ]}
     >
       <View style={[styles.number, isToday && styles.today]}>
         <Txt variant="label" tone={isToday ? "onButton" : "text"} maxFontSizeMultiplier={1.3}>
@@ -58,6 +63,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.card,
   },
   worked: { backgroundColor: colors.tint },
+  picked: { borderColor: colors.accent },
   planned: { borderStyle: "dashed", borderColor: colors.accent },
   number: {
     minWidth: 24,

@@ -15,7 +15,7 @@ export default function PeriodCalendar({ view, readOnly }) {
   const { navigate } = useNavigation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
-  const weeks = useCalendar(view);
+  const { weeks, picked } = useCalendar(view);
 
   return (
     <View
@@ -37,6 +37,7 @@ export default function PeriodCalendar({ view, readOnly }) {
               <CalendarDay
                 key={weekday}
                 day={day}
+                isPicked={day.date === picked}
                 isToday={day.date === view.today}
                 onPress={() => navigate("Night", { shopId: view.shop.id, date: day?.date })}
               />

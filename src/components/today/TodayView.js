@@ -63,10 +63,10 @@ export default function TodayView({ shop, shops, today }) {
       {today.paidTonight && !shop.readOnly && (
         <NightlyPay shopId={shop.id} date={today.paidTonight} />
       )}
+      {!today.running && tonight}
       {lastNight && !today.running && (
         <LastNightCard night={lastNight} onOpen={() => openNight(lastNight?.date)} />
       )}
-      {!today.running && tonight}
       <TonightsVisits shifts={shifts} backs={terms.backs} readOnly={shop.readOnly} />
       {today.running && tonight}
       <DueCard shopId={shop.id} />

@@ -1,12 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import { nightApi } from "../../api/nightApi";
-import { weeksOf } from "../../domain/shifts/calendarDays";
+import { daysOf, rangeOf, weeksOf } from "../../domain/shifts/calendarDays";
 
+/** The period's own days are drawn at once from `view`, and the rest as they are read. */
 export default function useCalendar(view) {
   const { shop, period } = view;
+  const range = rangeOf(period);
+  const isWider = range !== period;
   const { data } = useQuery({
-    queryKey: ["shiftDates", shop.id, period],
-    queryFn: () => nightApi.shiftDates(shop.id, period),
+    queryKey: ["calendar", shop.id, range, isWider],
+    queryFn: () => nightApi.calendar(shop.id, range, { withDays: isWider }),
   });
-  return weeksOf(view, data ?? []);
+  const weeks = weeksOf(range, { ...data?.days, ...daysOf(view) }, data?.shiftDates ?? []);
+  return { weeks, picked: isWider ? period.start : null };
 }
