@@ -34,7 +34,6 @@ export default {
       hostClub: "Host club",
     },
     suggested: "Fill in the ones your shop has",
-    itemName: "Name",
     periods: {
       monthly: "Monthly",
       twiceMonthly: "Twice monthly",

@@ -33,7 +33,6 @@ export default {
       hostClub: "ホストクラブ",
     },
     suggested: "お店にあるものだけ入力してください",
-    itemName: "名前",
     periods: {
       monthly: "月1回",
       twiceMonthly: "月2回",
