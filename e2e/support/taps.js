@@ -8,6 +8,8 @@ export async function countTaps(page) {
     total: () => page.evaluate(() => window.taps),
     async type(field, text) {
       await field.click();
+      // A count selects its text a task after focus, which would swallow a digit typed before then.
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
       await page.keyboard.press("ControlOrMeta+A");
       await page.keyboard.type(String(text));
     },
