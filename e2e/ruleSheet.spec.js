@@ -21,6 +21,9 @@ async function logVisit(app, date, values, more) {
   await app.tab("Today");
   await app.addVisit({}, async () => {
     await app.moveVisitTo(date);
+    // The time field is made afresh once that night has been read.
+    const night = app.page.getByRole("button", { expanded: true });
+    await expect(night).toContainText(` ${Number(date.slice(8))} Jun`);
     await app.fill(values);
     await more?.();
   });
