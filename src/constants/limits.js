@@ -4,6 +4,7 @@ export const MAX_POINTS = 99_999;
 export const MAX_SHIFT_MINUTES = 16 * 60;
 export const MAX_CUTOFF_MINUTES = 12 * 60;
 export const MAX_DORMANT_DAYS = 3650;
+export const MAX_DOCUMENT_YEARS = 5;
 
 export const EARLIEST_DATE = "2000-01-01";
 export const LATEST_DATE = "2099-12-31";

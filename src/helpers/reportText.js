@@ -1,59 +1,95 @@
+import { paidInAll } from "../domain/export/document";
+import { groupBy } from "../domain/lists";
 import { t } from "../locales";
-import { findingLines, formatEffect, grossCheckText } from "./comparisonWords";
-import { formatDate, formatPeriod, formatShiftTimes, formatYen, joinParts } from "./format";
+import { formatDate, formatPeriod, formatYen, joinList, joinParts, withSign } from "./format";
+import { timesText } from "./nightWords";
 import { verdictText } from "./paydayWords";
-import { backName, entryName, shiftNotes } from "./recordWords";
+import { shiftNotes } from "./recordWords";
+import {
+  accountRows,
+  amountText,
+  countTexts,
+  findingTexts,
+  lateText,
+  mark,
+  pair,
+} from "./reportWords";
 import { statementRows } from "./statementRows";
 
-const pair = (name, value) => t("formats.pair", { name, value });
 const section = (title, lines) =>
   lines.length > 0 ? ["", t("report.heading", { title }), ...lines] : [];
-const mark = (text) => text && t("report.mark", { text });
 
 const rowLine = ({ title, formula, note, amount }) =>
   [pair(title, formatYen(amount)), mark(formula), mark(note)].filter(Boolean).join("");
 
-function recordLine({ entry, shift, counts, sales, late, lateVisits }) {
-  const parts = entry
-    ? [`${entryName(entry)} ${formatYen(entry.yen)}`]
+function shiftLine(shift) {
+  const sales = shift.sales > 0 && `${t("visit.sales")} ${formatYen(shift.sales)}`;
+  const parts = [timesText(shift), shiftNotes(shift), ...countTexts(shift), sales];
+  return joinParts(parts) + mark(lateText(shift));
+}
+
+const nightLines = ({ date, shifts, amounts }) => [
+  formatDate(date),
+  ...[...shifts.map(shiftLine), ...amounts.filter(({ line }) => line.entryId).map(amountText)].map(
+    (line) => `  ${line}`,
+  ),
+];
+
+function feeLines(nights) {
+  const uses = nights.flatMap(({ date, amounts }) =>
+    amounts.filter(({ line }) => line.charged === "perUse").map((use) => ({ ...use, date })),
+  );
+  const night = ({ date, amount }) => `${formatDate(date, "monthDay")} ${formatYen(amount)}`;
+  return [...groupBy(uses, ({ line }) => line)].map(([{ label }, used]) =>
+    pair(label, joinList(used.map(night))),
+  );
+}
+
+const differenceLines = (report) =>
+  report.account.paid === null && !report.comparison.isTyped
+    ? []
     : [
-        formatShiftTimes(shift),
-        shiftNotes(shift),
-        ...counts.map((back) => `${backName(back)} ×${back.count}`),
-        sales > 0 && `${t("visit.sales")} ${formatYen(sales)}`,
-      ];
-  const marks = [
-    late && t(`report.${late}Late`),
-    lateVisits > 0 && t("report.lateVisits", { count: lateVisits }),
-  ];
-  return `  ${joinParts(parts)}${mark(joinParts(marks))}`;
-}
+        ...accountRows(report).map(({ title, figure }) => pair(title, figure)),
+        verdictText(report.account),
+        ...findingTexts(report.comparison),
+      ].filter(Boolean);
 
-function differenceLines({ account, comparison }) {
-  const findings = comparison.isTyped ? findingLines(comparison) : [];
-  return [
-    account.paid !== null && pair(t("pay.actualPaid"), formatYen(account.paid)),
-    verdictText(account),
-    ...findings.map(
-      ({ title, detail, amount }) => pair(title, formatEffect(amount)) + mark(detail),
-    ),
-    grossCheckText(comparison),
-  ].filter(Boolean);
-}
-
-export function reportText(report) {
-  const { shopName, period, statement, days } = report;
+export function fullText(report) {
+  const { shopName, period, statement, nights } = report;
   return [
     shopName,
     formatPeriod(period),
     ...(statement.provisional ? [t("pay.provisional")] : []),
     ...section(t("report.statement"), statementRows(statement).map(rowLine)),
     ...section(t("report.differences"), differenceLines(report)),
-    ...section(
-      t("pay.days"),
-      days.flatMap(({ date, records }) => [formatDate(date), ...records.map(recordLine)]),
-    ),
+    ...section(t("report.fees"), feeLines(nights)),
+    ...section(t("report.nights"), nights.flatMap(nightLines)),
     "",
     t("report.footer"),
+  ].join("\n");
+}
+
+function toneOf({ paid, balance, state }) {
+  if (paid === null) return "check";
+  if (balance === 0) return "agrees";
+  return state === "unpaid" ? "unpaid" : "differs";
+}
+
+/** A few polite lines that she can send as they are. */
+export function shortText({ period, statement, account, comparison }) {
+  const tone = toneOf(account);
+  const findings = tone === "agrees" ? [] : findingTexts(comparison);
+  return [
+    t(`report.short.opening.${tone}`, { period: formatPeriod(period) }),
+    "",
+    pair(t("report.short.mine"), formatYen(account.expected)) +
+      mark(statement.provisional && t("report.short.provisional")),
+    ...(account.paid === null ? [] : [pair(t("report.short.paid"), formatYen(paidInAll(account)))]),
+    ...(account.balance === 0
+      ? []
+      : [pair(t("report.short.difference"), withSign(account.balance, formatYen))]),
+    ...section(t("report.short.lines"), findings),
+    "",
+    t(`report.short.closing.${tone}`),
   ].join("\n");
 }

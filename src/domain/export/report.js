@@ -1,47 +1,70 @@
-import { compareText, groupBy } from "../lists.js";
-import { buildStatement } from "../pay/index.js";
+import { groupBy } from "../lists.js";
+import { buildStatement, nightIn, workedMinutesOf } from "../pay/index.js";
 import { comparePayslip } from "../payslip/index.js";
+import { lateNightMinutesOf } from "../shifts/lateNight.js";
 import { latenessOf } from "../shifts/lateness.js";
+import { withLabels } from "./ownLabels.js";
+
+// A fee for the period, or a percentage of it, belongs to no one night.
+const isOfNight = ({ entryId, charged, kind }) =>
+  entryId || kind === "nightly" || charged === "perShift" || charged === "perUse";
+
+function shiftOf(shift, { period, input }, lateOf) {
+  const { businessDate, start, end, breakMinutes, standbyMinutes, rate, visits } = shift;
+  const alone = buildStatement({ period, terms: input.terms, shifts: [shift] });
+  return {
+    businessDate,
+    start,
+    end,
+    breakMinutes,
+    standbyMinutes,
+    rate,
+    workedMinutes: workedMinutesOf(shift),
+    lateNightMinutes: lateNightMinutesOf(shift),
+    counts: alone.lines
+      .filter((line) => line.kind === "back" && line.count > 0)
+      .map(({ backId, label, count }) => ({ backId, label, count })),
+    sales: alone.sales,
+    late: lateOf(shift, shift),
+    lateVisits: visits.filter((visit) => lateOf(visit, shift)).length,
+  };
+}
+
+function nightsOf(view) {
+  const { shop, input, statement } = view;
+  const shifts = groupBy(input.shifts, (shift) => shift.businessDate);
+  const entries = new Map(input.entries.map((entry) => [entry.id, entry]));
+  const dates = new Set([...shifts.keys(), ...input.entries.map((entry) => entry.date)]);
+
+  return [...dates].sort().map((date) => {
+    const own = shifts.get(date) ?? [];
+    const lateOf = (record, shift) =>
+      latenessOf(record, { date, cutoffMinutes: shop.cutoffMinutes, shift });
+    const amounts = nightIn(statement, date)
+      .lines.filter(({ line }) => isOfNight(line))
+      .map(({ line, amount }) => ({
+        line,
+        amount,
+        late: line.entryId ? lateOf(entries.get(line.entryId), own.at(-1)) : null,
+      }));
+    return { date, shifts: own.map((shift) => shiftOf(shift, view, lateOf)), amounts };
+  });
+}
 
 /**
- * What she can show the shop. It is built from counts alone, so no customer's name, memo or note
- * is in it to be leaked.
+ * What she can show others of a period. It is built from counts alone, so no customer's name, memo
+ * or note is in it to be leaked, and of her own labels it has only the `ticked` ones.
  */
-export function reportOf(view) {
-  const { period, input, statement, account } = view;
-  const { name, cutoffMinutes } = view.shop;
-  const lateOn = (date, record, shift) => latenessOf(record, { date, cutoffMinutes, shift });
-
-  const nights = input.shifts.map((shift) => {
-    const { businessDate, start, end, breakMinutes, standbyMinutes, rate, visits } = shift;
-    const alone = buildStatement({ period, terms: input.terms, shifts: [shift] });
-    return {
-      date: businessDate,
-      shift: { businessDate, start, end, breakMinutes, standbyMinutes, rate },
-      counts: alone.lines
-        .filter((line) => line.kind === "back" && line.count > 0)
-        .map(({ backId, label, count }) => ({ backId, label, count })),
-      sales: alone.sales,
-      late: lateOn(businessDate, shift, shift),
-      lateVisits: visits.filter((visit) => lateOn(businessDate, visit, shift)).length,
-    };
-  });
-  const entries = input.entries.map((entry) => ({
-    date: entry.date,
-    entry,
-    late: lateOn(entry.date, entry),
-  }));
-  const days = groupBy(
-    [...nights, ...entries].sort((a, b) => compareText(a.date, b.date)),
-    (record) => record.date,
-  );
-
+export function reportOf(fullView, ticked) {
+  const view = withLabels(ticked, fullView);
+  const { shop, period, statement, account, payslip } = view;
   return {
-    shopName: name,
+    shopName: shop.name,
     period,
     statement,
     account,
-    days: [...days].map(([date, records]) => ({ date, records })),
+    payments: payslip.payments,
+    nights: nightsOf(view),
     comparison: comparePayslip(view),
   };
 }

@@ -1,3 +1,5 @@
-import Report from "../../screens/pay/ReportScreen";
+import Document from "../../screens/record/DocumentScreen";
+import Report from "../../screens/record/ReportScreen";
+import WhereToAsk from "../../screens/record/WhereToAskScreen";
 
-export default { Report };
+export default { Report, Document, WhereToAsk };
