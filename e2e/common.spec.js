@@ -68,8 +68,11 @@ test("one tap hides amounts and names on every tab, also after a restart", async
   app,
   page,
 }) => {
-  const records = aMonth();
-  await app.seed(records);
+  await app.seed(aMonth());
+  await app.tab("Customers");
+  const names = app.text(/高橋|鈴木|渡辺|中村|佐藤/);
+  await expect(names.first()).toBeVisible();
+  await app.tab("Today");
   await app.tap("Hide amounts and names");
   await expect(app.text("¥••••").first()).toBeVisible();
   await page.reload();
@@ -77,6 +80,7 @@ test("one tap hides amounts and names on every tab, also after a restart", async
     await app.tab(tab);
     await expect(app.title(tab)).toBeVisible();
     await expect(app.text(/¥\d/)).toHaveCount(0);
+    await expect(names).toHaveCount(0);
   }
   await app.tab("Today");
   await app.tap("Show amounts and names");
