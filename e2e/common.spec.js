@@ -5,7 +5,7 @@ import { expect, test } from "./support/test.js";
 
 test.beforeEach(({ app }) => app.open("2027-06-03T20:00"));
 
-const aMonth = () => workingLife({ lastDate: "2027-06-02", shiftCount: 12, customerCount: 8 });
+const aMonth = () => workingLife({ lastDate: "2027-06-02", shiftCount: 40, customerCount: 8 });
 const TABS = ["Today", "Pay", "Customers", "Settings"];
 
 /** Taps `control`, and the same spot again as soon as `opened` is on the page. */
@@ -42,6 +42,10 @@ test("the second tap of a double tap does nothing to what the first opened", asy
   await app.fill({ Sales: 30_000 });
   await doubleTap(app.button("Save"), () => app.title("Today").waitFor());
   await expect(page.getByRole("tab", { name: "Today" })).toHaveAttribute("aria-selected", "true");
+
+  await app.setTime("2027-06-03T23:00");
+  await doubleTap(app.button("Clock out"), () => app.button("Save").waitFor());
+  await app.save();
 
   await app.tab("Settings");
   await doubleTap(app.row("Add shop"), () => expect(app.dialog.button("Buy")).toBeInViewport());
@@ -94,15 +98,16 @@ test("a change of language rewords every tab, and the tabs keep their place", as
   await app.seed(aMonth());
   await app.tab("Pay");
   await app.tap("Previous period");
+  await expect(app.text("30 Apr 2027")).toBeVisible();
   await app.tab("Customers");
   await app.fill({ [app.t("customers.search")]: "a" });
   await app.tab("Settings");
   await app.choose("日本語");
   await expect(page.getByRole("radio", { name: "日本語" })).toBeInViewport();
   const allText = () => page.locator("#root").textContent();
-  await expect.poll(allText).toContain("5月");
+  await expect.poll(allText).toContain("2027年4月");
   const changed = await allText();
-  expect(changed).not.toMatch(/May|Jun|days?\b|\d h\b|Gross/);
+  expect(changed).not.toMatch(/Apr|May|Jun|days?\b|\d h\b|Gross/);
   await page.getByRole("tab").nth(2).click();
   await expect(page.getByRole("searchbox")).toHaveValue("a");
 });

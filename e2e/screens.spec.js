@@ -17,7 +17,8 @@ test("a tab shows a write at once, however soon she opens it", async ({ app, pag
   await expect(app.button("Clock out")).toBeEnabled();
   await app.setTime("2027-06-03T22:00");
   await app.tap("Clock out");
-  await app.dialog.tap("Skip");
+  await expect(app.title(app.t("today.clockedOut"))).toBeVisible();
+  await app.back();
   await app.tab("Pay");
   await app.expectRows({ Gross: 21_000 });
 
@@ -34,11 +35,12 @@ test("a tab shows a write at once, however soon she opens it", async ({ app, pag
   await expect(page.getByRole("button", { name: "Tanaka" })).toBeVisible();
 });
 
-test("a write two screens above Pay reaches it", async ({ app, page }) => {
+test("a write two screens above Pay reaches it", async ({ app }) => {
   await app.seed(oneNight);
   await app.tab("Pay");
-  await page.getByRole("button", { name: "1 Jun" }).last().click();
-  await app.row("Shift").click();
+  await app.row("Hourly pay").click();
+  await app.row("Tue 1 Jun").click();
+  await app.nightMore();
   await app.fill({ Break: 60 });
   await app.save();
   await app.back();
@@ -67,17 +69,20 @@ test("a screen never shows its figures from before a save", async ({ app, page }
   expect(await page.evaluate(() => window.staleFrames)).toBe(0);
 });
 
-test("Pay moves to the new period when she opens it after the closing day", async ({
+test("Pay asks her to check the period when she opens it after the closing day", async ({
   app,
   page,
 }) => {
   await app.seed(oneNight);
   await app.tab("Pay");
   await app.expectRows({ Gross: 15_000 });
+  await expect(app.button("Skip this period")).toHaveCount(0);
   await app.tab("Settings");
   // The app stays in front throughout.
   await page.evaluate(() => (localStorage.clockOffset = +localStorage.clockOffset + 30 * 864e5));
   await app.tab("Pay");
+  await expect(app.button("Skip this period")).toBeVisible();
+  await app.tap("Next period");
   await expect(app.text("Nothing logged in this period")).toBeVisible();
 });
 

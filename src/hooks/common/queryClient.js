@@ -9,16 +9,21 @@ export const createQueryClient = () =>
   new QueryClient({
     queryCache: new QueryCache({ onError: (error) => reportError(error, "read") }),
     // Records are local: without "always", React Query would hold reads back while offline.
-    defaultOptions: { queries: { networkMode: "always", retry: false } },
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
+    },
   });
 
+export function readAllAgain(client) {
+  // A closed screen must not open on the figures from before.
+  client.removeQueries({ type: "inactive" });
+  // Invalidating alone would let a query's first read, begun before the change, stand.
+  client.cancelQueries({ predicate: (query) => !query.isStatic() });
+  client.invalidateQueries();
+}
+
 /** The one subscriber that keeps screens fresh. Gives a function that stops it. */
-export const followChanges = (client) =>
-  appApi.onChange(() => {
-    // A closed screen must not open on the figures from before the write.
-    client.removeQueries({ type: "inactive" });
-    client.invalidateQueries();
-  });
+export const followChanges = (client) => appApi.onChange(() => readAllAgain(client));
 
 /** Resolves once the reads under way have ended. It starts none. */
 export const readsDone = (client) =>

@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { launch } from "../../redux/slice/sessionSlice";
 import { startSync } from "../../redux/slice/syncSlice";
-import { followChanges } from "./queryClient";
+import { followChanges, readAllAgain } from "./queryClient";
 
 /** Opens the database, then follows the app in and out of the foreground. */
 export default function useLaunch() {
@@ -21,12 +21,13 @@ export default function useLaunch() {
   useEffect(() => (loads === 0 ? undefined : dispatch(startSync())), [dispatch, loads]);
 
   useEffect(() => {
-    // Regaining focus reads the screen again, which rolls Today over to a new business day.
-    const subscription = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      focusManager.setFocused(state === "active");
+      // The business day may have turned while she was away.
+      if (state === "active") readAllAgain(client);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [client]);
 
   return { phase, failure, loads, retry: () => dispatch(launch()) };
 }
