@@ -4,9 +4,8 @@ import { buildStatement } from "../domain/pay";
 import { accountOf, accountsOf, closingYearOf, owingAmong } from "../domain/payday/account";
 import { accountToCheck, likeliestPaid, nextToBePaid } from "../domain/payday/expecting";
 import { periodAt } from "../domain/shop/versions";
-import { requireWritable } from "./records/access";
 import { entryOf, readLedger } from "./records/ledger";
-import { changePeriodRecord } from "./records/periodRecord";
+import { changePeriodRecord, changeShop } from "./records/periodRecord";
 import { readAllAccounts, readPeriodAt } from "./records/periods";
 import { readShiftsInFull } from "./records/shifts";
 import { nameOn, readShop, todayAt } from "./records/shops";
@@ -85,8 +84,5 @@ export const payApi = {
 
   /** Changes the given fields of the record of the period that contains `date`. */
   savePayslip: (shopId, date, changes) =>
-    database.write(async (db) => {
-      await requireWritable(db, shopId);
-      await changePeriodRecord(db, await readShop(db, shopId), date, () => changes);
-    }),
+    changeShop(shopId, (db, shop) => changePeriodRecord(db, shop, date, () => changes)),
 };

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { database } from "../db/database";
 import { entries } from "../db/schema";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
@@ -8,19 +7,12 @@ import { receivedOf, withPayments } from "../domain/payday/payments";
 import { repaysWith } from "../domain/payday/settling";
 import { periodAt } from "../domain/shop/versions";
 import { newId } from "../services/random";
-import { requireWritable } from "./records/access";
-import { changePeriodRecord } from "./records/periodRecord";
+import { changePeriodRecord, changeShop } from "./records/periodRecord";
 import { readAllAccounts } from "./records/periods";
 import { saveRecord } from "./records/save";
-import { readShop, todayAt } from "./records/shops";
+import { todayAt } from "./records/shops";
 
 const PART = z.object({ yen: stored("yen") });
-
-const changeShop = (shopId, work) =>
-  database.write(async (db) => {
-    await requireWritable(db, shopId);
-    return work(db, await readShop(db, shopId));
-  });
 
 /** Takes the payments out of a period, and gives them. There are none on a double tap's second. */
 async function takePayments(db, shop, date) {

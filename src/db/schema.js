@@ -180,6 +180,8 @@ export const ledgerRows = sqliteTable(
     until: text("until").notNull(),
     readsFrom: text("reads_from").notNull(),
     appVersion: text("app_version").notNull(),
+    // Random, so that the sum over a shop changes whenever a row comes or goes.
+    stamp: integer("stamp").notNull(),
     entry: text("entry").notNull(),
   },
   (table) => [uniqueIndex("ledger_rows_by_shop").on(table.shopId, table.until)],

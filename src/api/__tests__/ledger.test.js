@@ -118,6 +118,7 @@ test("a long history takes as many queries as a short one, and reading it is no 
     await restoreLife(shiftCount);
     const revision = await database.read(readRevision);
     await expectFresh("shop");
+    await expectFresh("shop");
     device.queries = 0;
     await payApi.opening("shop");
     const count = device.queries;

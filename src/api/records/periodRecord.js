@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { database } from "../../db/database";
 import { payslips } from "../../db/schema";
 import { check, stored } from "../../domain/input/stored";
 import { likelyPaidOn, payDayOf } from "../../domain/payday/payDays";
@@ -7,12 +8,20 @@ import { paymentFields } from "../../domain/payday/schema";
 import { payslipFields } from "../../domain/payslip/schema";
 import { periodAt, sameValue } from "../../domain/shop/versions";
 import { newId } from "../../services/random";
+import { requireWritable } from "./access";
 import { BLANK_PAYSLIP, readPayslips } from "./periodInputs";
 import { deleteRecord, saveRecord } from "./save";
-import { todayAt } from "./shops";
+import { readShop, todayAt } from "./shops";
 
 const RECORD = z.object({ ...paymentFields(stored), ...payslipFields(stored) });
 const AMOUNT = z.object({ actualPaid: stored("yen", null) });
+
+/** A write to a shop that isn't read-only, as `work(db, shop)`. */
+export const changeShop = (shopId, work) =>
+  database.write(async (db) => {
+    await requireWritable(db, shopId);
+    return work(db, await readShop(db, shopId));
+  });
 
 function withActualPaid(shop, period, record, actualPaid) {
   const today = todayAt(shop);

@@ -3,6 +3,7 @@ CREATE TABLE `ledger_rows` (
 	`until` text NOT NULL,
 	`reads_from` text NOT NULL,
 	`app_version` text NOT NULL,
+	`stamp` integer NOT NULL,
 	`entry` text NOT NULL,
 	FOREIGN KEY (`shop_id`) REFERENCES `shops`(`id`) ON UPDATE no action ON DELETE cascade
 );
