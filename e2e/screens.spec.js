@@ -40,7 +40,6 @@ test("a write two screens above Pay reaches it", async ({ app }) => {
   await app.tab("Pay");
   await app.row("Hourly pay").click();
   await app.row("Tue 1 Jun").click();
-  await app.nightMore();
   await app.fill({ Break: 60 });
   await app.save();
   await app.back();

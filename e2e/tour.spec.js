@@ -20,11 +20,11 @@ function layoutFaults(fontScale) {
       (each) => each.checkVisibility() && !each.closest('[aria-hidden="true"]'),
     );
   const texts = shown("[dir=auto]:not(input, textarea)").filter((each) => each.textContent);
-  for (const each of texts) {
+  const sizes = texts.map((each) => [each, each.style.fontSize, getComputedStyle(each).fontSize]);
+  for (const [each, , size] of sizes) {
     // The tab bar caps its own scale, as the phones' own tab bars do.
     const scale = each.closest("[role=tab]") ? Math.min(fontScale, 1.3) : fontScale;
-    each.dataset.size ??= parseFloat(getComputedStyle(each).fontSize);
-    each.style.fontSize = `${each.dataset.size * scale}px`;
+    each.style.fontSize = `${parseFloat(size) * scale}px`;
   }
 
   const scrollsSideways = (each) =>
@@ -47,11 +47,14 @@ function layoutFaults(fontScale) {
   const cutOff = shown("input[inputmode=numeric]").filter(
     (each) => each.scrollWidth > each.clientWidth,
   );
-  return [
+  const faults = [
     ...cutOff.map((each) => `cut off: ${each.value}`),
     ...clipped.map((each) => `clipped: ${each.textContent}`),
     ...small.map((each) => `small: ${each.ariaLabel ?? each.textContent}`),
   ];
+  // Axe asks less contrast of large text, so the next screen's check needs the usual sizes.
+  for (const [each, own] of sizes) each.style.fontSize = own;
+  return faults;
 }
 
 /** Words in Latin letters, and locale keys that were never translated. */
@@ -71,19 +74,21 @@ for (const [locale, colorScheme] of [
   ["en-GB", "dark"],
 ]) {
   test.describe(`${locale}, ${colorScheme}`, () => {
-    test.use({ locale, colorScheme });
+    test.use({ locale, colorScheme, viewport: { width: 320, height: 568 } });
 
-    test("every screen is accessible and translated, and only Improve leaves the app", async ({
+    test("every screen is accessible, translated and unclipped by large text and ¥99,999,999, and only Improve leaves the app", async ({
       app,
       page,
       context,
     }) => {
       const requests = [];
       context.on("request", (request) => requests.push(request));
-      await tour(app, async (name) => {
+      const look = async (name) => {
         expect.soft(await seriousViolations(page), name).toEqual([]);
         expect.soft(await strayWords(page, locale.slice(0, 2)), name).toEqual([]);
-      });
+        expect.soft(await page.evaluate(layoutFaults, 1.5), name).toEqual([]);
+      };
+      await tour(app, look, { extreme: true });
 
       const isOwnFile = (request) =>
         request.method() === "GET" &&
@@ -93,16 +98,6 @@ for (const [locale, colorScheme] of [
       expect(others.map((request) => [request.url(), request.postDataJSON()])).toEqual([
         [`${BASE_URL}/polish`, { line: "また飲もうね" }],
       ]);
-    });
-
-    test("nothing is clipped at 320 wide, with large text and ¥99,999,999", async ({
-      app,
-      page,
-    }) => {
-      await page.setViewportSize({ width: 320, height: 568 });
-      const look = async (name) =>
-        expect.soft(await page.evaluate(layoutFaults, 1.5), name).toEqual([]);
-      await tour(app, look, { extreme: true });
     });
   });
 }

@@ -1,7 +1,5 @@
 import { clockApi } from "../src/api/clockApi";
 import { cutoffApi } from "../src/api/cutoffApi";
-import { entryApi } from "../src/api/entryApi";
-import { shiftApi } from "../src/api/shiftApi";
 import { todayApi } from "../src/api/todayApi";
 import {
   addDays,
@@ -14,6 +12,7 @@ import {
 } from "../src/domain/calendar";
 import { editNight, typeTotal } from "./nights";
 import { shiftInput } from "./phone";
+import { entryApi, shiftApi } from "./singleRecords";
 
 // What she can do to her nights, each done to the app and to a model of plain lists. All moments
 // have one offset, so they compare as text.

@@ -1,5 +1,4 @@
 import initSqlJs from "sql.js";
-import { shiftApi } from "../src/api/shiftApi";
 import { shopApi } from "../src/api/shopApi";
 import { visitApi } from "../src/api/visitApi";
 import { database } from "../src/db/database";
@@ -9,6 +8,7 @@ import { momentOnBusinessDay } from "../src/domain/shifts/times";
 import { newId } from "../src/services/random";
 import { shopInput } from "./shops";
 import { device } from "./standIns/device";
+import { shiftApi } from "./singleRecords";
 
 let engine;
 

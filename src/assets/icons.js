@@ -8,7 +8,6 @@ export { default as CalendarCheck } from "lucide-react-native/icons/calendar-che
 export { default as CalendarClock } from "lucide-react-native/icons/calendar-clock";
 export { default as CalendarDays } from "lucide-react-native/icons/calendar-days";
 export { default as CalendarPlus } from "lucide-react-native/icons/calendar-plus";
-export { default as Car } from "lucide-react-native/icons/car";
 export { default as Check } from "lucide-react-native/icons/check";
 export { default as ChevronDown } from "lucide-react-native/icons/chevron-down";
 export { default as ChevronLeft } from "lucide-react-native/icons/chevron-left";
@@ -31,7 +30,6 @@ export { default as EyeOff } from "lucide-react-native/icons/eye-off";
 export { default as FileSpreadsheet } from "lucide-react-native/icons/file-spreadsheet";
 export { default as FileText } from "lucide-react-native/icons/file-text";
 export { default as FolderOpen } from "lucide-react-native/icons/folder-open";
-export { default as Gift } from "lucide-react-native/icons/gift";
 export { default as HandCoins } from "lucide-react-native/icons/hand-coins";
 export { default as History } from "lucide-react-native/icons/history";
 export { default as Hourglass } from "lucide-react-native/icons/hourglass";

@@ -1,5 +1,4 @@
 import { findingsOf } from "../domain/payslip";
-import { withParts } from "../domain/payslip/rows";
 import { t } from "../locales";
 import { formatDate, formatDuration, formatYen, joinList, joinParts, withSign } from "./format";
 import { backName } from "./recordWords";
@@ -65,12 +64,11 @@ function rowDetail(row) {
   ]);
 }
 
+export const extraLineTitle = (line) => line.label || t(`compare.kinds.${line.kind}`);
+
 const FINDING_WORDS = {
   row: ({ row }) => ({ title: rowTitle(row), detail: rowDetail(row) }),
-  extra: ({ line }) => ({
-    title: line.label || t(`compare.kinds.${line.kind}`),
-    detail: t("compare.extraLines"),
-  }),
+  extra: ({ line }) => ({ title: extraLineTitle(line), detail: t("compare.extraLines") }),
   knockOn: ({ rows }) => ({
     title: t("compare.knockOn"),
     detail: joinList(rows.map(rowTitle)),
@@ -100,37 +98,3 @@ export const grossCheckText = ({ gross: { gap, priced, theirs } }) =>
         amount: formatYen(Math.abs(gap)),
         lines: formatYen(priced),
       });
-
-/** Her statement beside the payslip: `{ key, title, mine, theirs }`, with "" for a figure not typed. */
-export function sideBySide({ earnings, deductions, gross, extraLines, bottomLine }) {
-  const cell = (quantities, side, yen, row) =>
-    joinParts([
-      ...quantities.map((each) => each[side] !== null && formatFigure(each.unit, each[side], row)),
-      yen !== null && formatYen(yen),
-    ]);
-  const isWorthShowing = (row) =>
-    row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);
-  const pair = (row) => ({
-    key: row.key,
-    title: rowTitle(row),
-    mine: cell(row.quantities, "mine", row.mine, row),
-    theirs: cell(row.quantities, "theirs", row.theirs, row),
-  });
-  const pairs = (rows, kind) => [
-    ...withParts(rows).filter(isWorthShowing).map(pair),
-    ...extraLines
-      .filter((line) => line.kind === kind)
-      .map((line, index) => ({
-        key: `${kind}-${index}`,
-        title: FINDING_WORDS.extra({ line }).title,
-        mine: "",
-        theirs: formatYen(line.yen),
-      })),
-  ];
-  return [
-    ...pairs(earnings, "earning"),
-    pair(gross),
-    ...pairs(deductions, "deduction"),
-    pair(bottomLine),
-  ];
-}

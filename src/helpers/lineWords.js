@@ -55,7 +55,8 @@ function fineFormula({ blocks, minutes, perMinutes, yen: fixed, rate, rateBp }) 
   ]);
   if (perMinutes === null) return each;
   const [time, block] = [minutes, perMinutes].map(formatDuration);
-  return t("statement.lines.fineBlocks", { time, block, blocks, each });
+  const isSum = fixed > 0 && rateBp > 0;
+  return t("statement.lines.fineBlocks", { time, block, blocks, each: isSum ? `(${each})` : each });
 }
 
 const entryWords = (line) => ({ title: entryName(line), formula: formatDate(line.date) });

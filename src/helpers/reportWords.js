@@ -24,9 +24,9 @@ export const amountText = (item) =>
 /** The lines that differ from the payslip, once she has typed any of it. */
 export function findingTexts(comparison) {
   if (!comparison.isTyped) return [];
-  const lines = findingLines(comparison).map(
-    ({ title, detail, amount }) => pair(title, formatEffect(amount)) + mark(detail),
-  );
+  const lines = findingLines(comparison)
+    .filter(({ kind, amount }) => kind !== "unexplained" || amount !== 0)
+    .map(({ title, detail, amount }) => pair(title, formatEffect(amount)) + mark(detail));
   return [...lines, grossCheckText(comparison)].filter(Boolean);
 }
 

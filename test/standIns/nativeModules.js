@@ -2,10 +2,9 @@ import { randomFillSync } from "node:crypto";
 import { nodeCipher } from "../nodeCipher";
 import { device, step } from "./device";
 
-// In place of expo-crypto, expo-secure-store, AsyncStorage and services/cipher.
+// In place of expo-crypto, expo-secure-store and AsyncStorage.
 
 export { randomUUID } from "node:crypto";
-export { nodeCipher as cipher } from "../nodeCipher";
 export const getRandomValues = (array) => randomFillSync(array);
 /** As in a development build. */
 export const getRandomBytes = (length) => Uint8Array.from({ length }, () => Math.random() * 256);

@@ -15,6 +15,7 @@ import {
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
 import { takeErrors } from "../../../test/unexpected";
+import { entryApi } from "../../../test/singleRecords";
 import * as tables from "../../db/schema";
 import { RECORDS } from "../../domain/backup/records";
 import { FORMAT } from "../../domain/backup/upgrades";
@@ -25,7 +26,6 @@ import { restoreApi } from "../backup/restoreApi";
 import { syncApi } from "../backup/syncApi";
 import { customerApi } from "../customerApi";
 import { draftApi } from "../draftApi";
-import { entryApi } from "../entryApi";
 import { payApi } from "../payApi";
 import { proApi } from "../proApi";
 import { settingsApi } from "../settingsApi";

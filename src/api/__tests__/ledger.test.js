@@ -4,12 +4,12 @@ import { addShift, addShop, addVisit, newPhone, setNow } from "../../../test/pho
 import { seeded } from "../../../test/random";
 import { shopInput } from "../../../test/shops";
 import { device } from "../../../test/standIns/device";
+import { entryApi } from "../../../test/singleRecords";
 import { database, readRevision } from "../../db/database";
 import { addDays } from "../../domain/calendar";
 import { buildStatement } from "../../domain/pay";
 import { Refusal } from "../../domain/errors";
 import { newId } from "../../services/random";
-import { entryApi } from "../entryApi";
 import { payApi } from "../payApi";
 import { entryOf, readLedger } from "../records/ledger";
 import { readRecordedPeriods } from "../records/periodInputs";

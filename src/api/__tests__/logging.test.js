@@ -11,12 +11,12 @@ import {
   shiftInput,
 } from "../../../test/phone";
 import { device } from "../../../test/standIns/device";
+import { shiftApi } from "../../../test/singleRecords";
 import { latenessOf } from "../../domain/shifts/lateness";
 import { clockApi } from "../clockApi";
 import { cutoffApi } from "../cutoffApi";
 import { nightApi } from "../nightApi";
 import { payApi } from "../payApi";
-import { shiftApi } from "../shiftApi";
 import { shopApi } from "../shopApi";
 import { todayApi } from "../todayApi";
 

@@ -12,6 +12,7 @@ import {
 } from "../../../test/phone";
 import { seeded } from "../../../test/random";
 import { device } from "../../../test/standIns/device";
+import { entryApi, shiftApi } from "../../../test/singleRecords";
 import { completeTerms, STANDARD_BACKS } from "../../domain/pay";
 import { backsInUse } from "../../domain/shifts/backsInUse";
 import { rangeOf, weeksOf } from "../../domain/shifts/calendarDays";
@@ -20,10 +21,8 @@ import { previewPay } from "../../domain/shifts/nightPay";
 import { newId } from "../../services/random";
 import { clockApi } from "../clockApi";
 import { cutoffApi } from "../cutoffApi";
-import { entryApi } from "../entryApi";
 import { nightApi } from "../nightApi";
 import { payApi } from "../payApi";
-import { shiftApi } from "../shiftApi";
 
 const TERMS = {
   backs: [

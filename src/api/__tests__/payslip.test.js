@@ -1,12 +1,13 @@
 import shared from "../../../test/cases/payslips.json";
 import { addShift, addShop, allRows, newPhone, refusal, setNow } from "../../../test/phone";
+import { entryApi } from "../../../test/singleRecords";
 import { comparePayslip } from "../../domain/payslip";
 import { formOf, formSchema } from "../../domain/payslip/form";
 import { readFor, withNewReading, withReading, withTie } from "../../domain/payslip/paste";
 import { boxesOf, figuresOf, rowsOf } from "../../domain/payslip/rows";
-import { findingLines, sideBySide } from "../../helpers/comparisonWords";
+import { findingLines } from "../../helpers/comparisonWords";
+import { sideBySide } from "../../helpers/document/sideBySide";
 import { i18n } from "../../locales";
-import { entryApi } from "../entryApi";
 import { payApi } from "../payApi";
 import { payslipApi } from "../payslipApi";
 
@@ -102,7 +103,8 @@ test("a refused save keeps neither the payslip nor its labels", async () => {
 test("the findings and the two sides are in her words", async () => {
   const editor = await open();
   editor.paste("ドリンク 2杯 600\n厚生費 4,500\n手取り 9,508");
-  const comparison = comparePayslip(await editor.save());
+  const view = await editor.save();
+  const comparison = comparePayslip(view);
   await i18n.changeLanguage("ja");
   expect(findingLines(comparison).map((it) => [it.title, it.detail, it.amount])).toEqual([
     ["ドリンク", "杯数：自分 0杯／明細 2杯・自分 ¥0／明細 ¥600", 600],
@@ -110,13 +112,13 @@ test("the findings and the two sides are in her words", async () => {
     ["連動して変わる源泉など", "源泉", -61],
     ["説明のつかない差額", "", 0],
   ]);
-  expect(sideBySide(comparison).map((it) => [it.title, it.mine, it.theirs])).toEqual([
-    ["時給分", "5時間・¥3,000・¥15,000", ""],
-    ["ドリンク", "0杯・¥0", "2杯・¥600"],
-    ["総支給額", "¥15,000", ""],
-    ["厚生費", "¥1,000", "¥4,500"],
-    ["源泉", "¥1,531", ""],
-    ["差引支給額", "¥12,469", "¥9,508"],
+  expect(sideBySide(view.statement, comparison).map(({ texts }) => texts)).toEqual([
+    ["時給分", "5時間 × ¥3,000", "¥15,000", ""],
+    ["ドリンク", "0杯", "¥0", "2杯・¥600"],
+    ["総支給額", "", "¥15,000", ""],
+    ["厚生費", "1回 × ¥1,000", "−¥1,000", "−¥4,500"],
+    ["源泉", "¥15,000 × 10.21%", "−¥1,531", ""],
+    ["差引支給額", "", "¥12,469", "¥9,508"],
   ]);
   await i18n.changeLanguage("en");
 });

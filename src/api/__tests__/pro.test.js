@@ -9,16 +9,15 @@ import {
   setPro,
 } from "../../../test/phone";
 import { shopInput } from "../../../test/shops";
+import { entryApi, shiftApi } from "../../../test/singleRecords";
 import { EARLIEST_DATE } from "../../constants/limits";
 import { billing } from "../../services/billing";
 import { clockApi } from "../clockApi";
 import { cutoffApi } from "../cutoffApi";
-import { entryApi } from "../entryApi";
 import { exportApi } from "../exportApi";
 import { payApi } from "../payApi";
 import { payslipApi } from "../payslipApi";
 import { proApi } from "../proApi";
-import { shiftApi } from "../shiftApi";
 import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";

@@ -1,5 +1,5 @@
 import { addShift, addShop, newPhone, refusal, setNow, setPro } from "../../../test/phone";
-import { entryApi } from "../entryApi";
+import { entryApi } from "../../../test/singleRecords";
 import { payApi } from "../payApi";
 import { shopApi } from "../shopApi";
 

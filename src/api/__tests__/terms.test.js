@@ -1,7 +1,7 @@
 import { addShift, addShop, addVisit, newPhone, refusal, setNow } from "../../../test/phone";
 import { shopInput } from "../../../test/shops";
+import { entryApi } from "../../../test/singleRecords";
 import { EARLIEST_DATE } from "../../constants/limits";
-import { entryApi } from "../entryApi";
 import { payApi } from "../payApi";
 import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";

@@ -86,7 +86,7 @@ export const readEntries = rangeReader(entries, entries.date);
 export const findOpenShift = (db) => db.select().from(shifts).where(isNull(shifts.end)).get();
 
 /** Her latest finished shifts at a shop, newest first. */
-export const readRecentShifts = (db, shopId, limit, condition) =>
+const readRecentShifts = (db, shopId, limit, condition) =>
   db
     .select()
     .from(shifts)

@@ -5,7 +5,7 @@ import { moment } from "../input/stored.js";
 import { checkTogether, RECORDS } from "./records.js";
 import { upgradeRecords } from "./upgrades.js";
 
-export const MAX_UNPACKED_MEGABYTES = 64;
+const MAX_UNPACKED_MEGABYTES = 64;
 // Gzip inflates at most about 1,000 times, so a slice overshoots the limit by 8 MB at worst.
 const SLICE_BYTES = 8 * 1024;
 const LINE_FEED = 10;

@@ -4,7 +4,7 @@ import { tierReached } from "./tiers.js";
 // An item's typed back is tallied as an amount that is paid in full.
 const TYPED = { id: null, label: "", yen: 0, rateBp: 10_000 };
 
-export const backPayFor = (count, yen, base, rateBp) =>
+const backPayFor = (count, yen, base, rateBp) =>
   count * yen + (rateBp === 0 ? 0 : applyRate(base, rateBp));
 
 function priced({ counts, amounts }, source, slot, { id, label, yen, rateBp }) {

@@ -8,9 +8,11 @@ export function accountToCheck(accounts, today) {
   return last && hasNoAmount(last) && isPayExpected(last, today) ? last : null;
 }
 
-/** The period whose pay day comes next. */
+/** The period whose pay day comes next, of those that have anything to pay. */
 export const nextToBePaid = (accounts, today) =>
-  accounts.find((account) => account.payDay > today && account.received === null) ?? null;
+  accounts.find(
+    ({ payDay, received, expected }) => payDay > today && received === null && expected > 0,
+  ) ?? null;
 
 /** The closed period that an amount typed into a running one is likeliest to be for, if any. */
 export const likeliestPaid = (accounts, today) =>

@@ -46,7 +46,7 @@ export const hasPlainPrice = (back) =>
   back.prices.length === 0 || pricesOpenTo(back).some((price) => price.yen + price.rateBp > 0);
 
 /** A count that can't be read yet is counted, so that its row stays to show the error. */
-export function isCounted(row) {
+function isCounted(row) {
   const { value, error } = parseCount(row.quantity);
   return Boolean(error || value);
 }

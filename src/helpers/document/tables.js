@@ -1,17 +1,16 @@
 import { clockText } from "../../domain/calendar";
 import { nightTotalsOf, paidInAll } from "../../domain/export/document";
 import { t } from "../../locales";
-import { sideBySide } from "../comparisonWords";
 import { formatDate, formatPeriod, formatYen, joinList, joinParts } from "../format";
 import { timesText } from "../nightWords";
 import { stateText, verdictText } from "../paydayWords";
 import { shiftNotes } from "../recordWords";
 import { accountRows, amountText, countTexts, findingTexts, lateText, mark } from "../reportWords";
 import { ruleSheet } from "../ruleSheet";
-import { statementRows } from "../statementRows";
+import { sideBySide } from "./sideBySide";
 
 /** A table for the template. `columns` gives each one's style, by its key under `document.columns`. */
-function table({ caption = "", kind = "whole", hasHead = true, columns, rows, total, notes = [] }) {
+function table({ caption = "", kind = "whole", hasHead = true, columns, rows, notes = [] }) {
   const styles = Object.values(columns);
   const cellsOf = (texts) => styles.map((style, index) => ({ style, text: texts[index] || "" }));
   return {
@@ -19,13 +18,16 @@ function table({ caption = "", kind = "whole", hasHead = true, columns, rows, to
     kind,
     hasHead,
     head: cellsOf(Object.keys(columns).map((key) => t(`document.columns.${key}`))),
-    rows: [
-      ...rows.map((texts) => ({ rowStyle: "", cells: cellsOf(texts) })),
-      ...(total ? [{ rowStyle: "total", cells: cellsOf([t("document.total"), ...total]) }] : []),
-    ],
+    rows: rows.map(({ style, texts }) => ({ rowStyle: style, cells: cellsOf(texts) })),
     notes: notes.filter(Boolean),
   };
 }
+
+const plain = (rows) => rows.map((texts) => ({ style: "", texts }));
+const withTotal = (rows, total) => [
+  ...plain(rows),
+  { style: "total", texts: [t("document.total"), ...total] },
+];
 
 const lines = (texts) => texts.filter(Boolean).join("\n");
 const hours = (minutes) => minutes > 0 && clockText(minutes).replace(/^0/, "");
@@ -35,14 +37,16 @@ export const summaryTable = ({ reports, totals }) =>
   table({
     kind: "",
     columns: { period: "", state: "", expected: "figure", paid: "figure", owed: "figure" },
-    rows: reports.map(({ period, account }) => [
-      formatPeriod(period),
-      stateText(account),
-      formatYen(account.expected),
-      account.paid === null ? t("document.notEntered") : formatYen(paidInAll(account)),
-      formatYen(account.owed),
-    ]),
-    total: ["", ...[totals.expected, totals.paid, totals.owed].map(formatYen)],
+    rows: withTotal(
+      reports.map(({ period, account }) => [
+        formatPeriod(period),
+        stateText(account),
+        formatYen(account.expected),
+        account.paid === null ? t("document.notEntered") : formatYen(paidInAll(account)),
+        formatYen(account.owed),
+      ]),
+      ["", ...[totals.expected, totals.paid, totals.owed].map(formatYen)],
+    ),
     notes: [
       totals.withoutAmount > 0 && t("document.withoutAmount", { count: totals.withoutAmount }),
     ],
@@ -53,7 +57,7 @@ export const termsTable = ({ version, span }) =>
     caption: spanOf(span),
     hasHead: false,
     columns: { item: "term", rule: "" },
-    rows: ruleSheet(version).map(({ title, text }) => [title, joinParts(text.split("\n"))]),
+    rows: plain(ruleSheet(version).map(({ title, text }) => [title, joinParts(text.split("\n"))])),
   });
 
 export const spanOf = ({ start, end }) =>
@@ -95,42 +99,32 @@ function nightsTable({ nights, statement }) {
       fees: "",
       advances: "",
     },
-    rows: nights.flatMap(nightRows),
-    total: [
+    rows: withTotal(nights.flatMap(nightRows), [
       "",
       ...[breakMinutes, workedMinutes, lateNightMinutes].map(hours),
       "",
       yenUnlessZero(sales),
       "",
       yenUnlessZero(statement.advances),
-    ],
+    ]),
     notes: [statement.provisional && t("document.provisional")],
   });
 }
 
-function statementTable({ statement, comparison }) {
-  const working = new Map(
-    statementRows(statement).map((row) => [row.key, joinParts([row.formula, row.note])]),
-  );
-  return table({
+const statementTable = ({ statement, comparison }) =>
+  table({
     caption: t("document.statement"),
-    columns: { item: "", working: "", mine: "figure", theirs: "figure" },
-    rows: sideBySide(comparison).map(({ key, title, mine, theirs }) => [
-      title,
-      working.get(key),
-      mine,
-      theirs,
-    ]),
+    columns: { item: "term", working: "", mine: "figure", theirs: "figure blank" },
+    rows: sideBySide(statement, comparison),
     notes: findingTexts(comparison),
   });
-}
 
 const paymentsTable = (report) =>
   table({
     caption: t("document.payments"),
     hasHead: false,
     columns: { item: "", mine: "figure" },
-    rows: accountRows(report).map(({ title, figure }) => [title, figure]),
+    rows: plain(accountRows(report).map(({ title, figure }) => [title, figure])),
     notes: [verdictText(report.account) ?? t("document.noPayment")],
   });
 

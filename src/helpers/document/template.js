@@ -6,7 +6,7 @@ const STYLE = `
   margin: 14mm 12mm 16mm;
   @bottom-center { content: counter(page) " / " counter(pages); font: 8pt sans-serif; }
 }
-body { margin: 0; font: 9pt/1.4 sans-serif; color: black; overflow-wrap: anywhere; }
+body { margin: 0 1pt; font: 9pt/1.4 sans-serif; color: black; overflow-wrap: anywhere; }
 h1 { margin: 0 0 4pt; font-size: 16pt; }
 h2 { margin: 16pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid; font-size: 12pt; }
 h2, h3 { break-after: avoid; }
@@ -20,6 +20,8 @@ th { border-bottom: 1pt solid black; overflow-wrap: normal; }
 .nights { font-size: 8pt; }
 .tight, .figure { width: 1%; white-space: pre; }
 .figure { text-align: right; }
+.blank { min-width: 22mm; }
+.part td { padding-inline: 14pt; font-size: 8pt; }
 .total td { border-top: 1pt solid black; font-weight: bold; }
 `;
 

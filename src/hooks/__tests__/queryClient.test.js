@@ -1,12 +1,12 @@
 import { QueryObserver } from "@tanstack/react-query";
-import { addShop, newPhone } from "../../../test/phone";
+import { addShop, newPhone, setPro } from "../../../test/phone";
 import { shopApi } from "../../api/shopApi";
 import { createQueryClient, followChanges, readsDone } from "../common/queryClient";
 
 test.each([
-  ["a screen's first read, overtaken by a commit, is made again", undefined, 1],
-  ["an editor's read is left to finish", "static", 0],
-])("%s", async (_, staleTime, shopsShown) => {
+  ["a screen", undefined, 2],
+  ["an editor", "static", 1],
+])("%s doesn't open on a read that a commit overtook", async (_, staleTime, shopsLater) => {
   await newPhone();
   const client = createQueryClient();
   let release;
@@ -20,8 +20,14 @@ test.each([
 
   await addShop();
   release();
-  await (staleTime ? observer.getCurrentQuery().promise : readsDone(client));
-  expect(observer.getCurrentResult().data).toHaveLength(shopsShown);
+  await observer.getCurrentQuery().promise;
+  expect(observer.getCurrentResult().data).toHaveLength(1);
+
+  // Only the screen follows later commits: the editor holds what she is typing.
+  setPro(true);
+  await addShop();
+  await readsDone(client);
+  expect(observer.getCurrentResult().data).toHaveLength(shopsLater);
   stops.forEach((stop) => stop());
   client.clear();
 });

@@ -18,7 +18,7 @@ export function readAllAgain(client) {
   // A closed screen must not open on the figures from before.
   client.removeQueries({ type: "inactive" });
   // Invalidating alone would let a query's first read, begun before the change, stand.
-  client.cancelQueries({ predicate: (query) => !query.isStatic() });
+  client.cancelQueries();
   client.invalidateQueries();
 }
 

@@ -85,7 +85,7 @@ export default {
       charge: "Taken from your pay, such as a dress or an unpaid tab.",
     },
     label: "What for (optional)",
-    labelHint: "Shown on the statement, also when you show it to the shop.",
+    labelHint: "Shown on your statement. The shop sees it only if you tick it.",
     cardTitle: "Advances, fines and bonuses",
     minutes: "Minutes",
     byRule: "Leave blank to use the shop's rule.",

@@ -12,7 +12,7 @@ export default {
       atPrice: "{{label}} ({{formula}})",
       typed: "{{amount}} as typed",
       of: { pay: "Pay {{formula}}", sales: "Sales {{formula}}", gross: "Gross {{formula}}" },
-      fineBlocks: "{{time}}, by each {{block}}: {{blocks}} × ({{each}})",
+      fineBlocks: "{{time}}, by each {{block}}: {{blocks}} × {{each}}",
       fineGone: "This fine's rule is no longer in the shop's terms",
       withholding: "Withholding (estimate)",
       advances: "Advances",

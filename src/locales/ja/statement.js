@@ -12,7 +12,7 @@ export default {
       atPrice: "{{label}}（{{formula}}）",
       typed: "入力した額 {{amount}}",
       of: { pay: "給料 {{formula}}", sales: "売上 {{formula}}", gross: "総支給額 {{formula}}" },
-      fineBlocks: "{{time}}（{{block}}ごと）{{blocks}}回 ×（{{each}}）",
+      fineBlocks: "{{time}}（{{block}}ごと）{{blocks}}回 × {{each}}",
       fineGone: "この罰金のルールは、お店の設定にありません",
       withholding: "源泉（目安）",
       advances: "日払い",

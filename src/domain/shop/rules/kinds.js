@@ -14,7 +14,7 @@ import { early, paidFrom, rounding, standby } from "./time.js";
  *
  * Its row's words are in helpers/ruleSheet.js.
  */
-export const RULE_GROUPS = {
+const RULE_GROUPS = {
   shop: { name },
   pay: {
     // Only a row: it names what the rules beneath it come to.

@@ -1,0 +1,48 @@
+import { extraLineTitle, formatFigure, rowTitle } from "../comparisonWords";
+import { formatYen, joinParts } from "../format";
+import { statementRows } from "../statementRows";
+
+const isWorthShowing = (row) =>
+  row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);
+
+const quantities = (row, side) =>
+  joinParts(row.quantities.map((it) => it[side] !== null && formatFigure(it.unit, it[side], row)));
+
+const signed = (sign, yen) => (yen === null ? "" : formatYen(sign * yen));
+
+/** Her statement beside the payslip, as `{ style, texts: [title, working, mine, theirs] }`. */
+export function sideBySide(statement, { earnings, deductions, gross, extraLines, bottomLine }) {
+  const worded = statementRows(statement);
+  function workingOf(row) {
+    const isItsLine = ({ line }) =>
+      row.line ? line?.key === row.line.key : line?.total === row.key && row.parts.length === 0;
+    const { formula, note } = worded.find(isItsLine) ?? {};
+    return joinParts([formula, note]) || quantities(row, "mine");
+  }
+  const pair = (row, style = "") => ({
+    style,
+    texts: [
+      rowTitle(row),
+      workingOf(row),
+      signed(row.sign, row.mine),
+      joinParts([quantities(row, "theirs"), signed(row.sign, row.theirs)]),
+    ],
+  });
+  const pairs = (rows, kind, sign) => [
+    ...rows
+      .filter(isWorthShowing)
+      .flatMap((row) => [pair(row), ...row.parts.map((part) => pair(part, "part"))]),
+    ...extraLines
+      .filter((line) => line.kind === kind)
+      .map((line) => ({
+        style: "",
+        texts: [extraLineTitle(line), "", "", signed(sign, line.yen)],
+      })),
+  ];
+  return [
+    ...pairs(earnings, "earning", 1),
+    pair(gross, "total"),
+    ...pairs(deductions, "deduction", -1),
+    pair(bottomLine, "total"),
+  ];
+}
