@@ -50,10 +50,11 @@ export const LONG_TERMS = {
   withholding: { method: "A", rateBp: 1021 },
 };
 
-function tableOf(random) {
+function tableOf(random, at) {
   const bottle = random.int(1, 8) === 1 ? random.int(15, 60) * 1000 : 0;
   return {
     id: random.id(),
+    at,
     designation: random.pick(["main", "inStore", "none"]),
     douhan: random.int(1, 10) === 1,
     drinks: random.int(0, 4),
@@ -72,7 +73,9 @@ export function nightAtLongSheet(seed, date, visitCount) {
     end: addMinutes(`${addDays(date, 1)}T01:00+09:00`, random.int(0, 40)),
     standbyMinutes: random.pick([0, 0, 30]),
     uses: [{ deductionId: "ride", yen: null }],
-    visits: Array.from({ length: visitCount }, () => tableOf(random)),
+    visits: Array.from({ length: visitCount }, (_, nth) =>
+      tableOf(random, addMinutes(`${date}T20:00+09:00`, nth * 25)),
+    ),
     totals: random.pick([
       null,
       { sales: 20_000, items: [{ backId: "drink", quantity: 3, amount: 0 }] },
