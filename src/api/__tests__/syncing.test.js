@@ -17,7 +17,7 @@ import {
   setNow,
   switchTo,
 } from "../../../test/phone";
-import { cloud } from "../../../test/standIns/cloudFolder";
+import { cloud, cloudFolder } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
 import { addDays } from "../../domain/calendar";
 import { startSync } from "../../redux/slice/syncSlice";
@@ -25,6 +25,7 @@ import { createStore } from "../../redux/store";
 import { restoreApi } from "../backup/restoreApi";
 import { syncApi } from "../backup/syncApi";
 import { clockApi } from "../clockApi";
+import { paymentApi } from "../paymentApi";
 
 const MINUTE_MS = 60_000;
 const names = () => Object.keys(cloud.contents());
@@ -190,6 +191,15 @@ describe("Today offers a backup file", () => {
     expect(await isOfferedOn("2027-12-01")).toBe(false);
   });
 
+  test("again after a mistaken restore is undone", async () => {
+    await addShift(shopId, "2027-06-01");
+    expect(await isOfferedOn("2027-08-01")).toBe(true);
+    await restoreFile(await backupOf(recordsOf({})), RECOVERY_CODE);
+    const [{ id }] = await restoreApi.safetyCopies();
+    await restoreApi.apply(await restoreApi.openSafetyCopy(id));
+    expect(await isOfferedOn("2027-08-02")).toBe(true);
+  });
+
   test.each([
     ["phone", true],
     ["cloud", false],
@@ -199,4 +209,27 @@ describe("Today offers a backup file", () => {
     await addShift(shopId, "2027-06-01");
     expect(await isOfferedOn("2027-08-01")).toBe(offered);
   });
+});
+
+test("a backup that has gone from the cloud is written again", async () => {
+  await turnSyncOn();
+  await cloudFolder.remove(names()[0]);
+  setNow("2027-06-05T12:00");
+  await syncApi.lookForOffer();
+  expect((await syncApi.status()).state).toBe("phoneOnly");
+  await syncApi.backUpIfDue();
+  expect(names()).toHaveLength(1);
+});
+
+test("a backup that lacks a payment says so, and restoring it leaves sync as she set it", async () => {
+  const payments = [1, 2].map((day) => ({ date: `2027-06-0${day}`, yen: 1000 }));
+  await paymentApi.savePayments(shopId, "2027-05-01", payments.slice(0, 1));
+  await turnSyncOn();
+  await syncApi.turnOff();
+  await paymentApi.savePayments(shopId, "2027-05-01", payments);
+
+  const contents = await restoreApi.unlock(await restoreApi.fromCloud(names()[0]));
+  expect(contents.shortfalls).toEqual(["payments"]);
+  await restoreApi.apply(contents);
+  expect((await syncApi.status()).enabled).toBe(false);
 });

@@ -1,11 +1,16 @@
 import { database } from "../../db/database";
 import { isNews, lastOfEachWriter } from "../../domain/backup/choice";
-import { dateOf } from "../../domain/calendar";
+import { dateOf, minutesBetween } from "../../domain/calendar";
 import { now } from "../../services/clock";
 import { cloudFolder } from "../../services/cloud/folder";
 import { cloud, ranked } from "./cloud";
 import { readSummary } from "./snapshot";
 import { changeState, havingSeen, readState } from "./syncState";
+
+const isGoneFrom = (files, last) =>
+  last !== null &&
+  minutesBetween(last.savedAt, now()) > 24 * 60 &&
+  !files.some(({ name }) => name === last.fileName);
 
 /** Remembers the best of the listed `files` that this phone hasn't written, restored or declined. */
 export async function noteOffer(files) {
@@ -14,6 +19,8 @@ export async function noteOffer(files) {
   await changeState((latest) => ({
     offer: best && isNews(best, latest, phone) ? best : null,
     lookedOn: dateOf(now()),
+    // She may have emptied the folder. A listing can be late, but not by a day.
+    ...(isGoneFrom(files, latest.last) && { last: null, left: null }),
   }));
 }
 

@@ -43,7 +43,7 @@ async function carryOnFrom({ code, savedAt, cloudName }) {
   await changeState((state) => ({
     ...(file && havingSeen(state, file)),
     ...leftThePhone(now(), revision),
-    enabled: state.enabled || canSync,
+    enabled: state.enabled || (canSync && !state.turnedOff),
     moved: false,
     settledStamp: stamp > state.settledStamp ? stamp : state.settledStamp,
     offer: null,
@@ -95,7 +95,7 @@ export const restoreApi = {
   eraseSafetyCopy: (id) => database.write((db) => deleteRecord(db, safetyCopies, id)),
 
   async apply(contents) {
-    await changeState(() => NO_WRITER).catch(failingAs("restoreFailed"));
+    await changeState(() => ({ ...NO_WRITER, left: null })).catch(failingAs("restoreFailed"));
     await database
       .write(async (db) => {
         await keepSafetyCopy(db);

@@ -23,9 +23,11 @@ export async function readSummary(db) {
     const table = tables[name];
     summary[name] = await db.$count(table, table.deleted && eq(table.deleted, false));
   }
-  const { shifts } = tables;
+  const { shifts, payslips } = tables;
+  const payments = sql`total(json_array_length(${payslips.payments}))`;
+  const paid = db.select({ payments }).from(payslips);
   const last = db.select({ lastNight: max(shifts.businessDate) }).from(shifts);
-  return { ...summary, ...(await last.get()) };
+  return { ...summary, ...(await paid.get()), ...(await last.get()) };
 }
 
 function readPage(db, name, afterRowid) {

@@ -71,12 +71,12 @@ export const syncApi = {
   async turnOn() {
     await requireKey();
     if (!(await cloud.connect())) return false;
-    await changeState(() => ({ ...NO_WRITER, enabled: true, moved: false }));
+    await changeState(() => ({ ...NO_WRITER, enabled: true, turnedOff: false, moved: false }));
     await lookForOffer({ asked: true }).catch(ignore);
     await syncApi.backUpNow();
     return true;
   },
-  turnOff: () => changeState(() => ({ enabled: false, moved: false })),
+  turnOff: () => changeState(() => ({ enabled: false, turnedOff: true, moved: false })),
 
   backUpNow: () => oneAtATime(async () => void ((await readState()).enabled && (await backUp()))),
 

@@ -21,6 +21,8 @@ export const NO_WRITER = {
 const INITIAL = {
   ...NO_WRITER,
   enabled: false,
+  /** It is off by her own choice, which a restore must not undo. */
+  turnedOff: false,
   /** Sync was on in the phone that this one was set up from. */
   moved: false,
   /** She has been shown the recovery code, but hasn't said that she saved it. */

@@ -1,14 +1,16 @@
-import { compareText, groupBy } from "../lists.js";
+import { compareText, groupBy, sumOf } from "../lists.js";
 
 // Which backup she wants. A phone's clock can be wrong, and a later file can hold less (a new
 // phone's first, or one written after a mistaken restore), so the date only breaks ties.
 
 export const COUNTED = ["shifts", "visits", "customers", "entries", "payslips"];
+const COUNTS = [...COUNTED, "payments"];
 
 export const summaryOf = (records) => ({
   ...Object.fromEntries(
     COUNTED.map((table) => [table, records[table].filter((row) => !row.deleted).length]),
   ),
+  payments: sumOf(records.payslips, ({ payments }) => payments.length),
   lastNight: records.shifts.reduce(
     (last, { businessDate }) => (last > businessDate ? last : businessDate),
     null,
@@ -17,7 +19,7 @@ export const summaryOf = (records) => ({
 
 /** The parts of a summary in which `backup` has less than `phone`. */
 export const shortfallsOf = (backup, phone) => [
-  ...COUNTED.filter((table) => backup[table] < phone[table]),
+  ...COUNTS.filter((part) => backup[part] < phone[part]),
   ...((backup.lastNight ?? "") < (phone.lastNight ?? "") ? ["lastNight"] : []),
 ];
 

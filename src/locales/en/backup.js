@@ -68,6 +68,7 @@ export default {
       customers: "Customers",
       entries: "Advances and other entries",
       payslips: "Periods checked",
+      payments: "Payments",
       lastNight: "Last night worked",
     },
     inBackup: "Backup",
