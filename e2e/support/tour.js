@@ -190,6 +190,11 @@ async function afterALapse({ app, t, at, peek }) {
   await at("shops", app.dialog.row("クラブ"));
   await app.dialog.row("クラブ").click();
   await app.tab("Pay");
+  await app.tap(t("history.title"));
+  await app.page
+    .getByRole("button", { name: t("pay.states.short") })
+    .first()
+    .click();
   await app.showCalendar();
   await peek("read-only-night", app.day("2027-06-12"), app.group(t("night.pays")));
   await app.openShop("クラブ");

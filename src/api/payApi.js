@@ -2,7 +2,8 @@ import { database } from "../db/database";
 import { addDays } from "../domain/calendar";
 import { buildStatement } from "../domain/pay";
 import { accountOf, accountsOf, closingYearOf, owingAmong } from "../domain/payday/account";
-import { accountToCheck, likeliestPaid, nextToBePaid } from "../domain/payday/expecting";
+import { accountToCheck, dueWith, likeliestPaid, nextToBePaid } from "../domain/payday/expecting";
+import { paidAlongWith } from "../domain/payday/settling";
 import { periodAt } from "../domain/shop/versions";
 import { entryOf, readLedger } from "./records/ledger";
 import { changePeriodRecord, changeShop } from "./records/periodRecord";
@@ -43,6 +44,7 @@ async function readView(db, shopId, pickDate, readShifts) {
     statement,
     account,
     owing: owingAmong(accounts),
+    paidAlong: paidAlongWith(accounts, account, found.payslip),
     isToCheck: toCheck?.start === period.start,
     otherMeant: account.isRunning ? otherPeriodMeant(shop, accounts, today) : null,
   };
@@ -65,10 +67,11 @@ export const payApi = {
       const shop = await readShop(db, shopId);
       const today = todayAt(shop);
       const accounts = await readAllAccounts(db, shop);
+      const dueOf = (account) => (account?.expected > 0 ? dueWith(accounts, account) : null);
       return {
         today,
-        toCheck: accountToCheck(accounts, today),
-        next: nextToBePaid(accounts, today),
+        toCheck: dueOf(accountToCheck(accounts, today)),
+        next: dueOf(nextToBePaid(accounts, today)),
         owing: owingAmong(accounts),
       };
     }),

@@ -74,6 +74,8 @@ const FINDING_WORDS = {
     detail: joinList(rows.map(rowTitle)),
   }),
   paidGap: () => ({ title: t("compare.paidGap"), detail: "" }),
+  madeUp: () => ({ title: t("owed.repaidBy"), detail: "" }),
+  forEarlier: () => ({ title: t("owed.repays"), detail: "" }),
   unexplained: () => ({ title: t("compare.unexplained"), detail: "" }),
 };
 

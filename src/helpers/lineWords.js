@@ -97,6 +97,10 @@ const WORDS = {
 
 export const lineWords = (line) => WORDS[line.kind](line);
 
+/** The label that she gave an entry may hold a name. */
+export const veiledTitle = (line, veil) =>
+  lineWords(line.entryId ? { ...line, label: veil(line.label) } : line).title;
+
 /** Which tier a measure's `value` reached. `backs` name a count. */
 export function tierWords({ by: measure, from = "thisPeriod", value, min }, backs) {
   // The measure is named here, so a count needs no noun of its own.

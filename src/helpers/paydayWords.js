@@ -19,8 +19,9 @@ export function stateText({ state, balance }) {
 }
 
 /** Null until she has entered an amount. */
-export function verdictText({ state, paid, balance, isAccepted }) {
+export function verdictText({ state, paid, balance, isAccepted, carriedOn }) {
   if (paid === null) return null;
+  if (carriedOn > 0) return t("pay.verdicts.carriedOn", { amount: formatYen(carriedOn) });
   if (isAccepted) return t("pay.verdicts.accepted", { amount: withSign(balance, formatYen) });
   return t(`pay.verdicts.${state}`, { amount: formatYen(Math.abs(balance)) });
 }

@@ -69,20 +69,21 @@ export function fullText(report) {
   ].join("\n");
 }
 
-function toneOf({ paid, balance, state }) {
+function toneOf({ paid, balance, state }, { difference }) {
   if (paid === null) return "check";
-  if (balance === 0) return "agrees";
+  // With nothing to hand over, the payslip may still carry on another amount than hers.
+  if (balance === 0 && !difference) return "agrees";
   return state === "unpaid" ? "unpaid" : "differs";
 }
 
 /** A few polite lines that she can send as they are. */
 export function shortText({ period, statement, account, comparison }) {
-  const tone = toneOf(account);
+  const tone = toneOf(account, comparison);
   const findings = tone === "agrees" ? [] : findingTexts(comparison);
   return [
     t(`report.short.opening.${tone}`, { period: formatPeriod(period) }),
     "",
-    pair(t("report.short.mine"), formatYen(account.expected)) +
+    pair(t("report.short.mine"), formatYen(account.expected - account.carriedOn)) +
       mark(statement.provisional && t("report.short.provisional")),
     ...(account.paid === null ? [] : [pair(t("report.short.paid"), formatYen(paidInAll(account)))]),
     ...(account.balance === 0

@@ -1,6 +1,6 @@
-import { extraLineTitle, formatFigure, rowTitle } from "../comparisonWords";
-import { formatYen, joinParts } from "../format";
-import { statementRows } from "../statementRows";
+import { extraLineTitle, formatFigure, rowTitle } from "./comparisonWords";
+import { formatYen, joinParts } from "./format";
+import { statementRows } from "./statementRows";
 
 const isWorthShowing = (row) =>
   row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);

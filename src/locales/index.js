@@ -1,4 +1,4 @@
-import "dayjs/locale/ja";
+import "dayjs/locale/ja.js";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";

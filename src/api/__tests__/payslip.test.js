@@ -6,7 +6,7 @@ import { formOf, formSchema } from "../../domain/payslip/form";
 import { readFor, withNewReading, withReading, withTie } from "../../domain/payslip/paste";
 import { boxesOf, figuresOf, rowsOf } from "../../domain/payslip/rows";
 import { findingLines } from "../../helpers/comparisonWords";
-import { sideBySide } from "../../helpers/document/sideBySide";
+import { sideBySide } from "../../helpers/sideBySide";
 import { i18n } from "../../locales";
 import { payApi } from "../payApi";
 import { payslipApi } from "../payslipApi";

@@ -1,5 +1,5 @@
 import { and, eq, ne, or, sql } from "drizzle-orm";
-import { drafts, visits } from "../../db/schema";
+import { drafts, entries, visits } from "../../db/schema";
 import { renamedIn, spellingsOf, withoutNames } from "../../domain/customers/names";
 import { readMatches } from "./customerPicks";
 import { saveRecord } from "./save";
@@ -13,13 +13,33 @@ export async function renameInDrafts(db, before, after) {
   }
 }
 
-// Not `saveRecord`: the statement for the shop would mark these visits as changed afterwards.
-const setNotes = (db, note, condition) => db.update(visits).set({ note }).where(condition);
+// Not `saveRecord`: the statement for the shop would mark these records as changed afterwards.
+const setText = (db, table, key, text, condition) =>
+  db
+    .update(table)
+    .set({ [key]: text })
+    .where(condition);
 
-/** Call once `customer` is deleted: erases their drafts and notes, and their name in other notes. */
+async function eraseNames(db, table, key, names) {
+  const mentioning = await db
+    .select({ id: table.id, text: table[key] })
+    .from(table)
+    .where(or(...names.map((name) => sql`instr(lower(${table[key]}), lower(${name})) > 0`)));
+  for (const { id, text } of mentioning) {
+    await setText(db, table, key, withoutNames(text, names), eq(table.id, id));
+  }
+}
+
+/** Call once `customer` is deleted: erases their drafts and notes, and their name elsewhere. */
 export async function eraseMentions(db, customer) {
   await db.delete(drafts).where(eq(drafts.customerId, customer.id));
-  await setNotes(db, "", and(eq(visits.customerId, customer.id), ne(visits.note, "")));
+  await setText(
+    db,
+    visits,
+    "note",
+    "",
+    and(eq(visits.customerId, customer.id), ne(visits.note, "")),
+  );
 
   // A name that another customer also goes by may mean that one.
   const names = [];
@@ -28,11 +48,6 @@ export async function eraseMentions(db, customer) {
     if (!matches.some((other) => spellingsOf(other).includes(name))) names.push(name);
   }
   if (names.length === 0) return;
-  const mentioning = await db
-    .select({ id: visits.id, note: visits.note })
-    .from(visits)
-    .where(or(...names.map((name) => sql`instr(lower(${visits.note}), lower(${name})) > 0`)));
-  for (const { id, note } of mentioning) {
-    await setNotes(db, withoutNames(note, names), eq(visits.id, id));
-  }
+  await eraseNames(db, visits, "note", names);
+  await eraseNames(db, entries, "label", names);
 }

@@ -28,7 +28,9 @@ export default function ExtraLines({ rows, pasted, onTie }) {
         <Panel
           key={field.id}
           label={t("compare.extraLine", { number: index + 1 })}
-          heading={<FormText name={`extraLines.${index}.label`} label={t("compare.extraName")} />}
+          heading={
+            <FormText isPrivate name={`extraLines.${index}.label`} label={t("compare.extraName")} />
+          }
           onRemove={() => remove(index)}
         >
           <FormText name={`extraLines.${index}.yen`} kind="yen" label={t("compare.yen")} />

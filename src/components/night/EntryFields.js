@@ -8,6 +8,7 @@ import { ENTRY_KINDS } from "../../domain/shifts/schema";
 import { isInRange } from "../../domain/shifts/times";
 import { formatYen } from "../../helpers/format";
 import { entryName } from "../../helpers/recordWords";
+import useVeil from "../../hooks/common/useVeil";
 import useNightPreview from "../../hooks/night/useNightPreview";
 import FigureRow from "../common/FigureRow";
 import { FormChoice, FormPicker, FormText } from "../common/FormFields";
@@ -55,7 +56,12 @@ function PlainFields({ path, kind }) {
         labelOf={(each) => t(`entry.kinds.${each}`)}
       />
       <FormText name={`${path}.yen`} kind="yen" label={t("common.amount")} />
-      <FormText name={`${path}.label`} label={t("entry.label")} hint={t("entry.labelHint")} />
+      <FormText
+        isPrivate
+        name={`${path}.label`}
+        label={t("entry.label")}
+        hint={t("entry.labelHint")}
+      />
     </>
   );
 }
@@ -72,6 +78,7 @@ export default function EntryFields({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const veil = useVeil();
   const [kind, fineId, label] = useWatch({
     name: ["kind", "fineId", "label"].map((field) => `${path}.${field}`),
   });
@@ -82,7 +89,7 @@ export default function EntryFields({
     return (
       <FigureRow
         lead={<Icon glyph={CircleCheck} tone="success" />}
-        title={entryName(saved)}
+        title={entryName({ kind: saved.kind, label: veil(saved.label) })}
         figure={formatYen(night.pay.amounts[saved.id] ?? saved.yen ?? 0)}
         details={[t("night.saved")]}
         onPress={() => setOpen(true)}

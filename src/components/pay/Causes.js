@@ -21,9 +21,16 @@ const fixesOf = ({ causes }) =>
     ]);
 
 /** Guesses at a difference. `beforeTax` has been said already, so only another is added. */
-export default function Causes({ view, explanations, beforeTax, readOnly, onAddEntry }) {
+export default function Causes({
+  view,
+  explanations,
+  difference,
+  beforeTax,
+  readOnly,
+  onAddEntry,
+}) {
   const { t } = useTranslation();
-  const { difference } = view.account;
+  const noneHint = difference < 0 ? "causes.noneHint" : "causes.noneOverHint";
   const adopt = useAdoptCause(view.shop.id, view.period.start);
 
   const fixLabel = ({ kind, name, roundingMinutes }) =>
@@ -56,7 +63,7 @@ export default function Causes({ view, explanations, beforeTax, readOnly, onAddE
           </Panel>
         );
       })}
-      <Hint>{t(explanations.length > 0 ? "causes.onlyPossibilities" : "causes.noneHint")}</Hint>
+      <Hint>{t(explanations.length > 0 ? "causes.onlyPossibilities" : noneHint)}</Hint>
       {explanations.length === 0 && !readOnly && difference < 0 && (
         <Button kind="outlined" icon={Plus} label={t("causes.logForgotten")} onPress={onAddEntry} />
       )}

@@ -20,7 +20,7 @@ export default function DueCard({ shopId }) {
     <MenuItem
       icon={icon}
       label={payDayText(account, today)}
-      hint={joinParts([formatPeriod(account.period), note])}
+      hint={joinParts([formatPeriod(account.span), note])}
       value={formatYen(account.expected)}
       onPress={() => openOnPay(account.period)}
     />

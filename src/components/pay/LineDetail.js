@@ -9,6 +9,7 @@ import { shareWords } from "../../helpers/shareWords";
 import { statementRows } from "../../helpers/statementRows";
 import useOpen from "../../hooks/common/useOpen";
 import useVeil from "../../hooks/common/useVeil";
+import useVeiledView from "../../hooks/pay/useVeiledView";
 import { Hint } from "../common/Card";
 import Hero from "../common/Hero";
 import List from "../common/List";
@@ -52,7 +53,8 @@ function RoundingNotice({ line, time }) {
 }
 
 /** One figure of a statement: its arithmetic, and each record's share of it. */
-export default function LineDetail({ view: { input, statement }, rowKey }) {
+export default function LineDetail({ view, rowKey }) {
+  const { input, statement } = useVeiledView(view);
   const { t } = useTranslation();
   const open = useOpen();
   const veil = useVeil();

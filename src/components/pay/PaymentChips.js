@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarCheck, Check, HandCoins, Plus, Undo2 } from "../../assets/icons";
 import { layout } from "../../assets/theme";
+import { isAmountInDoubt } from "../../domain/payday/doubts";
 import { repayableBy } from "../../domain/payday/settling";
 import { formatDate } from "../../helpers/format";
 import Chip from "../common/Chip";
@@ -27,6 +28,7 @@ export default function PaymentChips({ view, act, onPayment, onAssign }) {
       onPress: () => onPayment(payments.length),
     },
     isOpen &&
+      !isAmountInDoubt(view) &&
       repayableBy(account, owing).length > 0 && {
         icon: HandCoins,
         label: t("owed.assign"),

@@ -1,4 +1,5 @@
 import useDestinations from "../../hooks/pay/useDestinations";
+import useVeiledView from "../../hooks/pay/useVeiledView";
 import PeriodCalendarSide from "./PeriodCalendarSide";
 import PeriodPager from "./PeriodPager";
 import SideSwitch from "./SideSwitch";
@@ -7,7 +8,8 @@ import StatementSide from "./StatementSide";
 const SIDES = { statement: StatementSide, calendar: PeriodCalendarSide };
 
 /** `tab` is from usePayTab. */
-export default function PeriodView({ view, tab, readOnly }) {
+export default function PeriodView({ view: saved, tab, readOnly }) {
+  const view = useVeiledView(saved);
   const go = useDestinations(view, tab.show);
   const Side = SIDES[tab.side];
   return (

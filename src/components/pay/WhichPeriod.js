@@ -1,12 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { CircleHelp } from "../../assets/icons";
+import { owingMeant } from "../../domain/payday/doubts";
 import { formatDate, formatPeriod } from "../../helpers/format";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 
 /** Asks what an amount typed into a period that is still running is for. */
-export default function WhichPeriod({ view: { period, account, otherMeant }, act }) {
+export default function WhichPeriod({ view, act }) {
   const { t } = useTranslation();
+  const { period, account, otherMeant } = view;
+  const owing = owingMeant(view);
   return (
     <Notice icon={CircleHelp} text={t("payments.which.question", { date: formatDate(period.end) })}>
       {otherMeant && (
@@ -14,6 +17,13 @@ export default function WhichPeriod({ view: { period, account, otherMeant }, act
           kind={otherMeant.hasRecords ? "filled" : "outlined"}
           label={t("payments.which.other", { period: formatPeriod(otherMeant.period) })}
           onPress={() => act.moveTo(otherMeant.period)}
+        />
+      )}
+      {owing && (
+        <Button
+          kind={owing.owed === account.received ? "filled" : "outlined"}
+          label={t("payments.which.rest", { period: formatPeriod(owing.period) })}
+          onPress={() => act.makeUp(owing.period)}
         />
       )}
       {account.received > 0 && (

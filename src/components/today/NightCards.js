@@ -2,8 +2,9 @@ import { useTranslation } from "react-i18next";
 import { Pencil } from "../../assets/icons";
 import { isLogged } from "../../domain/shifts/nightPay";
 import { formatDate, formatYen, joinParts } from "../../helpers/format";
-import { lineWords } from "../../helpers/lineWords";
+import { veiledTitle } from "../../helpers/lineWords";
 import { timesText, totalsText } from "../../helpers/nightWords";
+import useVeil from "../../hooks/common/useVeil";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
@@ -26,6 +27,7 @@ export function TonightCard({ today, readOnly, onOpen }) {
 export function LastNightCard({ night, onOpen }) {
   const { t } = useTranslation();
   const { date, shifts, pay } = night;
+  const veil = useVeil();
   const logged = pay.lines.filter(isLogged);
   return (
     <Card>
@@ -36,7 +38,7 @@ export function LastNightCard({ night, onOpen }) {
           joinParts([formatDate(date), ...shifts.map(timesText)]),
           ...shifts.map((shift) => shift.totals && totalsText(shift, night)),
           joinParts(
-            logged.map(({ line, amount }) => `${lineWords(line).title} ${formatYen(amount)}`),
+            logged.map(({ line, amount }) => `${veiledTitle(line, veil)} ${formatYen(amount)}`),
           ),
         ]}
         onPress={onOpen}

@@ -3,7 +3,10 @@
 const HONORIFIC = "さん|さま|様|ちゃん|くん|君|社長|会長|部長|先生|殿";
 const SCRIPTS = ["A-Za-zÀ-ɏＡ-Ｚａ-ｚ0-9", "一-鿿々", "ァ-ヶー", "ぁ-ん"];
 
-export const hasHonorific = (name) => new RegExp(`(${HONORIFIC})$`).test(name);
+const LAST_HONORIFIC = new RegExp(`(${HONORIFIC})$`);
+
+export const hasHonorific = (name) => LAST_HONORIFIC.test(name);
+const withoutHonorific = (name) => name.replace(LAST_HONORIFIC, "");
 
 const withoutNotes = (name) =>
   name.replace(/\s*[(（【[][^()（）【】[\]]*[)）】\]]/g, "").trim() || name;
@@ -14,12 +17,17 @@ export const calledName = ({ name, reading, draftsUseReading }) =>
 
 const scriptOf = (letter) => SCRIPTS.find((script) => new RegExp(`[${script}]`).test(letter));
 
-/** Japanese has no spaces, so a name ends where the script changes: 金 isn't in 金曜日. */
+/**
+ * Japanese has no spaces, so a name ends where the script changes: 金 isn't in 金曜日. One of two
+ * letters or more is also whole before an honorific, whatever leads up to it: 今日田中さんと.
+ */
 function asWholeWord(name) {
   const [first, last] = [scriptOf(name[0]), scriptOf(name.at(-1))];
+  const spelt = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+  const honoured = hasHonorific(name) ? "" : `(?=${HONORIFIC})`;
   const before = first ? `(?<![${first}])` : "";
-  const after = last && !hasHonorific(name) ? `(?=${HONORIFIC}|[^${last}]|$)` : "";
-  return before + name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&") + after;
+  const after = last && honoured ? `(?=${HONORIFIC}|[^${last}]|$)` : "";
+  return before + spelt + after + (withoutHonorific(name).length > 1 ? `|${spelt}${honoured}` : "");
 }
 
 const anyOf = (names) =>
@@ -41,6 +49,6 @@ export function renamedIn(text, before, after) {
 
 /** The ways that she may have written a customer's name. */
 export const spellingsOf = ({ name, reading }) =>
-  [name, withoutNotes(name), reading].filter(Boolean);
+  [name, withoutNotes(name), withoutHonorific(withoutNotes(name)), reading].filter(Boolean);
 
 export const withoutNames = (text, names) => text.replace(new RegExp(anyOf(names), "gi"), "…");

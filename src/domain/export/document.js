@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_YEARS } from "../../constants/limits.js";
 import { daysBetween } from "../calendar/index.js";
 import { Refusal } from "../errors.js";
 import { groupBy, sumOf } from "../lists.js";
-import { totalOwed } from "../payday/account.js";
+import { spanOf, totalExpected, totalOwed } from "../payday/account.js";
 import { periodAt, versionAt } from "../shop/versions.js";
 import { reportOf } from "./report.js";
 
@@ -19,7 +19,7 @@ export function documentRangeOf(versions, from, to) {
 export const paidInAll = ({ paid, repaid }) => (paid === null ? null : paid + repaid);
 
 export const totalsOf = (accounts) => ({
-  expected: sumOf(accounts, (account) => account.expected),
+  expected: totalExpected(accounts),
   paid: sumOf(accounts, (account) => paidInAll(account) ?? 0),
   owed: totalOwed(accounts),
   withoutAmount: accounts.filter((account) => account.paid === null).length,
@@ -34,7 +34,6 @@ export function nightTotalsOf(nights) {
 /** The reports of some periods' `views`, with the terms that each run of them was under. */
 export function documentOf(shop, views, ticked) {
   const versionOf = ({ period }) => versionAt(shop.versions, period.start);
-  const spanOf = (some) => ({ start: some[0].period.start, end: some.at(-1).period.end });
   return {
     span: spanOf(views),
     terms: [...groupBy(views, versionOf)].map(([version, under]) => ({

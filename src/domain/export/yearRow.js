@@ -1,5 +1,7 @@
 import { groupBy, sumOf } from "../lists.js";
-import { comparePayslip } from "../payslip/index.js";
+import { payLeaving } from "../pay/index.js";
+import { splitAround } from "../payday/instalments.js";
+import { amountIn, comparePayslip } from "../payslip/compare.js";
 
 /** What the payslip's typed yen add to a row of her statement, or null where none are typed. */
 function typedChange({ mine, theirs, parts }) {
@@ -41,33 +43,57 @@ function statementFigures({ statement, payslip }, comparison, categoryOf) {
   };
 }
 
-/** The payslip's figure wherever she typed one, and otherwise her statement's. */
-function usedFigures({ account }, comparison, categoryOf) {
+/** The figures for the return, with each row at `yenOf(row)` and `more` yen of further pay. */
+function usedFigures({ account }, comparison, categoryOf, yenOf, more = 0) {
   const { earnings, gross, deductions, extraLines } = comparison;
   const extra = (kind) => sumOf(extraLines, (line) => (line.kind === kind ? line.yen : 0));
   const [extraPay, extraTaken] = [extra("earning"), extra("deduction")];
-  const rowAt = (key) => deductions.find((row) => row.key === key);
-  const taken = takenIn(comparison);
-  const [usedDeductions, usedFines, usedCharges] = byKind(taken, categoryOf, asOnPayslip);
-  const typedPay = extraPay + sumOf(earnings, (row) => row.sign * (typedChange(row) ?? 0));
-  const partly = (rows, extraYen) => (rows.some(isTyped) || extraYen > 0 ? "partly" : null);
-  return {
+  const yenAt = (key) => yenOf(deductions.find((row) => row.key === key));
+  const [usedDeductions, usedFines, usedCharges] = byKind(takenIn(comparison), categoryOf, yenOf);
+  const typedPay = extraPay + sumOf(earnings, (row) => row.sign * (yenOf(row) - row.mine));
+  const used = {
     payslipGross: gross.theirs,
     extraPay,
     extraTaken,
-    income: gross.theirs ?? gross.mine + typedPay,
+    income: (gross.theirs ?? gross.mine + typedPay) + more,
     usedDeductions,
     usedFines,
     usedCharges,
-    taken: sumOf(taken, asOnPayslip) + extraTaken,
-    tax: asOnPayslip(rowAt("withheld")),
-    usedAdvances: asOnPayslip(rowAt("advances")),
-    carried: asOnPayslip(rowAt("carried")) - account.carriedOn,
-    sources: {
-      income: gross.theirs === null ? partly(earnings, extraPay) : "payslip",
-      taken: taken.length > 0 && taken.every(isTyped) ? "payslip" : partly(taken, extraTaken),
-      tax: isTyped(rowAt("withheld")) ? "payslip" : null,
-    },
+    taken: sumOf(takenIn(comparison), yenOf) + extraTaken,
+    tax: yenAt("withheld"),
+    usedAdvances: yenAt("advances"),
+    carried: yenAt("carried") - account.carriedOn,
+  };
+  return { ...used, due: used.income - used.taken - used.tax - used.usedAdvances - used.carried };
+}
+
+/**
+ * The payslip's figure wherever she typed one. For the rest, what those figures imply if that gives
+ * exactly what she was handed, and otherwise her statement's.
+ */
+function asItHappened({ input, statement, account, payslip }, figuresAt) {
+  const readings = [asOnPayslip, (row) => row.implied].map((yenOf) => {
+    const { due } = figuresAt(yenOf);
+    return { yenOf, due, ...splitAround(due, account, payslip.payments) };
+  });
+  const { yenOf, madeUp, forEarlier } = readings.find((it) => it.handed === it.due) ?? readings[0];
+  if (madeUp === forEarlier) return figuresAt(yenOf);
+
+  // A shortfall that was made up counts once, with its tax, in the period that earned it.
+  const asPaid = payLeaving(input, statement.due - madeUp + forEarlier);
+  const follows = (row) => (row.isShareOfPay ? row.mine - amountIn(asPaid, row) : 0);
+  return figuresAt((row) => yenOf(row) + follows(row), statement.gross - asPaid.gross);
+}
+
+/** Where the payslip gave each figure: in whole, `partly`, or null for not at all. */
+function typedSources(comparison, { extraPay, extraTaken }) {
+  const { earnings, gross, deductions } = comparison;
+  const taken = takenIn(comparison);
+  const partly = (rows, extraYen) => (rows.some(isTyped) || extraYen > 0 ? "partly" : null);
+  return {
+    income: gross.theirs === null ? partly(earnings, extraPay) : "payslip",
+    taken: taken.length > 0 && taken.every(isTyped) ? "payslip" : partly(taken, extraTaken),
+    tax: deductions.some((row) => row.key === "withheld" && isTyped(row)) ? "payslip" : null,
   };
 }
 
@@ -79,17 +105,22 @@ export function yearRowOf(view, categoryOf) {
   const { paid, repaid } = view.account;
   const comparison = comparePayslip(view);
   const mine = statementFigures(view, comparison, categoryOf);
-  const { sources, ...used } = usedFigures(view, comparison, categoryOf);
-  const due = used.income - used.taken - used.tax - used.usedAdvances - used.carried;
+  const figuresAt = (...args) => usedFigures(view, comparison, categoryOf, ...args);
+  const typed = figuresAt(asOnPayslip);
+  const used = paid !== null && comparison.isTyped ? asItHappened(view, figuresAt) : typed;
+  const sources = typedSources(comparison, used);
+  const { due } = used;
   // What a later payment made up belongs to the period that earned it.
   const received = paid === null ? null : paid + repaid;
   const isMatched = received === due || paid === due;
-  const sourceOf = (name) => sources[name] ?? (isMatched ? "matched" : "statement");
+  const sourceOf = (name) =>
+    used[name] !== typed[name]
+      ? "workedOut"
+      : (sources[name] ?? (isMatched ? "matched" : "statement"));
   return {
     period: view.period,
     ...mine,
     ...used,
-    due,
     received,
     difference: received === null ? null : received - due,
     notEntered: received === null ? due : null,

@@ -1,4 +1,4 @@
-export { differenceBeforeTax } from "./explain/beforeTax.js";
+export { differenceBeforeTax, payLeaving } from "./explain/beforeTax.js";
 export { explainDifference } from "./explain/index.js";
 export { backCountedBy, countMeasureOf, isMeasure, MEASURES, unitOfMeasure } from "./measures.js";
 export { nextTiers } from "./nextTiers.js";

@@ -1,6 +1,6 @@
 import { sumOf } from "../lists.js";
 import { isRunning } from "./payDays.js";
-import { receivedOf } from "./payments.js";
+import { laterPayments, receivedOf } from "./payments.js";
 
 // An *entry* is what one period's own records say: `{ period, payDay, due }` and its payment
 // fields. An *account* is where that leaves her, given the periods around it. Nothing of an
@@ -55,12 +55,12 @@ function open(entry, before, shortOnes) {
   };
 }
 
-function stateOf({ paid, repaid, balance, isAccepted, isRunning, payDay }, { payments }, today) {
+function stateOf({ paid, repaid, balance, isAccepted, isRunning, payDay }, entry, today) {
   if (paid === null) return isRunning || (payDay ?? today) > today ? "waiting" : "unchecked";
   if (isAccepted) return "settled";
   if (balance > 0) return "over";
   if (balance < 0) return paid + repaid === 0 ? "unpaid" : "short";
-  const wasMadeUp = repaid > 0 || payments.some(({ date }) => date !== payments[0].date);
+  const wasMadeUp = repaid > 0 || laterPayments(entry).length > 0;
   return wasMadeUp ? "settled" : "matched";
 }
 
@@ -93,6 +93,10 @@ export const accountOf = (accounts, period) =>
   accounts.findLast((account) => account.period.start === period.start);
 
 export const owingAmong = (accounts) => accounts.filter((account) => account.owed > 0);
+
+export const spanOf = (some) => ({ start: some[0].period.start, end: some.at(-1).period.end });
+
+export const totalExpected = (accounts) => sumOf(accounts, (account) => account.expected);
 
 export const totalOwed = (accounts) => sumOf(accounts, (account) => account.owed);
 

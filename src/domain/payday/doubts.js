@@ -1,7 +1,20 @@
+/** A night that is paid on the night still runs while she is clocked in. */
+const canStillGrow = ({ account, statement, period, today }) =>
+  account.isRunning || (statement.provisional && today <= period.end);
+
 /** Whether she has yet to say what an amount in a period that is still running is for. */
-export const isAmountInDoubt = ({ account, payslip: { payments } }) =>
-  account.isRunning && payments.length === 1 && !payments[0].isEarly;
+export const isAmountInDoubt = ({ payslip: { payments }, ...view }) =>
+  canStillGrow(view) && payments.length === 1 && !payments[0].isEarly;
+
+/** The earlier period that the amount may make up: one that is owed just that, or else the latest. */
+export function owingMeant({ account: { received, period }, owing }) {
+  const earlier = owing.filter((each) => received > 0 && each.period.end < period.start);
+  return earlier.findLast(({ owed }) => owed === received) ?? earlier.at(-1) ?? null;
+}
 
 /** Whether that amount is so likely another period's that a verdict on it would mislead. */
 export const isLikelyMisplaced = (view) =>
-  isAmountInDoubt(view) && (view.otherMeant?.hasRecords || view.input.shifts.length === 0);
+  isAmountInDoubt(view) &&
+  (view.otherMeant?.hasRecords ||
+    view.input.shifts.length === 0 ||
+    owingMeant(view)?.owed === view.account.received);

@@ -1,3 +1,4 @@
+import { spanOf, totalExpected } from "./account.js";
 import { hasPayDayCome, isPayExpected } from "./payDays.js";
 
 const hasNoAmount = (account) => account.received === null && !account.isSkipped;
@@ -13,6 +14,22 @@ export const nextToBePaid = (accounts, today) =>
   accounts.find(
     ({ payDay, received, expected }) => payDay > today && received === null && expected > 0,
   ) ?? null;
+
+/** All that is to be paid on `account`'s pay day: several nights or weeks can share one. */
+export function dueWith(accounts, account) {
+  const { period, payDay } = account;
+  const together =
+    payDay === null
+      ? [account]
+      : accounts.filter((each) => each.payDay === payDay && each.received === null);
+  return {
+    period,
+    span: spanOf(together),
+    payDay,
+    isRunning: together.at(-1).isRunning,
+    expected: totalExpected(together),
+  };
+}
 
 /** The closed period that an amount typed into a running one is likeliest to be for, if any. */
 export const likeliestPaid = (accounts, today) =>

@@ -6,6 +6,10 @@ import { NO_PAYMENTS } from "./schema.js";
 export const receivedOf = ({ payments }) =>
   payments.length === 0 ? null : sumOf(payments, (payment) => payment.yen);
 
+/** Those made on another day than the first. */
+export const laterPayments = ({ payments }) =>
+  payments.filter(({ date }) => date !== payments[0].date);
+
 /** What she decided about a period's amount goes with its last payment. */
 export const withPayments = (payments) =>
   payments.length === 0 ? NO_PAYMENTS : { payments, skipped: false };

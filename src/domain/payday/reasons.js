@@ -1,4 +1,6 @@
+import { sumOf } from "../lists.js";
 import { differenceBeforeTax, explainDifference } from "../pay/index.js";
+import { laterPayments } from "./payments.js";
 import { settlementsFor } from "./settling.js";
 
 /** Names the figure that she seems to have typed, or the shop to have paid, for the one due. */
@@ -15,18 +17,24 @@ function mixUpIn({ account, statement, payslip }) {
  * guesses. `explanations` is null where guessing makes no sense.
  */
 export function reasonsFor(view) {
-  const { input, account, owing, payslip } = view;
+  const { input, account, owing, payslip, paidAlong } = view;
   const { figures, actualWithheld: withheld } = payslip;
   // The statement knows nothing of what was carried over or repaid.
   const paid = account.due + account.difference;
   const settlements = settlementsFor(account, owing);
-  const needsGuess = settlements.length === 0 && account.paid > 0;
-  const explanations = needsGuess ? explainDifference(input, paid, { figures, withheld }) : null;
-  const likeliest = withheld === null && account.repaid === 0 ? explanations?.[0] : null;
+  const needsGuess = settlements.length + paidAlong.length === 0 && account.paid > 0;
+  // A slip of the shop's is in what it first paid. Fitted to a part repayment, a cause is chance.
+  const firstPaid = paid - sumOf(laterPayments(payslip), ({ yen }) => yen);
+  const explanations = needsGuess
+    ? explainDifference(input, firstPaid, { figures, withheld })
+    : null;
+  const likeliest =
+    withheld === null && firstPaid === paid + account.repaid ? explanations?.[0] : null;
   return {
     settlements,
     mixUp: mixUpIn(view),
     explanations,
+    explained: firstPaid - account.due,
     beforeTax: likeliest?.beforeTax ?? differenceBeforeTax(input, paid + account.repaid, withheld),
   };
 }

@@ -1,5 +1,5 @@
 import { Refusal } from "../errors.js";
-import { accountOf, totalOwed } from "./account.js";
+import { accountOf, totalExpected, totalOwed } from "./account.js";
 
 const MOST_OFFERS = 3;
 
@@ -18,9 +18,34 @@ export const extraOf = (account) =>
 export function settlementsFor(account, owing) {
   const extra = extraOf(account);
   const earlier = repayableBy(account, owing);
-  const alone = earlier.filter(({ owed }) => owed === extra).map((each) => [each]);
+  // Tax is rounded once a period, so pay that moves to another can come out a yen different.
+  const fits = (some) => extra > 0 && Math.abs(totalOwed(some) - extra) <= some.length;
+  const alone = earlier.map((each) => [each]).filter(fits);
   if (alone.length > 0) return alone.reverse().slice(0, MOST_OFFERS);
-  return extra > 0 && totalOwed(earlier) === extra ? [earlier] : [];
+  return fits(earlier) ? [earlier] : [];
+}
+
+/** What settles `earlier` from `account`'s pay: the `parts`, and the rounding left to be `accepted`. */
+export const settling = (account, earlier) => ({
+  parts: earlier.map((each) => partFor(account, each, each.owed)),
+  accepted: account.balance - totalOwed(earlier) || null,
+});
+
+/**
+ * The periods just before `account`'s, with no amount entered, that its one payment also pays: those
+ * of the same pay day, or else as many as the extra amount equals.
+ */
+export function paidAlongWith(accounts, account, { payments }) {
+  if (account.state !== "over" || payments.length > 1 || account.repays.length > 0) return [];
+  const before = accounts.filter(({ period }) => period.end < account.period.start);
+  const open = before
+    .slice(before.findLastIndex(({ received }) => received !== null) + 1)
+    .filter(({ expected }) => expected > 0);
+  const sameDay = open.filter(({ payDay }) => payDay !== null && payDay === account.payDay);
+  if (sameDay.length > 0 && totalExpected(sameDay) <= account.paid) return sameDay;
+  let left = account.balance;
+  const first = open.findLastIndex(({ expected }) => (left -= expected) === 0);
+  return first < 0 ? [] : open.slice(first);
 }
 
 /** The part that gives `earlier` another `yen` of `account`'s pay. */

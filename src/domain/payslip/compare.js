@@ -1,9 +1,10 @@
 import { sumOf } from "../lists.js";
 import { repricer } from "../pay/index.js";
+import { splitAround } from "../payday/instalments.js";
 import { boxesOf, figuresOf, rowsOf, withParts } from "./rows.js";
 import { theirPayOf } from "./theirPay.js";
 
-function amountIn(pay, { key, mine, isTotal }, typed) {
+export function amountIn(pay, { key, mine, isTotal }, typed = {}) {
   if (isTotal) return pay[key];
   return pay.lines.find((line) => line.key === key)?.amount ?? typed[key] ?? mine;
 }
@@ -36,6 +37,11 @@ function compareRow(row, context) {
     quantities,
     theirs,
     priced,
+    // What the payslip would show here, going by all else that she typed.
+    implied:
+      theirs === null && row.isShareOfPay && grossGap !== 0
+        ? amountIn(their.without(row.key, grossGap), row)
+        : priced,
     difference,
     knockOn: change - difference,
     differs: difference !== 0 || moved.length > 0,
@@ -43,13 +49,33 @@ function compareRow(row, context) {
   };
 }
 
-/** The amount that the lines must lead to, and how far it is from the payslip's bottom line. */
-function targetOf({ paid, received, carriedOn }, bottomLine = null) {
+const NO_GAPS = { paidGap: 0, madeUp: 0, forEarlier: 0 };
+
+/** What lies between the amount that the payslip's lines give, `due`, and the one `compared`. */
+function gapsAfter(due, bottomLine = null, account, payments) {
+  const { paid, repaid, carriedOn } = account;
   // A shop hands over no negative amount, so there the payslip's own figure is the one to check.
-  const usesBottomLine = paid === null || (paid === 0 && (bottomLine < 0 || carriedOn > 0));
-  if (usesBottomLine) return { compared: bottomLine, paidGap: 0 };
-  const agrees = bottomLine === null || bottomLine === received;
-  return { compared: paid, paidGap: agrees ? 0 : paid - bottomLine };
+  if (paid === null || (paid === 0 && (bottomLine < 0 || carriedOn > 0))) {
+    // Nor do all shops print one.
+    const compared = bottomLine === 0 && due < 0 ? due : bottomLine;
+    return { ...NO_GAPS, compared, unexplained: compared === null ? null : compared - due };
+  }
+  const { handed, ...moved } = splitAround(bottomLine ?? due, account, payments);
+  const target = bottomLine ?? handed;
+  return { ...moved, compared: paid + repaid, paidGap: handed - target, unexplained: target - due };
+}
+
+/** The payslip with each extra line on the row of an untyped entry of hers for the same yen. */
+function withLinesOnEntries(payslip, rows) {
+  const figures = { ...payslip.figures };
+  const extraLines = payslip.extraLines.filter(({ kind, yen }) => {
+    const twin = withParts(kind === "earning" ? rows.earnings : rows.deductions).find(
+      (row) => row.line?.entryId && row.mine === yen && !(row.key in figures),
+    );
+    if (twin) figures[twin.key] = yen;
+    return !twin;
+  });
+  return extraLines.length < payslip.extraLines.length ? { ...payslip, figures, extraLines } : null;
 }
 
 /** Counts a view's period once, for comparing many payslips with it while she types. */
@@ -61,23 +87,22 @@ export function comparer(view) {
   let reprice = null;
   const hers = { statement, reprice: (changes) => (reprice ??= repricer(input))(changes) };
 
-  return (payslip, account) => {
+  function compare(payslip, account) {
     const figures = figuresOf(payslip);
     // A figure for a line that has since gone from her statement is left aside.
     const typed = Object.fromEntries(
       keys.filter((key) => key in figures).map((key) => [key, figures[key]]),
     );
-    const { compared, paidGap } = targetOf(account, typed.paid);
-    const leftOver = ({ due }) =>
-      compared === null ? null : compared - paidGap - (due - (typed.carried ?? account.carried));
+    const dueBy = ({ due }) => due - (typed.carried ?? account.carried);
+    const gapsOf = (pay) => gapsAfter(dueBy(pay), typed.paid, account, view.payslip.payments);
 
     const isTyped = Object.keys(typed).length + payslip.extraLines.length > 0;
     const their = isTyped
-      ? theirPayOf(hers, typed, payslip.extraLines, (pay) => leftOver(pay) === 0)
+      ? theirPayOf(hers, typed, payslip.extraLines, (pay) => gapsOf(pay).unexplained === 0)
       : { pay: statement, uncertain: [] };
     const grossGap = (typed.gross ?? their.pay.gross) - their.pay.gross;
-    const unexplained = leftOver(their.pay);
-    const context = { typed, their, unexplained, grossGap };
+    const { compared, ...gaps } = gapsOf(their.pay);
+    const context = { typed, their, unexplained: gaps.unexplained, grossGap };
     const earnings = rows.earnings.map((row) => compareRow(row, context));
     const deductions = rows.deductions.map((row) => compareRow(row, context));
     const all = [...earnings, ...deductions];
@@ -89,18 +114,25 @@ export function comparer(view) {
       earnings,
       deductions,
       gross: { ...checked(rows.gross, their.pay.gross), gap: grossGap },
-      bottomLine: checked(rows.bottomLine, their.pay.due - (typed.carried ?? account.carried)),
+      bottomLine: checked(rows.bottomLine, dueBy(their.pay)),
 
-      // These five add up to `difference`: each row's by its sign, and each extra line's by its kind.
+      // These add up to `difference`: each row's by its sign, and each extra line's by its kind.
       differing: withParts(all).filter((row) => row.differs),
       extraLines: payslip.extraLines,
       knockOn: sumOf(all, (row) => row.sign * row.knockOn),
-      paidGap,
-      unexplained,
+      ...gaps,
 
       difference: compared === null ? null : compared - rows.bottomLine.mine,
       aboveStatutory: "withheld" in typed ? Math.max(0, typed.withheld - statutoryTax()) : 0,
     };
+  }
+
+  return (payslip, account) => {
+    const asTyped = compare(payslip, account);
+    // She may since have logged a charge or a bonus that the payslip showed her.
+    const merged = asTyped.unexplained && withLinesOnEntries(payslip, rows);
+    const asMerged = merged && compare(merged, account);
+    return asMerged?.unexplained === 0 ? asMerged : asTyped;
   };
 }
 
@@ -112,7 +144,8 @@ export const comparePayslip = (view) => comparer(view)(view.payslip, view.accoun
  * Once there is an amount to compare, they add up to the whole difference.
  */
 export function findingsOf(comparison) {
-  const { earnings, deductions, differing, extraLines, knockOn, paidGap, unexplained } = comparison;
+  const { earnings, deductions, differing, extraLines, knockOn } = comparison;
+  const { paidGap, madeUp, forEarlier, unexplained } = comparison;
   const following = [...earnings, ...deductions].filter((row) => row.knockOn !== 0);
   return [
     ...differing.map((row) => ({ kind: "row", row, yen: row.sign * row.difference + 0 })),
@@ -123,6 +156,8 @@ export function findingsOf(comparison) {
     })),
     knockOn !== 0 && { kind: "knockOn", rows: following, yen: knockOn },
     paidGap !== 0 && { kind: "paidGap", yen: paidGap },
+    madeUp !== 0 && { kind: "madeUp", yen: madeUp },
+    forEarlier !== 0 && { kind: "forEarlier", yen: -forEarlier },
     unexplained !== null && { kind: "unexplained", yen: unexplained },
   ].filter(Boolean);
 }

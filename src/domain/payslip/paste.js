@@ -5,21 +5,29 @@ import { readPayslipWith } from "./read.js";
 import { spellingOf } from "./text/vocabulary.js";
 
 const KIND_NAMES = { bonus: ["ボーナス", "bonus"], fine: ["罰金", "fine"] };
+const CARRY_NAMES = ["繰越", "繰り越し", "繰越金"].flatMap((name) =>
+  ["", "前月", "前回"].map((opening) => ({ label: opening + name, key: "carried" })),
+);
 
 const isSameLabel = (a, b) => spellingOf(a) === spellingOf(b);
 
 /** Reads `text` with the names of this period's own lines too, and the labels that she has tied. */
-export function readFor({ input, statement }, boxes, text, labels) {
+export function readFor({ input, statement, account, today }, boxes, text, labels) {
   const hasBox = ({ key }) => boxes.some((box) => box.key === key);
   const lines = statement.lines
     .filter((line) => line.total !== "advances" && (line.entryId || line.adjustmentId))
     .flatMap(({ key, kind, label, fineLabel }) =>
       [label, fineLabel, ...(KIND_NAMES[kind] ?? [])].map((name) => ({ label: name ?? "", key })),
     );
-  const known = { lines, ties: labels.filter(hasBox) };
+  const known = {
+    lines: account.carried > 0 ? [...lines, ...CARRY_NAMES] : lines,
+    ties: labels.filter(hasBox),
+  };
   const { figures, others } = readPayslipWith(text, input.terms, known);
   return {
     figures,
+    // A shop may send the payslip days before the money.
+    isUnpaid: !account.isRunning && account.payDay > today,
     others: others
       .filter(({ yen }) => yen > 0)
       .slice(0, MAX_LIST_LENGTH)
@@ -52,7 +60,7 @@ export function withReading(form, boxes, before, after) {
   ];
 
   // An amount that she typed is what she was handed, and a negative one is never a payment.
-  const paidText = ({ figures: { paid } }) => (paid >= 0 ? textOf(paid) : "");
+  const paidText = ({ figures: { paid } }) => (paid >= 0 && !after.isUnpaid ? textOf(paid) : "");
   const actualPaid = form.actualPaid === paidText(before) ? paidText(after) : form.actualPaid;
   return { ...form, actualPaid, figures, extraLines };
 }

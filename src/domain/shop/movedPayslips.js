@@ -1,10 +1,10 @@
 import { groupBy } from "../lists.js";
 
-const sumOrNull = (a, b) => (a === null && b === null ? null : (a ?? 0) + (b ?? 0));
+// A figure that only one payslip gives would pass for the whole period's, and a rate doesn't add.
+const sumOrNull = (a, b) => (a === null || b === null ? null : a + b);
 
 function sumFigures(a, b) {
   const keys = Object.keys({ ...a, ...b });
-  // A figure that only one payslip gives would pass for the whole period's, and a rate doesn't add.
   return Object.fromEntries(
     keys
       .filter((key) => key !== "rate" && key in a && key in b)
@@ -21,9 +21,11 @@ const joined = (a, b) => ({
   extraLines: [...a.extraLines, ...b.extraLines],
 });
 
+export const isTypedIn = ({ actualWithheld, figures, extraLines }) =>
+  Object.keys(figures).length + extraLines.length > 0 || actualWithheld !== null;
+
 /** Whether she has entered anything for this period that would be a loss to drop. */
-export const holdsFigures = ({ payments, actualWithheld, figures, extraLines }) =>
-  payments.length + Object.keys(figures).length + extraLines.length > 0 || actualWithheld !== null;
+export const holdsFigures = (record) => record.payments.length > 0 || isTypedIn(record);
 
 /** A shop's period records after `moves`, each `{ from, to }` with a null `to` to clear it. */
 export function movedPayslips(payslips, moves) {

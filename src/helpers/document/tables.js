@@ -7,7 +7,7 @@ import { stateText, verdictText } from "../paydayWords";
 import { shiftNotes } from "../recordWords";
 import { accountRows, amountText, countTexts, findingTexts, lateText, mark } from "../reportWords";
 import { ruleSheet } from "../ruleSheet";
-import { sideBySide } from "./sideBySide";
+import { sideBySide } from "../sideBySide";
 
 /** A table for the template. `columns` gives each one's style, by its key under `document.columns`. */
 function table({ caption = "", kind = "whole", hasHead = true, columns, rows, notes = [] }) {

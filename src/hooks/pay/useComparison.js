@@ -6,6 +6,7 @@ import { accountWith, formOf, formSchema } from "../../domain/payslip/form";
 import { boxesOf, rowsOf } from "../../domain/payslip/rows";
 import useEditor from "../common/useEditor";
 import useEditorRecord from "../common/useEditorRecord";
+import useVeiledView from "./useVeiledView";
 
 export const useStatementForEditor = ({ shopId, date }) =>
   useEditorRecord(() => payApi.statement(shopId, date));
@@ -29,8 +30,8 @@ export default function useComparison(view) {
 
 /** The comparison with whatever is in the form now. */
 export function useRunningComparison(view, boxes, control) {
-  const compare = comparer(view);
+  const compare = comparer(useVeiledView(view));
   const lenient = formSchema(boxes, true);
-  const payslip = lenient.parse(useWatch({ control }));
+  const { payslip } = useVeiledView({ ...view, payslip: lenient.parse(useWatch({ control })) });
   return compare(payslip, accountWith(view.account, payslip.actualPaid));
 }

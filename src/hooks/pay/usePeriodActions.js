@@ -1,6 +1,6 @@
 import { payApi } from "../../api/payApi";
 import { paymentApi } from "../../api/paymentApi";
-import { partFor } from "../../domain/payday/settling";
+import { settling } from "../../domain/payday/settling";
 import { formatPeriod, formatYen } from "../../helpers/format";
 import { toast } from "../../helpers/toast";
 import { t } from "../../locales";
@@ -13,13 +13,23 @@ export default function usePeriodActions({ shop, period, payslip, account }, { o
     return work();
   });
   const change = (changes) => run(() => payApi.savePayslip(shop.id, period.start, changes));
-  const assign = (parts) => run(() => paymentApi.assign(shop.id, period.start, parts));
+  const assign = (...args) => run(() => paymentApi.assign(shop.id, period.start, ...args));
+  const movingBy = (move) => (other) =>
+    run(async () => {
+      await move(shop.id, period.start, other.start);
+      show(other.start);
+      toast(t("payments.which.moved", { period: formatPeriod(other) }));
+    });
 
   return {
     accept: () => change({ accepted: account.balance }),
     reopen: () => change({ accepted: null }),
     setCarry: (takesCarry) => change({ takesCarry }),
-    settle: (owing) => assign(owing.map((earlier) => partFor(account, earlier, earlier.owed))),
+    settle(earlier) {
+      const { parts, accepted } = settling(account, earlier);
+      return assign(parts, { accepted });
+    },
+    shareOut: () => run(() => paymentApi.shareOut(shop.id, period.start)),
     takeBack: (part) => assign([{ period: part.period, yen: 0 }]),
     keepHere: () =>
       change({ payments: payslip.payments.map((payment) => ({ ...payment, isEarly: true })) }),
@@ -29,12 +39,8 @@ export default function usePeriodActions({ shop, period, payslip, account }, { o
         show(null);
         toast(t("pay.skipped"));
       }),
-    moveTo: (other) =>
-      run(async () => {
-        await paymentApi.moveAmount(shop.id, period.start, other.start);
-        show(other.start);
-        toast(t("payments.which.moved", { period: formatPeriod(other) }));
-      }),
+    moveTo: movingBy(paymentApi.moveAmount),
+    makeUp: movingBy(paymentApi.moveAsMakeUp),
     keepAsAdvance: () =>
       run(async () => {
         await paymentApi.keepAsAdvance(shop.id, period.start);

@@ -1,6 +1,9 @@
+import { payApi } from "../../api/payApi";
 import useRecords from "../common/useRecords";
-import { statementInFullQuery } from "./queries";
 
-export default function useStatementInFull(place) {
-  return useRecords(statementInFullQuery(place));
+export default function useStatementInFull({ shopId, date }) {
+  return useRecords({
+    queryKey: ["statementInFull", shopId, date],
+    queryFn: () => payApi.statementInFull(shopId, date),
+  });
 }

@@ -2,10 +2,12 @@ import { exportApi } from "../../api/exportApi";
 import { t } from "../../locales";
 import useRecords from "../common/useRecords";
 import useSlowAction from "../common/useSlowAction";
-import { yearQuery } from "./queries";
 
 export default function useYearExport(year, shopIds) {
-  const query = useRecords(yearQuery(year, shopIds));
+  const query = useRecords({
+    queryKey: ["year", year, shopIds],
+    queryFn: () => exportApi.summary(year, shopIds),
+  });
   const [shareCsv, isSharing] = useSlowAction(() => exportApi.shareCsv(year, shopIds, t), {
     failure: "shareFailed",
   });

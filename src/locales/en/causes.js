@@ -4,6 +4,8 @@ export default {
     none: "No usual cause fits this amount",
     noneHint:
       "You may have an advance or a fee still to log. Otherwise, compare your payslip line by line.",
+    noneOverHint:
+      "You may have a night, a back or a bonus still to log. Otherwise, compare your payslip line by line.",
     logForgotten: "Log an advance or fee",
     onlyPossibilities: "These only fit the amount. They don't show that anyone made a mistake.",
     single: "{{first}} would explain exactly {{amount}}.",

@@ -24,6 +24,7 @@ export default {
     sources: {
       payslip: "Payslip",
       partly: "Payslip where typed, otherwise my statement",
+      workedOut: "Worked out from the payslip and the amounts received",
       matched: "My statement, matching the amount received",
       statement: "My statement, not confirmed",
     },

@@ -25,6 +25,7 @@ export default {
       over: "+{{amount}}: paid more than calculated",
       unpaid: "−{{amount}}: nothing has been paid",
       settled: "Settled: paid in full",
+      carriedOn: "Nothing to hand over: {{amount}} carries on",
       accepted: "Settled: you accepted a difference of {{amount}}",
     },
     states: {
@@ -40,6 +41,7 @@ export default {
     side: "View",
     calendar: "Calendar",
     beforeTax: "Before tax, the difference is about {{amount}}.",
+    onlyTax: "Before tax there would be no difference.",
     beforeTaxIfSo: "That would be {{amount}} before tax.",
     isGross:
       "That is your gross, before deductions. Enter what you really received, unless the shop took nothing off.",
@@ -127,6 +129,7 @@ export default {
       other: "Pay for {{period}}",
       advance: "An advance",
       own: "This period's pay",
+      rest: "What was still owed for {{period}}",
       moved: "Moved to {{period}}",
       logged: "Logged as an advance of {{amount}}",
     },
@@ -136,6 +139,9 @@ export default {
     equals: "The extra {{amount}} is what {{period}} was short.",
     equalsAll: "The extra {{amount}} is all that {{count}} earlier periods were short.",
     settle: "Settle {{period}}",
+    rounding: "They differ by {{amount}}, which can come from rounding the tax.",
+    paidAlong: "Does this also pay for {{period}}? That has {{amount}} due, and no amount entered.",
+    shareOut: "Yes, it pays for that too",
     settleAll: "Settle them all",
     assign: "Put part towards an earlier period",
     assignTo: "Period",

@@ -22,6 +22,7 @@ export default {
     sources: {
       payslip: "お店の明細",
       partly: "入力した分はお店の明細、ほかは自分の計算",
+      workedOut: "お店の明細ともらった額から計算",
       matched: "自分の計算（もらった額と一致）",
       statement: "自分の計算（未確認）",
     },

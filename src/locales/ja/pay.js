@@ -24,6 +24,7 @@ export default {
       over: "差額 +{{amount}}：計算より多い",
       unpaid: "未払い −{{amount}}：まだ受け取っていません",
       settled: "精算済み：全額受け取りました",
+      carriedOn: "受け取りなし：{{amount}}を繰り越し",
       accepted: "精算済み：差額{{amount}}は了承しました",
     },
     states: {
@@ -39,6 +40,7 @@ export default {
     side: "表示",
     calendar: "カレンダー",
     beforeTax: "源泉を引く前の差額は、約 {{amount}}です。",
+    onlyTax: "源泉を引く前の額には、差がないようです。",
     beforeTaxIfSo: "この場合、源泉を引く前の差額は {{amount}}です。",
     isGross:
       "総支給額と同じ額です。何も引かれていないのでなければ、差引支給額（実際に受け取った額）を入れてください。",
@@ -123,6 +125,7 @@ export default {
       other: "{{period}}の給料",
       advance: "日払い",
       own: "この期間の給料",
+      rest: "{{period}}の不足分",
       moved: "{{period}}に移しました",
       logged: "日払い{{amount}}として記録しました",
     },
@@ -132,6 +135,9 @@ export default {
     equals: "多い{{amount}}は、{{period}}の不足と同じ額です。",
     equalsAll: "多い{{amount}}は、これまでの{{count}}期間の不足の合計と同じ額です。",
     settle: "{{period}}の不足を精算",
+    rounding: "{{amount}}の違いは、源泉の端数で出ることがあります。",
+    paidAlong: "{{period}}の分（{{amount}}、未入力）も入った金額ですか？",
+    shareOut: "その分も入っている",
     settleAll: "まとめて精算",
     assign: "前の不足にあてる",
     assignTo: "期間",

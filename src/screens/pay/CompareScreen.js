@@ -2,21 +2,28 @@ import { useTranslation } from "react-i18next";
 import Loaded from "../../components/common/Loaded";
 import Screen from "../../components/common/Screen";
 import CompareForm from "../../components/compare/CompareForm";
+import ReadOnlyComparison from "../../components/compare/ReadOnlyComparison";
 import { useStatementForEditor } from "../../hooks/pay/useComparison";
+import useShops from "../../hooks/shop/useShops";
 
 export default function CompareScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
+  const readOnly = useShops().shops.some((shop) => shop.id === params.shopId && shop.readOnly);
   const openPeriod = (date) => navigation.replace("Compare", { ...params, date });
   return (
     <Screen title={t("compare.open")}>
       <Loaded query={useStatementForEditor(params)}>
-        {(view) => (
-          <CompareForm
-            view={view}
-            startsWithPaste={Boolean(params.paste)}
-            onOpenPeriod={openPeriod}
-          />
-        )}
+        {(view) =>
+          readOnly ? (
+            <ReadOnlyComparison view={view} />
+          ) : (
+            <CompareForm
+              view={view}
+              startsWithPaste={Boolean(params.paste)}
+              onOpenPeriod={openPeriod}
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );

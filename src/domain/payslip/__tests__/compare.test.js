@@ -17,8 +17,16 @@ function viewOf(input, paid, { withheld = null, ...figures } = {}, extraLines = 
   return {
     input,
     statement: buildStatement(input),
-    payslip: { figures, actualWithheld: withheld, extraLines },
-    account: { paid, received: paid, carried: 0, carriedOn: 0, ...account },
+    payslip: { figures, actualWithheld: withheld, extraLines, payments: [] },
+    account: {
+      paid,
+      received: paid,
+      repaid: 0,
+      repaidBy: [],
+      carried: 0,
+      carriedOn: 0,
+      ...account,
+    },
   };
 }
 const compare = (...args) => comparePayslip(viewOf(...args));

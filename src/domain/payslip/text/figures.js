@@ -24,7 +24,9 @@ const HOURS = sticky(
     "(?: ?([0-5]?\\d) ?(?:分|m(?:ins?)?)|(半)|([0-5]\\d)(?![\\d,]))?|:([0-5]\\d)(?::00)?(?![\\d,]))",
 );
 // Text from a photo has full stops and stray spaces for commas. Yen have no thousandths.
-const GROUPED = sticky("[1-9]\\d{0,2}(?:(?:, ?|[.、']| (?=0))\\d{3}(?!\\d))+(?:\\.00?(?!\\d))?");
+const GROUPED = sticky(
+  "[1-9]\\d{0,2}(?:(?:, ?|[.、']|\\.? (?=0))\\d{3}(?!\\d))+(?:\\.00?(?!\\d))?",
+);
 const PLAIN = sticky("\\d+(?:\\.\\d+)?");
 const SMUDGE = sticky("(?:[oil]{1,3}(?![a-z])|[,.]\\d|[,.]o)[\\doil,.]*");
 const SMUDGE_IN_CSV = sticky("(?:[oil]{1,3}(?![a-z])|\\.\\d)[\\doil.]*");

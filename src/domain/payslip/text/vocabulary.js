@@ -13,7 +13,7 @@ const FEE_ENDINGS = ["", "代", "費", "料", "金", "fee"];
 const COUNT_ENDING = /(?:[本杯回件組]?数|count)$/;
 const TOTAL_ENDING = /(?:合計額?|計|total)$/;
 // What can stand around a label without changing what it means: "今月の手取りは", "日払い（済）".
-const OPENING = /^(?:(?:今[月回週期]|本日|当月)分?の?|分?の|を?引いて|から|そこから|[とで])/;
+const OPENING = /^(?:(?:今[月回週期]|本日|当月)分?[のは]?|分?の|を?引いて|から|そこから|[とで])/;
 const CLOSING = /(?:として|[はが]|分|済み?|税込み?|控除|金?額|円|[本杯回日h]|時間)$/;
 
 const stemOf = (spelling, endings) => {
