@@ -186,3 +186,34 @@ test("night: it moves and goes with its advance, and a fine alone adds no shift 
   await app.dialog.tap("No: save it with no shift");
   await expect(app.day("2027-05-31")).toHaveAccessibleName("Mon 31 May · Fine or charge");
 });
+
+test("night: standby that ran until a late clock-out follows the corrected end", async ({
+  app,
+}) => {
+  await start(app, "2027-06-03T20:00");
+  await clockIn(app);
+  await app.setTime("2027-06-04T00:30");
+  await app.tap("Start standby");
+  await expect(app.button("Stop standby")).toBeVisible();
+  await app.setTime("2027-06-04T03:00");
+  await app.tap("Clock out");
+  await expect(app.field("Standby")).toHaveValue("150");
+  await app.fill({ End: "01:00" });
+  await expect(app.field("Standby")).toHaveValue("30");
+  await app.fill({ Standby: 20, End: "01:30" });
+  await app.save();
+  await expect(app.row("Shift")).toContainText("Standby 20 min");
+});
+
+test("night: a fine takes the day that she picked, in place of the blank advance", async ({
+  app,
+}) => {
+  await start(app, "2027-06-20T12:00");
+  await app.tab("Pay");
+  await app.tap("Advance, fine…");
+  await app.fill({ "Business day": "2027-06-06" });
+  await app.addFine("Late", 20);
+  await app.save();
+  await app.showCalendar();
+  await expect(app.day("2027-06-06")).toHaveAccessibleName(/Fine/);
+});

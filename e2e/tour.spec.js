@@ -62,7 +62,7 @@ async function strayWords(page, language) {
   const text = await page.locator("body").ariaSnapshot();
   const said = text
     .replace(/^\s*- '?\/?\w+:?|\[[a-z=\d]+\]/gm, "")
-    .replace(/Pro|CSV|English|\.paynote|[0-9A-Z]{4}\b/g, "");
+    .replace(/Pro|CSV|PDF|https:[\w./]+|English|\.paynote|[0-9A-Z]{4}\b/g, "");
   return (
     said.match(language === "ja" ? /[A-Za-z]{2,}/g : /\b[a-z]+\.[a-z][A-Za-z.]+|undefined|NaN/g) ??
     []

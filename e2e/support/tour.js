@@ -196,7 +196,7 @@ async function afterALapse({ app, t, at, peek }) {
     .first()
     .click();
   await app.showCalendar();
-  await peek("read-only-night", app.day("2027-06-12"), app.group(t("night.pays")));
+  await peek("read-only-night", app.day("2027-06-12"), app.group(t("night.gross")));
   await app.openShop("クラブ");
   await at("read-only-shop", app.title(t("shop.view")));
 }

@@ -3,7 +3,7 @@ import { shifts } from "../db/schema";
 import { businessDateOf, minutesBetween } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { minutesAway } from "../domain/shifts/habits";
-import { checkLength, endedAt, isForgotten, isUnderWay } from "../domain/shifts/times";
+import { checkLength, endedAt, hasStarted, isForgotten, isUnderWay } from "../domain/shifts/times";
 import { feesPerShift } from "../domain/shifts/warnings";
 import { now } from "../services/clock";
 import { requireWritable } from "./records/access";
@@ -22,14 +22,15 @@ async function holdsNothing(db, shift) {
 }
 
 async function endShift(db, shift, end) {
-  const ending = endedAt(shift, end);
-  if (
-    Math.abs(minutesBetween(shift.start, end)) <= SLIP_MINUTES &&
-    (await holdsNothing(db, shift))
-  ) {
+  const isSlip =
+    Math.abs(minutesBetween(shift.start, end)) <= SLIP_MINUTES && (await holdsNothing(db, shift));
+  if (isSlip && hasStarted(shift, shift.createdAt)) {
     await deleteRecord(db, shifts, shift.id);
     return { isCancelled: true };
   }
+  // A slip that took over a plan leaves the rest of the plan, for her to give it times again.
+  const ending = endedAt(shift, isSlip ? shift.start : end);
+  if (isSlip) ending.breakMinutes = 0;
   checkLength({ ...shift, ...ending });
   await saveRecord(db, shifts, shift, ending);
   return { shiftId: shift.id };

@@ -6,12 +6,11 @@ import { buildStatement } from "../domain/pay";
 import { nightPayOf, withBacks } from "../domain/shifts/nightPay";
 import { periodAt } from "../domain/shop/versions";
 import { now } from "../services/clock";
-import { requireWritable } from "./records/access";
-import { removeEntry, removeShift, writeEntry, writeShift } from "./records/nights";
 import { readDays, readNight } from "./records/nightView";
-import { findRecord, readRecord } from "./records/save";
+import { readRecord } from "./records/save";
 import { readShiftDates, readUsual } from "./records/shifts";
 import { readShop, readShopList, todayAt } from "./records/shops";
+import { removeRecords, writeNight } from "./records/wholeNight";
 
 const LATELY_DAYS = 31;
 
@@ -44,45 +43,6 @@ async function placeOf(db, { shiftId, entryId, shopId, date, add }) {
   return { shopId, date: await likeliestDay(db, await readShop(db, shopId), date) };
 }
 
-async function removeRecords(db, { shopId, shiftIds, entryIds }) {
-  if (shiftIds.length > 0) await requireWritable(db, shopId);
-  for (const id of entryIds) await removeEntry(db, id);
-  for (const id of shiftIds) await removeShift(db, await readRecord(db, shifts, id));
-}
-
-/** An entry goes where its shift has gone, unless she gave it a day of its own. */
-async function placeOfEntry(db, entry, night, lastShift) {
-  if (entry.date !== night.date) return { shopId: night.shopId, date: entry.date, shiftId: null };
-  const saved = await findRecord(db, entries, entry.id);
-  if (saved) return { shopId: saved.shopId, date: saved.date, shiftId: saved.shiftId };
-  if (!lastShift) return { shopId: night.shopId, date: night.date, shiftId: null };
-  return { shopId: lastShift.shopId, date: lastShift.businessDate, shiftId: lastShift.id };
-}
-
-/** Points a refusal at the row of the form that it is about. */
-const inRow = (path) => (error) => {
-  if (error instanceof Refusal && error.field) error.field = `${path}.${error.field}`;
-  throw error;
-};
-
-async function writeNight(db, night) {
-  await removeRecords(db, { shopId: night.shopId, ...night.removed });
-  const warnings = [];
-  let [lastShift, place] = [null, null];
-  for (const [index, input] of night.shifts.entries()) {
-    const written = await writeShift(db, input).catch(inRow(`shifts.${index}`));
-    warnings.push(...written.warnings);
-    lastShift = written.shift;
-    place = { shopId: lastShift.shopId, date: lastShift.businessDate };
-  }
-  for (const [index, entry] of night.entries.entries()) {
-    const { shopId, date, shiftId } = await placeOfEntry(db, entry, night, lastShift);
-    await writeEntry(db, { ...entry, shopId, date, shiftId }).catch(inRow(`entries.${index}`));
-    if (entry.date !== night.date) place = { shopId, date };
-  }
-  return { warnings, place: place ?? { shopId: night.shopId, date: night.date } };
-}
-
 export const nightApi = {
   /** The night of `{ shopId, date }`, `{ shiftId }` or `{ entryId }`, and what its form needs. */
   get: (params) =>
@@ -97,6 +57,8 @@ export const nightApi = {
       return {
         ...night,
         shifts: withBacks(night.shifts, statement),
+        // The day of a shift that she is adding is only a guess, so its records aren't hers to edit here.
+        ...(params.add === "shift" && { shifts: [], entries: [] }),
         shop,
         shops,
         now: now(),

@@ -35,7 +35,7 @@ function readEdit(shop, startsOn, input) {
   const { cutoffMinutes, ...edited } = check(SHOP, input);
   const opened = shop.versions.find((version) => version.startsOn === startsOn);
   if (!opened) throw new Refusal("gone");
-  return { cutoffMinutes, base: contentOf(opened), edited: contentOf(edited) };
+  return { cutoffMinutes, opened: startsOn, base: contentOf(opened), edited: contentOf(edited) };
 }
 
 function editPlan(shop, entered, edit, answers) {
@@ -110,6 +110,10 @@ export const termsApi = {
       const others = entered.filter(({ periodStart }) => periodStart !== plan.meantFor);
       return {
         outranked: plan.outranked,
+        // It isn't dated with the terms.
+        movesCutoff:
+          change.scope !== "correction" &&
+          (plan.cutoffMinutes ?? shop.cutoffMinutes) !== shop.cutoffMinutes,
         ...(await readEffects(db, shop, plan.versions, others)),
       };
     }),

@@ -19,6 +19,7 @@ const COUNTS = visitSchema(stored).pick({ drinks: true, items: true });
 
 const PLAIN_ANSWERS = {
   outside: "save",
+  ahead: "save",
   joins: "changeTotals",
   changes: "changeTotals",
   leaves: "changeTotals",

@@ -1,19 +1,20 @@
 import { LATEST_DATE } from "../constants/limits";
 import { groupBy } from "../domain/lists";
 import { t } from "../locales";
-import { formatDate, formatPeriod, formatSpan, formatYen, joinList } from "./format";
+import { formatDate, formatPeriod, formatSpan, formatYen, joinList, joinParts } from "./format";
 import { backName } from "./recordWords";
 import { ruleSheet } from "./ruleSheet";
 
 export const spanText = ({ start, end }) => formatSpan(start, end === LATEST_DATE ? null : end);
 
-const rowsOf = (version) =>
-  new Map(
-    ruleSheet(version).map((row) => [
-      row.key,
-      { ...row, text: row.text.replaceAll("\n", t("formats.separator")) },
-    ]),
-  );
+const rowsOf = (version) => new Map(ruleSheet(version).map((row) => [row.key, row]));
+
+/** What a rule's row says that the `other` doesn't, where they match line for line. */
+function textNotIn(row, other) {
+  const [own, others] = [row, other].map((each) => each?.text.split("\n") ?? []);
+  const differing = own.filter((line) => !others.includes(line));
+  return joinParts(differing.length > 0 && own.length === others.length ? differing : own);
+}
 
 /** A line for each rule that differs between two versions of the terms. */
 export function changesBetween(earlier, later) {
@@ -26,13 +27,20 @@ export function changesBetween(earlier, later) {
     return t(`versions.changes.${shape}`, {
       title,
       old: was?.title,
-      was: was?.text,
-      now: now?.text,
+      was: textNotIn(was, now),
+      now: textNotIn(now, was),
     });
   });
 }
 
 const bulleted = (heading, lines) => [heading, ...lines.map((line) => `• ${line}`)].join("\n");
+
+/** What the `next` version will change of this one. */
+export const waitingText = (version, next) =>
+  bulleted(
+    t("versions.waiting", { date: formatDate(next.startsOn, "fullDate") }),
+    changesBetween(version, next),
+  );
 
 function repricedText({ repriced, earlierChecked }) {
   const lines = repriced.map(
@@ -59,6 +67,11 @@ function outrankedText({ outranked }) {
 
 /** What she should know before a change of terms is saved, or "" if there is nothing. */
 export const effectsText = (review) =>
-  [...repricedText(review), ...unpricedText(review), outrankedText(review)]
+  [
+    ...repricedText(review),
+    ...unpricedText(review),
+    outrankedText(review),
+    review.movesCutoff && t("versions.review.cutoff"),
+  ]
     .filter(Boolean)
     .join("\n\n");

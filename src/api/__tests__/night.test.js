@@ -246,7 +246,9 @@ describe("a night with a visit, a ride, a fine and advances", () => {
     const other = await addShop({ name: "Bar", cutoffMinutes: 180 });
     const { form, save } = await openNight(on("2027-06-30"));
     form.shifts[0].shopId = other;
-    expect((await save()).warnings).toEqual([{ kind: "unpriced", names: ["送り", "遅刻"] }]);
+    expect((await save()).warnings).toEqual([
+      { kind: "unpriced", names: ["Main designation", "送り", "遅刻"] },
+    ]);
     await save({ accepted: true });
     expect(await statement("2027-06-30")).toMatchObject(NOTHING);
     expect(await statement("2027-07-01", other)).toMatchObject({ gross: 12_000, advances: 13_000 });

@@ -322,3 +322,36 @@ test("last period's sales are read across a change of terms and a new year", asy
   expect(await rates()).toEqual([3000, 5000, 3000]);
   expect((await payApi.history(shopId, 2028)).periods).toMatchObject([{ due: 25_000 - 2552 }]);
 });
+
+test.each(["always", "2027-05-10"])(
+  "an edit from %s reaches the terms that she opened",
+  async (scope) => {
+    await addShift(shopId, "2027-06-10");
+    await save("thisPeriod", rateOf(4000));
+    await save("nextPeriod", rateOf(5000));
+    await save(scope, rateOf(4500));
+    expect(await rates()).toEqual([4500, 4500, 5000]);
+  },
+);
+
+test("a fee added for next period and again for this one is charged once in each", async () => {
+  for (const scope of ["nextPeriod", "thisPeriod"]) {
+    await save(scope, (_, terms) =>
+      terms.deductions.push({ ...WELFARE, id: scope, label: "Locker" }),
+    );
+  }
+  for (const date of MONTHS.slice(1)) {
+    const { deductions } = (await statementOn(date)).input.terms;
+    expect(deductions.map(({ label }) => label)).toEqual(["厚生費", "Locker"]);
+  }
+});
+
+test.each([
+  [{ yen: 0 }, "drink removed"],
+  [{ yen: 0, prices: [{ id: "large", label: "L", yen: 800 }] }, "drink needsKind"],
+])("a standard back that stops paying is warned of: %j", async (price, loss) => {
+  await save("correction", drinkOf({ yen: 500 }));
+  await addVisit({ shopId, date: "2027-06-10" }, { drinks: 10 });
+  expect(lossesOf(await review("thisPeriod", drinkOf(price)))).toEqual([loss]);
+  expect(lossesOf(await review("nextPeriod", drinkOf(price)))).toEqual([]);
+});

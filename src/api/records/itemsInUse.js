@@ -1,4 +1,4 @@
-import { and, between, desc, eq, isNull, sql } from "drizzle-orm";
+import { and, between, desc, eq, isNull, or, sql } from "drizzle-orm";
 import { entries, shifts } from "../../db/schema";
 
 const anyUse = (id, more = sql``) =>
@@ -16,11 +16,19 @@ const anyItem = (id, condition) => sql`(
 
 const ofBack = (id) => sql`value ->> 'backId' = ${id}`;
 
+/** A visit holds the standard backs in columns of its own. */
+const ON_VISIT = {
+  main: sql`v.designation = 'main'`,
+  inStore: sql`v.designation = 'inStore'`,
+  douhan: sql`v.douhan`,
+  drink: sql`v.drinks > 0`,
+};
+
 function unpricedUnits(id) {
   const item = sql`${ofBack(id)} and value ->> 'amount' = 0 and value ->> 'yen' is null`;
   if (id !== "drink") return anyItem(id, item);
   const priced = hasItem(sql`v.items`, id, sql`${ofBack(id)} and value ->> 'amount' > 0`);
-  return sql`(${anyItem(id, item)} or ${anyVisit(sql`v.drinks > 0 and not (${priced})`)})`;
+  return sql`(${anyItem(id, item)} or ${anyVisit(sql`${ON_VISIT.drink} and not (${priced})`)})`;
 }
 
 const inShifts = (conditionOf) => ({ table: shifts, date: shifts.businessDate, conditionOf });
@@ -30,7 +38,9 @@ const RECORDS = {
   shift: inShifts(() => undefined),
   use: inShifts((id) => anyUse(id)),
   useAtOwnPrice: inShifts((id) => anyUse(id, sql`and value ->> 'yen' is not null`)),
-  back: inShifts((id) => anyItem(id, ofBack(id))),
+  back: inShifts((id) =>
+    or(id in ON_VISIT ? anyVisit(ON_VISIT[id]) : undefined, anyItem(id, ofBack(id))),
+  ),
   backWithNoPrice: inShifts(unpricedUnits),
   price: inShifts(
     (id) => sql`(${anyItem(id, sql`value ->> 'priceId' = ${id}`)}

@@ -12,12 +12,13 @@ import {
   isMisdated,
   resolveTimes,
 } from "../../domain/shifts/times";
+import { backName } from "../../helpers/recordWords";
 import { now } from "../../services/clock";
 import { requireWritable } from "./access";
 import { refreshLastVisits } from "./customers";
 import { deleteRecord, differsFrom, findRecord, readRecord, saveRecord } from "./save";
 import { checkOverlaps, findOpenShift, readEntries, readShiftRows, thatDay } from "./shifts";
-import { readShop, termsOn } from "./shops";
+import { readShop, termsOn, todayAt } from "./shops";
 
 // Every write that can move or remove a shift is here, so that what belongs to it always follows.
 
@@ -87,6 +88,10 @@ export async function writeShift(db, input) {
   const ownVisits = isMoved ? await readVisitsOf(db, saved.id) : [];
   const ownEntries = isMoved ? await readEntriesOf(db, saved) : [];
 
+  if (businessDate > todayAt(shop) && isMoved && (ownVisits.length > 0 || shift.totals)) {
+    throw new Refusal("nightToCome", { field: "businessDate" });
+  }
+
   await saveRecord(db, shifts, saved, { ...shift, ...standbyOnEnding(shift, saved) });
   await moveEntries(db, ownEntries, shift);
   for (const visit of ownVisits) {
@@ -96,10 +101,17 @@ export async function writeShift(db, input) {
   await refreshCustomersOf(db, ownVisits);
 
   const terms = termsOn(shop, businessDate);
-  const records = { ...shift, visits: ownVisits, entries: ownEntries };
+  const records = {
+    ...shift,
+    businessDate: saved?.businessDate,
+    visits: ownVisits,
+    entries: ownEntries,
+  };
   const warnings = {
     overlapsShop: overlapped,
-    unpriced: isMoved ? unpricedItems(records, termsOn(oldShop, saved.businessDate), terms) : [],
+    unpriced: isMoved
+      ? unpricedItems(records, termsOn(oldShop, saved.businessDate), terms).map(backName)
+      : [],
     repeatedFees: repeatedFees(
       shift,
       isMoved ? null : saved,

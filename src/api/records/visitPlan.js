@@ -3,7 +3,13 @@ import { clockOf } from "../../domain/calendar";
 import { Refusal } from "../../domain/errors";
 import { check, date as dateSchema, stored } from "../../domain/input/stored";
 import { tidyVisit } from "../../domain/shifts/visitItems";
-import { isFarOutside, mayClockIn, placeOn, wantsClockIn } from "../../domain/shifts/visitNight";
+import {
+  isFarAhead,
+  isFarOutside,
+  mayClockIn,
+  placeOn,
+  wantsClockIn,
+} from "../../domain/shifts/visitNight";
 import { visitSchema } from "../../domain/shifts/visitSchema";
 import { requireWritable } from "./access";
 import { findRecord, readRecord } from "./save";
@@ -44,9 +50,11 @@ export async function planVisit(db, place, input) {
 
   const visit = tidyVisit({ ...fields, at });
   const isFar = shift && !staysPut && isFarOutside(shift, visit, night.now);
+  const isAhead = !staysPut && isFarAhead(at, night.now);
   const homeShop = home && home.shopId !== shop.id ? await readShop(db, home.shopId) : shop;
   const questions = [
     ...(isFar ? [{ kind: "outside", shift, at }] : []),
+    ...(isAhead && !isFar ? [{ kind: "ahead", date: night.date, at }] : []),
     ...(home && home.id === shift?.id
       ? totalsQuestion("changes", shop, home, saved, visit)
       : [

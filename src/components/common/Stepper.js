@@ -59,5 +59,6 @@ export default function Stepper({ label, hint, error, value, onChange, ...field 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: 6 },
   step: { borderRadius: 22, backgroundColor: colors.tint },
-  count: { fontSize: 18, fontWeight: "700", textAlign: "center" },
+  // It takes the padding of its box too, to be wide enough for a thumb.
+  count: { marginHorizontal: -12, fontSize: 18, fontWeight: "700", textAlign: "center" },
 }));

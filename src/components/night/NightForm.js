@@ -43,7 +43,7 @@ export default function NightForm({ night, params, canGoOn, onAside }) {
             />
           ),
       )}
-      {!isShort && (
+      {!isShort && params.add !== "shift" && (
         <Button
           kind={rows.shifts.length > 0 ? "quiet" : "outlined"}
           icon={CalendarPlus}

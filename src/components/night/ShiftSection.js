@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { backsInUse } from "../../domain/shifts/backsInUse";
 import { suggestedUses } from "../../domain/shifts/nightForm";
-import { nightTotals } from "../../domain/shifts/totals";
+import { nightTotals, totalsOfVisits } from "../../domain/shifts/totals";
 import useShiftRow from "../../hooks/night/useShiftRow";
 import Card from "../common/Card";
 import { FormText } from "../common/FormFields";
@@ -28,6 +28,7 @@ export default function ShiftSection({
   const { backs, salesCounted } = row.terms;
   const visits = saved?.visits ?? [];
   const counted = backsInUse(row.terms, saved ? nightTotals(saved, night).items : []);
+  const asksDay = params.add === "shift";
   const suggestsFees = suggestedUses(night, saved, params.justEndedId).length > 0;
 
   return (
@@ -38,9 +39,10 @@ export default function ShiftSection({
         path={path}
         saved={saved}
         row={row}
-        asksDay={!saved && params.add === "shift"}
+        asksDay={asksDay}
+        standby={id === params.justEndedId && params.standby}
         isShort={isShort}
-        onRemove={!isShort && (!saved || count > 1) && onRemove}
+        onRemove={!isShort && !asksDay && (!saved || count > 1) && onRemove}
       />
       <Card
         title={t("night.totals")}
@@ -53,7 +55,11 @@ export default function ShiftSection({
           placeholder="0"
           hint={salesCounted === "mainOnly" && t("night.mainSalesOnly")}
         />
-        <ItemFields name={`${path}.totals.items`} backs={counted} />
+        <ItemFields
+          name={`${path}.totals.items`}
+          backs={counted}
+          onVisits={totalsOfVisits(visits, night).items}
+        />
       </Card>
       <PerUseCard name={`${path}.uses`} terms={row.terms} isSuggested={suggestsFees} />
       {!isShort && (

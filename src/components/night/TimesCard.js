@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { layout } from "../../assets/theme";
 import { isInRange, isPlanned, isUntimed } from "../../domain/shifts/times";
 import { formatDate } from "../../helpers/format";
+import useStandbyToEnd from "../../hooks/night/useStandbyToEnd";
 import useShops from "../../hooks/shop/useShops";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -26,10 +27,11 @@ function MinuteFields({ path, hasStandby }) {
   );
 }
 
-export default function TimesCard({ title, asksDay, isShort, onRemove, ...shift }) {
+export default function TimesCard({ title, asksDay, standby, isShort, onRemove, ...shift }) {
   const { night, path, saved, row } = shift;
   const { t } = useTranslation();
   const { shops } = useShops();
+  useStandbyToEnd(`${path}.standbyMinutes`, saved, standby, row.times?.end);
   const isSuggested = saved ? isUntimed(saved) : night.shifts.length === 0;
   const isAhead = row.times && isPlanned({ ...row.times, updatedAt: night.now }, night.now);
   const showsDay = asksDay || !isInRange(night.date);

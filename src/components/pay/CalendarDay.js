@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { themedStyles } from "../../assets/theme";
 import { formatDate, formatYen, joinParts } from "../../helpers/format";
 import { shortYen } from "../../helpers/nightWords";
 import useVeil from "../../hooks/common/useVeil";
 import Touch from "../common/Touch";
 import Txt from "../common/Txt";
+
+// A browser can't shrink text to fit, so there a long figure wraps.
+const FITTED = Platform.select({ native: { numberOfLines: 1, adjustsFontSizeToFit: true } });
 
 /** A dot for an advance and a diamond for a fine, so that colour isn't all that tells them apart. */
 export function Mark({ kind }) {
@@ -41,7 +44,7 @@ export default function CalendarDay({ day, isPicked, isToday, onPress }) {
           {Number(date.slice(8))}
         </Txt>
       </View>
-      <Txt variant="tab" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+      <Txt variant="tab" center maxFontSizeMultiplier={1.3} style={styles.gross} {...FITTED}>
         {gross === null ? (isPlanned ? t("calendar.plan") : " ") : veil(shortYen(gross))}
       </Txt>
       <View style={styles.marks}>
@@ -72,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     borderRadius: 12,
   },
+  gross: { alignSelf: "stretch" },
   today: { backgroundColor: colors.button },
   marks: { flexDirection: "row", alignItems: "center", gap: 5, height: 9 },
   advance: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.success },

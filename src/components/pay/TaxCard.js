@@ -15,7 +15,7 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
 
   return (
     <Card title={t("tax.estimates")}>
-      <View style={styles.row}>
+      <View style={layout.tight}>
         {Object.entries(statement.estimates).map(([method, yen]) => (
           <View
             key={method}
@@ -23,14 +23,16 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
             aria-label={t(`tax.names.${method}`)}
             style={[styles.method, method === chosen && styles.chosen]}
           >
-            <Txt variant="caption">{t(`tax.names.${method}`)}</Txt>
-            <Txt variant="strong">{formatYen(yen)}</Txt>
+            <Txt variant="label">{t(`tax.names.${method}`)}</Txt>
             {method === chosen && (
               <Txt variant="tab" tone="accent">
                 {t("tax.yourShop")}
               </Txt>
             )}
-            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} center>
+            <Txt variant="strong" style={styles.figure}>
+              {formatYen(yen)}
+            </Txt>
+            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} style={styles.basis}>
               {t(`tax.bases.${method}`)}
             </Txt>
           </View>
@@ -51,15 +53,15 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  figure: { marginLeft: "auto" },
+  basis: { width: "100%" },
   method: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minWidth: "30%",
-    alignItems: "center",
-    gap: 2,
-    paddingVertical: 10,
-    paddingHorizontal: 4,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 8,
+    paddingVertical: 8,
+    paddingHorizontal: 12,
     borderRadius: 14,
     borderWidth: 1.5,
     borderColor: colors.divider,

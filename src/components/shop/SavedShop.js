@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { versionEndAt } from "../../domain/shop/versions";
 import { formatSpan } from "../../helpers/format";
+import { waitingText } from "../../helpers/termsChangeWords";
 import Notice from "../common/Notice";
 import { Body } from "../common/Screen";
+import Txt from "../common/Txt";
 import ReadOnlyNotice from "./ReadOnlyNotice";
 import RuleRows from "./RuleRows";
 import ShopForm from "./ShopForm";
@@ -12,7 +14,12 @@ export default function SavedShop({ shop, startsOn, readOnly }) {
   const { t } = useTranslation();
   const version = shop.versions.find((each) => each.startsOn === startsOn) ?? shop.inForce;
   const span = formatSpan(version.startsOn, versionEndAt(shop.versions, version.startsOn));
-  const dates = shop.versions.length > 1 && <Notice text={t("shop.termsFor", { span })} />;
+  const next = shop.versions.find((each) => each.startsOn > version.startsOn);
+  const dates = shop.versions.length > 1 && (
+    <Notice text={t("shop.termsFor", { span })}>
+      {next && <Txt variant="small">{waitingText(version, next)}</Txt>}
+    </Notice>
+  );
 
   if (!readOnly) return <ShopForm shop={shop} version={version} intro={dates} />;
   return (

@@ -43,7 +43,7 @@ function TimeTiles({ today: { shifts, running, plan, workedMinutes }, onOpen }) 
 
 export default function ClockPanel({ shop, shops, today, clock, onOpen }) {
   const { t } = useTranslation();
-  const { running, forgotten, justLeft, terms, standbyMinutes } = today;
+  const { running, plan, forgotten, justLeft, terms, standbyMinutes } = today;
   const isIn = running?.shopId === shop.id;
   const elsewhere = running && !isIn && shops.find(({ id }) => id === running.shopId);
   const hasStandby = terms.time.standbyRate !== null || Boolean(running?.standbySince);
@@ -57,7 +57,7 @@ export default function ClockPanel({ shop, shops, today, clock, onOpen }) {
           icon={LogIn}
           kind={isIn ? "outlined" : "filled"}
           label={t("today.clockIn")}
-          disabled={Boolean(running?.end === null || forgotten || shop.readOnly)}
+          disabled={Boolean((running && running.id !== plan?.id) || forgotten || shop.readOnly)}
           onPress={() => clock.clockIn()}
           style={layout.half}
         />

@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Plus } from "../../assets/icons";
 import { layout } from "../../assets/theme";
-import { isTableBack, rowOf, rowsShown } from "../../domain/shifts/itemRows";
+import { isSameRow, isTableBack, rowOf, rowsShown } from "../../domain/shifts/itemRows";
 import { itemName } from "../../helpers/recordWords";
 import Chip from "../common/Chip";
 import ItemRow from "./ItemRow";
 
 /**
  * The rows at `name` in a form, from `itemsAsRows`. With a `designation` they are one visit's, and
- * otherwise a night's totals. A cost and a typed back stay out of the way until she asks for them.
+ * otherwise a night's totals, which include the items `onVisits`. A cost and a typed back stay out
+ * of the way until she asks for them.
  */
-export default function ItemFields({ name, backs, designation }) {
+export default function ItemFields({ name, backs, designation, onVisits }) {
   const { t } = useTranslation();
   const { getValues, setValue } = useFormContext();
   const rows = useWatch({ name });
@@ -47,6 +48,7 @@ export default function ItemFields({ name, backs, designation }) {
               path={`${name}.${row.index}`}
               name={nameOf(row)}
               fields={fields}
+              isOnVisits={onVisits?.some((item) => isSameRow(item, row))}
               isTable={isTableBack(row.backId)}
             />
             {designation && row.isLast && fields.length > 0 && (

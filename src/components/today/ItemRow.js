@@ -5,11 +5,15 @@ import { layout, themedStyles } from "../../assets/theme";
 import { FormStepper, FormText } from "../common/FormFields";
 
 /** One item of a form: its count, and whichever of `fields` (amount, cost, yen) go with it. */
-export default function ItemRow({ path, name, fields, isTable }) {
+export default function ItemRow({ path, name, fields, isTable, isOnVisits }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clearErrors } = useFormContext();
-  const labels = { amount: isTable ? "salesOf" : "priceOf", cost: "costOf", yen: "backOf" };
+  const labels = {
+    amount: isTable ? "salesOf" : "priceOf",
+    cost: "costOf",
+    yen: isOnVisits ? "restBackOf" : "backOf",
+  };
   return (
     <View style={layout.tight}>
       <FormStepper name={`${path}.quantity`} label={name} />

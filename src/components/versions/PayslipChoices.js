@@ -9,7 +9,7 @@ import Txt from "../common/Txt";
 /** What becomes of a payslip whose period would be no more. */
 export default function PayslipChoices({ question, answer }) {
   const { t } = useTranslation();
-  const { payslip, period, options, keptUntil } = question;
+  const { payslip, period, options, taken, keptUntil } = question;
   const paid = receivedOf(payslip);
   const what = paid === null ? t("versions.payslip.figures") : formatYen(paid);
   return (
@@ -30,6 +30,7 @@ export default function PayslipChoices({ question, answer }) {
           key={option.end}
           icon={ArrowRight}
           label={t("versions.payslip.move", { period: formatPeriod(option) })}
+          hint={taken.includes(option.end) && t("versions.payslip.joins")}
           onPress={() => answer(option.end)}
         />
       ))}

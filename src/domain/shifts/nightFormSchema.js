@@ -50,6 +50,8 @@ const coverVisits = (held, backs) => (totals, context) => {
     const short = ["quantity", "amount", "cost"].find((key) => beyond(key) < 0);
     const back = backOf(backs, row);
     if (short) refuse(["items", index, short], `belowVisits:${part[short]}`);
+    else if (beyond("quantity") === 0 && row.yen !== "")
+      refuse(["items", index, "yen"], "allOnVisits");
     else if (beyond("quantity") > 0 && beyond("amount") === 0 && part.amount > 0) {
       const isUnpriced = row.yen === "" && back && paysPercentage(back, row.priceId);
       if (isUnpriced) refuse(["items", index, "amount"], "onlyVisitsPriced");

@@ -80,17 +80,19 @@ export function isForgotten(shift, now) {
 /** It only holds visits, such as a dinner before work, until she gives it times. */
 export const isUntimed = (shift) => shift.start === shift.end;
 
-/** Entered ahead, with its end still to come. A clock that was set back makes no plan of the past. */
+// A clock that was set back doesn't reopen the past.
+const endsLater = ({ end, updatedAt }, now) =>
+  end !== null && minutesBetween(now, end) > 0 && minutesBetween(updatedAt, end) > 0;
+
+/** Entered before it began, with its end still to come. Saved after that, its start is a fact. */
 export const isPlanned = (shift, now) =>
-  shift.end !== null &&
-  minutesBetween(now, shift.end) > 0 &&
-  minutesBetween(shift.updatedAt, shift.end) > 0;
+  endsLater(shift, now) && !hasStarted(shift, shift.updatedAt);
 
 export const hasStarted = (shift, now) => minutesBetween(shift.start, now) >= 0;
 
-/** She is clocked in, or within the hours that she entered ahead. */
+/** She is clocked in, or within hours whose end she has entered ahead. */
 export const isUnderWay = (shift, now) =>
-  shift.end === null || (isPlanned(shift, now) && hasStarted(shift, now));
+  shift.end === null || (endsLater(shift, now) && hasStarted(shift, now));
 
 /** What has been earned of `shifts` by `now`: a plan has no hours yet, as an open shift has none. */
 export const earnedBy = (shifts, now) =>

@@ -8,6 +8,7 @@ const HOUR = 60;
 const LAST_NIGHT_LASTS = 12 * HOUR;
 // A forgotten shift has no end to count from, so it is taken to be a night of usual length.
 const USUAL_LENGTH = 6 * HOUR;
+const FAR_AHEAD = 4 * HOUR;
 const FAR_OUTSIDE = 2 * HOUR;
 // An accompanied arrival starts at dinner.
 const FAR_BEFORE_DOUHAN = 4 * HOUR;
@@ -57,6 +58,9 @@ export function isFarOutside(shift, { at, douhan }, now) {
   const outside = isUntimed(shift) ? 0 : minutesOutside(shift, at, now);
   return outside >= FAR_OUTSIDE || -outside >= (douhan ? FAR_BEFORE_DOUHAN : FAR_OUTSIDE);
 }
+
+/** A table hours from now is likelier last night's than a booking. */
+export const isFarAhead = (at, now) => minutesBetween(now, at) >= FAR_AHEAD;
 
 /** Whether a visit at `at` could start her paid time: only tonight, and never at a time to come. */
 export const mayClockIn = ({ date, today, shifts, isClockedIn, now }, at) =>

@@ -1,3 +1,6 @@
+import { backsInUse } from "./backsInUse.js";
+import { nightTotals } from "./totals.js";
+
 const labelsOf = (items) => items.map((item) => item.label);
 
 export const feesPerShift = (terms) => terms.deductions.filter(({ kind }) => kind === "perShift");
@@ -14,22 +17,21 @@ export function repeatedFees(shift, saved, others, terms) {
   return labelsOf([...(saved ? [] : feesPerShift(terms)), ...terms.deductions.filter(isRepeated)]);
 }
 
-const loggableIn = ({ backs, deductions, fines = [] }) => [
-  ...backs,
-  ...backs.flatMap((back) => back.prices ?? []),
-  ...deductions.filter(({ kind }) => kind === "perUse"),
-  ...fines,
+const loggableIn = (terms) => [
+  ...backsInUse(terms, []),
+  ...terms.backs.flatMap((back) => back.prices),
+  ...terms.deductions.filter(({ kind }) => kind === "perUse"),
+  ...terms.fines,
 ];
 
 /** What a night has logged that `oldTerms` price and `terms` don't, so that a move would lose it. */
-export function unpricedItems({ uses, totals, visits, entries }, oldTerms, terms) {
-  const items = [...visits, totals].flatMap((holder) => holder?.items ?? []);
+export function unpricedItems({ uses, entries, businessDate, ...shift }, oldTerms, terms) {
+  const { items } = nightTotals(shift, { terms: oldTerms, date: businessDate });
   const logged = new Set([
     ...uses.map((use) => use.deductionId),
     ...items.flatMap((item) => [item.backId, item.priceId]),
-    ...visits.flatMap((visit) => Object.values(visit.priceIds)),
     ...entries.map((entry) => entry.yen === null && entry.fineId),
   ]);
   const kept = new Set(loggableIn(terms).map(({ id }) => id));
-  return labelsOf(loggableIn(oldTerms).filter(({ id }) => logged.has(id) && !kept.has(id)));
+  return loggableIn(oldTerms).filter(({ id }) => logged.has(id) && !kept.has(id));
 }

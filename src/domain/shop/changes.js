@@ -23,16 +23,20 @@ function splitAt(versions, date) {
   return [...startingBefore(versions, date), { startsOn: date, ...contentOf(current) }, ...later];
 }
 
-/** What `edited` changes of `base`, on `from` and in later versions that hadn't changed it. */
-function withEdit(versions, from, base, edited) {
+/**
+ * What `edited` changes of `base`, from `from` up to and in the version that she `opened`, and in
+ * later ones that hadn't changed it.
+ */
+function withEdit(versions, { from, opened }, base, edited) {
   if (sameValue(base, edited)) return versions;
   let previous = null;
   return splitAt(versions, from).map((version) => {
     if (version.startsOn < from) return version;
     const was = contentOf(version);
-    const now = previous
-      ? mergeVersions(previous.was, was, previous.now)
-      : mergeVersions(base, edited, was);
+    const now =
+      previous && version.startsOn > opened
+        ? mergeVersions(previous.was, was, previous.now)
+        : mergeVersions(base, edited, was);
     previous = { was, now };
     return { ...version, ...now };
   });
@@ -89,7 +93,8 @@ function placePayslips(versions, payslips, answers, canKeep) {
     const to = options.find(({ end }) => end === answers[key]) ?? null;
     if (!to && answers[key] !== "clear") {
       const keptUntil = canKeep(payslip) ? period.end : null;
-      return { question: { kind: "payslip", key, payslip, period, options, keptUntil } };
+      const taken = moves.map((move) => move.to?.end);
+      return { question: { kind: "payslip", key, payslip, period, options, taken, keptUntil } };
     }
     moves.push({ from: period, to });
   }
@@ -114,9 +119,10 @@ function cycleRunAt(versions, date) {
  * She opened the version `base` and made it `edited`, from the period that starts on `from`.
  * A closing day that `isCorrection` was wrong from the day it was entered, whatever raises followed.
  */
-export function planEdit(versions, { base, edited, from, isCorrection }, payslips, answers = {}) {
+export function planEdit(versions, edit, payslips, answers = {}) {
+  const { base, edited, from, opened = from, isCorrection } = edit;
   if (sameValue(base.cycle, edited.cycle)) {
-    return settle(versions, withEdit(versions, from, base, edited), payslips, answers);
+    return settle(versions, withEdit(versions, { from, opened }, base, edited), payslips, answers);
   }
   const run = cycleRunAt(versions, from);
   const earliest = isCorrection ? run.start : from;
@@ -126,8 +132,13 @@ export function planEdit(versions, { base, edited, from, isCorrection }, payslip
   const kept = payslips.findLast((it) => answers[payslipKey(it)] === "keep" && canKeep(it));
 
   const oldCycle = { ...edited, cycle: base.cycle, payDays: base.payDays };
-  const withTerms = withEdit(versions, from, base, oldCycle);
-  const changed = withEdit(withTerms, kept ? dayAfter(kept) : earliest, oldCycle, edited);
+  const withTerms = withEdit(versions, { from, opened }, base, oldCycle);
+  const changed = withEdit(
+    withTerms,
+    { from: kept ? dayAfter(kept) : earliest, opened },
+    oldCycle,
+    edited,
+  );
   return settle(versions, changed, payslips, answers, canKeep);
 }
 

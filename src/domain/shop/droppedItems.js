@@ -1,4 +1,5 @@
 const isByUse = (deduction) => deduction.kind === "perUse";
+const hasOwnPrice = ({ yen, rateBp, tiers }) => yen + rateBp + tiers.length > 0;
 const isOnlyPercent = ({ yen, rateBp }) => yen === 0 && rateBp > 0;
 // A percentage of these is taken from the visit's sales, so they need no price of their own.
 const PRICED_BY_SALES = ["main", "inStore", "douhan"];
@@ -6,10 +7,13 @@ const PRICED_BY_SALES = ["main", "inStore", "douhan"];
 /** For each list of the terms: what `old` item loses when it becomes `next`, or goes. */
 const LOSSES = {
   backs(old, next) {
-    if (!next) return [{ loss: "removed", logged: "back" }];
+    // The four standard backs are never taken off the list, only left blank.
+    const stopsPaying = !next || (hasOwnPrice(old) && !hasOwnPrice(next));
+    if (stopsPaying && !next?.prices.length) return [{ loss: "removed", logged: "back" }];
     const needsPrice = old.yen > 0 && isOnlyPercent(next) && !PRICED_BY_SALES.includes(old.id);
     return [
       ...(needsPrice ? [{ loss: "needsPrice", logged: "backWithNoPrice" }] : []),
+      ...(stopsPaying ? [{ loss: "needsKind", logged: "back" }] : []),
       ...old.prices
         .filter((price) => !next.prices.some(({ id }) => id === price.id))
         .map(({ id, label }) => ({ loss: "priceRemoved", logged: "price", id, label })),

@@ -1,3 +1,4 @@
+import { tidy } from "../input/numerals.js";
 import { sameValue } from "./versions.js";
 
 /** Values that mean nothing by halves. */
@@ -22,6 +23,12 @@ const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 function mergeItems(...lists) {
   const [base, winner, other] = lists.map(byId);
+  // An item that both sides add under one name is one item, and mustn't be charged twice.
+  const added = (items, rival) => items.filter(({ id }) => !base.has(id) && !rival.has(id));
+  const names = added(lists[1], other).map(({ label }) => tidy(label));
+  for (const { id, label } of added(lists[2], winner)) {
+    if (names.includes(tidy(label))) other.delete(id);
+  }
   return [...new Set([...other.keys(), ...winner.keys()])]
     .map((id) => mergeValue(base.get(id), winner.get(id), other.get(id)))
     .filter(Boolean);

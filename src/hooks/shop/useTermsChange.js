@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { termsApi } from "../../api/termsApi";
+import { formatDate } from "../../helpers/format";
 import { t } from "../../locales";
 import useTermsReview from "./useTermsReview";
 
@@ -24,7 +25,7 @@ export default function useTermsChange(shopId) {
   function remove(startsOn) {
     const confirmation = {
       title: t("versions.deleteTitle"),
-      message: t("versions.deleteMessage"),
+      message: t("versions.deleteMessage", { date: formatDate(startsOn, "fullDate") }),
       action: t("common.delete"),
       destructive: true,
     };

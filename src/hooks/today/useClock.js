@@ -18,7 +18,7 @@ export default function useClock(shopId, { running, forgotten }) {
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const [earlier, setEarlier] = useState(null);
-  const shiftId = (running ?? forgotten)?.id;
+  const { id: shiftId, standbySince, standbyMinutes } = running ?? forgotten ?? {};
 
   const clockIn = useAction(async (options) => {
     const { earlier: asked = null, overlappedShops } = await clockApi.clockIn(shopId, options);
@@ -41,7 +41,8 @@ export default function useClock(shopId, { running, forgotten }) {
       if (!ended) return;
       buzz();
       if (ended.isCancelled) return toast(t("today.cancelled"));
-      navigate("Night", { shiftId, justEndedId: shiftId });
+      const standby = standbySince && { standbySince, standbyMinutes };
+      navigate("Night", { shiftId, justEndedId: shiftId, standby });
       dispatch(backUpQuietly());
     },
     {

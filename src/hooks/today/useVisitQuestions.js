@@ -2,14 +2,14 @@ import { formatDate, formatShiftTimes, formatTime } from "../../helpers/format";
 import { t } from "../../locales";
 import useConfirm from "../common/useConfirm";
 
-function wordsFor({ kind, shift, at }) {
+function wordsFor({ kind, shift, at, date = shift.businessDate }) {
   const words = (key, values) => t(`visit.questions.${kind}.${key}`, values);
   const facts = {
-    date: formatDate(shift.businessDate),
-    times: formatShiftTimes(shift),
+    date: formatDate(date),
+    times: shift && formatShiftTimes(shift),
     time: at && formatTime(at),
   };
-  const values = kind === "outside" ? ["save"] : ["keepTotals", "changeTotals"];
+  const values = at ? ["save"] : ["keepTotals", "changeTotals"];
   return {
     title: words("title"),
     message: words("message", facts),

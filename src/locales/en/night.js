@@ -50,10 +50,11 @@ export default {
     ownRateFold: "A different rate this shift",
     ownRate: "Rate for this shift",
     ownRateHint: "For a trial night or an event. Leave blank for the usual rate.",
-    saveAnyway: "Save this shift?",
+    saveAnyway: "Save it anyway?",
     warnings: {
       overlapsShop: "This overlaps a shift at {{names}}.",
       unpriced: "The terms there don't have {{names}}, so it won't be counted.",
+      repeatedEntry: "That day already has the same record: {{names}}.",
       repeatedFees: "That day has another shift, so {{names}} will be charged again.",
     },
     nth: "Shift {{nth}}",
@@ -141,6 +142,7 @@ export default {
     tooLateToResume: "That shift began over 16 hours ago. Clock in for a new one.",
     phoneDateWrong: "This phone's date is wrong. Correct it in the phone's settings first.",
     belowVisits: "The visits that you logged already come to {{limit}}. Enter at least that.",
+    allOnVisits: "All of these are on visits that you logged. Open the visit to type its back.",
     onlyVisitsPriced: "This is only what your visits come to. Add the price of the others.",
   },
 };

@@ -12,7 +12,7 @@ export default {
     advances: "Advances",
     due: "Due on pay day",
     perHour: "{{amount}} take-home an hour",
-    provisional: "A shift is still open. Its hours are added when you clock out.",
+    provisional: "A shift is still open. Its hours are added when it ends.",
     empty: "Nothing logged in this period",
     emptyHint: "Clock in on Today, or add a shift you have already worked.",
     actualPaid: "Actual paid amount",

@@ -3,6 +3,7 @@ export default {
     title: "Terms history",
     hint: "Each period is worked out with the terms of its time. To add a raise, edit the terms in force.",
     inForce: "In force",
+    waiting: "Already entered, from {{date}}:",
     first: "The first terms",
     changes: {
       added: "Added {{title}}: {{now}}",
@@ -43,6 +44,7 @@ export default {
       keep: "Keep that period",
       keepHint: "It and earlier ones stay. The new pay period starts on {{date}}.",
       move: "Move it to {{period}}",
+      joins: "It would be added to the one that you just moved there.",
       clear: "Clear it",
       clearHint: "Its amounts and payslip figures are erased. Your shifts stay.",
     },
@@ -52,11 +54,13 @@ export default {
       repriced: "What is due changes in periods that you have checked:",
       earlierChecked_one: "{{count}} earlier checked period is worked out again too.",
       earlierChecked: "{{count}} earlier checked periods are worked out again too.",
+      cutoff: "The new cutoff time applies at once, to whatever you log from now on.",
       outranked: "From {{date}}, a change that you entered before still holds:",
     },
     losses: {
       removed: "Records in these periods use {{items}}, which would no longer be counted.",
       needsPrice: "{{items}} logged with no price would earn nothing until you add the price.",
+      needsKind: "{{items}} logged with no kind or time that has a price would earn nothing.",
       priceRemoved: "What you logged at the price {{items}} would take its back's usual price.",
       onlyWhenUsed: "{{items}} would be charged only on nights where you log it.",
       ownPrices: "The amounts that you typed for {{items}} would give way to the rule's.",
@@ -64,7 +68,8 @@ export default {
     adopted: "Setting corrected: {{span}}. Earlier periods are unchanged.",
     delete: "Delete these terms",
     deleteTitle: "Delete these terms?",
-    deleteMessage: "Their periods will be worked out with the terms before them.",
+    deleteMessage:
+      "The terms from {{date}} go, and their periods are worked out with the terms before them.",
   },
   errors: {
     termsUnsettled:

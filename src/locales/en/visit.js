@@ -29,6 +29,7 @@ export default {
     salesOf: "{{name}}: sales at those tables",
     costOf: "{{name}}: cost taken off the price",
     backOf: "{{name}}: total back",
+    restBackOf: "{{name}}: back for those not on a visit",
     byTheRule: "By the shop's rule",
     offers: {
       cost: "Take off a cost",
@@ -53,6 +54,12 @@ export default {
       outside: {
         title: "This time is well outside the shift",
         message: "The visit is at {{time}}, and your shift on {{date}} is {{times}}.",
+        save: "Save it on this night",
+      },
+      ahead: {
+        title: "This time hasn't come yet",
+        message:
+          "The visit would be at {{time}} on the night of {{date}}. For last night's table, cancel and choose that night at the top.",
         save: "Save it on this night",
       },
       joins: {

@@ -54,6 +54,7 @@ export default {
     warnings: {
       overlapsShop: "{{names}}の勤務と時間が重なっています。",
       unpriced: "移動先の条件には「{{names}}」がないため、計算されません。",
+      repeatedEntry: "その日には、同じ記録（{{names}}）がすでにあります。",
       repeatedFees: "同じ日に別の勤務があるため、{{names}}がもう一度引かれます。",
     },
     nth: "勤務{{nth}}",
@@ -140,6 +141,7 @@ export default {
     tooLateToResume: "出勤から16時間を過ぎています。新しく出勤してください。",
     phoneDateWrong: "スマホの日付が正しくありません。先にスマホの設定で直してください。",
     belowVisits: "記録した来店だけで{{limit}}あります。それ以上を入力してください。",
+    allOnVisits: "すべて記録した来店の分です。バックは、その来店を開いて入力してください。",
     onlyVisitsPriced: "記録した来店の分だけの金額です。残りの分も足してください。",
   },
 };

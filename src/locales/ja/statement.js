@@ -87,7 +87,7 @@ export default {
       payRatio: "給料 {{pay}}に対して、売上はまだありません",
       salesRatio: "売上 {{sales}}に対して、給料はまだありません",
     },
-    next: "売上あと{{gap}}で{{value}}になり、段階がよくなります",
+    next: "売上あと{{gap}}で{{value}}になり、条件が1段階上がります",
     beforeTiers: "この給料は、給率・達成率で変わる前の金額です。",
     asMain: "本指名の売上として計算しています。",
     sameHours: "勤務時間が増えると、必要な売上も増えます。",

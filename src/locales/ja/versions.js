@@ -3,6 +3,7 @@ export default {
     title: "給料条件の履歴",
     hint: "各期間は、その時の条件で計算します。昇給は、適用中の条件を編集して追加します。",
     inForce: "適用中",
+    waiting: "{{date}}からの変更（入力済み）",
     first: "最初の条件",
     changes: {
       added: "{{title}}を追加：{{now}}",
@@ -43,6 +44,7 @@ export default {
       keep: "この期間は残す",
       keepHint: "この期間まではそのままで、新しい締めは{{date}}から始まります。",
       move: "{{period}}に移す",
+      joins: "先に移した分と合計されます。",
       clear: "消す",
       clearHint: "もらった額と明細の数字を消します。出勤の記録は残ります。",
     },
@@ -51,11 +53,14 @@ export default {
       action: "条件を変更する",
       repriced: "確認済みの期間で、もらう額が変わります。",
       earlierChecked: "それより前の確認済みの{{count}}期間も計算し直します。",
+      cutoff: "営業日の区切りだけは、これからの記録にすぐ適用されます。",
       outranked: "{{date}}からは、先に入力した変更がそのまま残ります。",
     },
     losses: {
       removed: "この期間の記録で使っている「{{items}}」が計算されなくなります。",
       needsPrice: "金額なしで記録した「{{items}}」は、金額を入れるまでバックがつきません。",
+      needsKind:
+        "記録済みの「{{items}}」のうち、種類や時刻がどの単価にも当たらない分は0円になります。",
       priceRemoved: "「{{items}}」で記録した分は、通常のバックで計算します。",
       onlyWhenUsed: "「{{items}}」は、記録した日だけ引かれるようになります。",
       ownPrices: "「{{items}}」に入力した金額は使わず、ルールの金額で計算します。",
@@ -63,7 +68,7 @@ export default {
     adopted: "設定を直しました（{{span}}）。それより前の期間はそのままです。",
     delete: "この条件を削除",
     deleteTitle: "この条件を削除しますか？",
-    deleteMessage: "この期間は、ひとつ前の条件で計算し直します。",
+    deleteMessage: "{{date}}からの条件を削除し、その期間はひとつ前の条件で計算し直します。",
   },
   errors: {
     termsUnsettled:

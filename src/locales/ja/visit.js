@@ -29,6 +29,7 @@ export default {
     salesOf: "{{name}}の卓の売上",
     costOf: "{{name}}の原価（値段から引く額）",
     backOf: "{{name}}のバック（合計）",
+    restBackOf: "{{name}}のバック（来店に記録した分を除く）",
     byTheRule: "お店のルールで計算",
     offers: {
       cost: "原価を引く",
@@ -55,6 +56,12 @@ export default {
         title: "勤務時間から離れた時刻です",
         message: "来店は{{time}}、{{date}}の勤務は{{times}}です。",
         save: "この営業日に保存",
+      },
+      ahead: {
+        title: "まだ先の時刻です",
+        message:
+          "{{date}}の{{time}}の来店になります。昨日の卓なら、キャンセルして、いちばん上で日付を選んでください。",
+        save: "この日の来店として保存",
       },
       joins: {
         title: "この来店は、その日の合計に入っていますか？",
