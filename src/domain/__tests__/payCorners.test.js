@@ -14,6 +14,42 @@ describe("time", () => {
     expect(statementOf({ time: { ...time, early } }, shifts).timePay).toBe(1000 + 1800);
   });
 
+  test("standby is a line of its own, rounded down by itself, even at her usual rate", () => {
+    const time = { baseRate: 1000, standbyRate: 1000 };
+    expect(statementOf({ time }, [shiftOn(1, { standbyMinutes: 10 })]).timePay).toBe(4833 + 166);
+  });
+
+  test("a shift's length is rounded, and not its clock, unless the terms say so", () => {
+    const shifts = [shiftOn(1, { from: "20:10", to: "25:10" })];
+    expect(statementOf({ time: { baseRate: 3000 } }, shifts).timePay).toBe(15_000);
+    expect(statementOf({ time: { baseRate: 3000, roundClock: true } }, shifts).timePay).toBe(
+      14_250,
+    );
+  });
+
+  test.each([
+    [18_000, null],
+    [null, 18_000],
+  ])("a day of shifts at %s and then %s pays the higher rate", (first, second) => {
+    const shifts = [
+      shiftOn(1, { to: "21:00", rate: first }),
+      shiftOn(1, { from: "22:00", rate: second }),
+    ];
+    expect(statementOf({ time: { paidBy: "day", baseRate: 15_000 } }, shifts).timePay).toBe(18_000);
+  });
+
+  test("net by the hour counts unpaid minutes too, and waits for every shift to end", () => {
+    const terms = { time: { baseRate: 3000 }, withholding: { method: "A", rateBp: 1000 } };
+    const ended = shiftOn(1, { to: "25:10" });
+    // ¥13,500 for 310 minutes.
+    expect(statementOf(terms, [ended])).toMatchObject({ netPerHour: 2612, provisional: false });
+    expect(statementOf(terms, [ended, shiftOn(2, { to: null })])).toMatchObject({
+      netPerHour: null,
+      provisional: true,
+    });
+    expect(statementOf(terms, [])).toMatchObject({ netPerHour: null, provisional: false });
+  });
+
   test("early time runs from the rounded start, and only in an hourly shop", () => {
     const time = {
       baseRate: 6000,
@@ -91,6 +127,12 @@ describe("sales pay against time pay", () => {
     });
   });
 
+  test("sales below the first tier earn no share", () => {
+    const salesPayFrom = (min) =>
+      statementOf({ share: { tiers: [{ min, rateBp: 5000 }] } }, shifts).salesPay;
+    expect([30_000, 30_001].map(salesPayFrom)).toEqual([15_000, 0]);
+  });
+
   test("a back paid that night is an advance even when backs lose", () => {
     expect(under("higherWithBacks", 1999)).toMatchObject({
       gross: 15_000,
@@ -144,6 +186,51 @@ describe("backs", () => {
     ],
   ])("%s", (name, visit, yen) => expect(backPayOf(visit)).toBe(yen));
 
+  test.each([
+    ["00:00", 5000],
+    ["21:00", 5000],
+    ["21:01", 3000],
+    ["22:01", 1000],
+  ])("a visit at %s takes the earliest price that it is in time for, in any order", (at, yen) => {
+    const listed = [...prices, { id: "later", yen: 3000, until: 1320 }];
+    for (const order of [listed, [...listed].reverse()]) {
+      const backs = [{ id: "douhan", yen: 1000, prices: order }];
+      expect(statementOf({ backs }, oneVisit({ douhan: true, at })).backPay).toBe(yen);
+    }
+  });
+
+  test("an amount in a night's totals is paid at its price, even with no further unit", () => {
+    const backs = [{ id: "bottle", prices: [{ id: "champagne", rateBp: 2000 }] }];
+    const items = [{ backId: "bottle", priceId: "champagne", quantity: 0, amount: 5000 }];
+    expect(statementOf({ backs }, [shiftOn(1, { totals: { sales: 0, items } })]).backPay).toBe(
+      1000,
+    );
+  });
+
+  test("a bottle that pays no back still gives points for its whole price", () => {
+    const terms = {
+      time: { baseRate: 3000, slideBy: "points", tiers: [{ min: 3, rate: 4000 }] },
+      backs: [{ id: "bottle", rateBp: 1000, points: 1, pointsEvery: 10_000 }],
+    };
+    const items = [{ backId: "bottle", amount: 30_000, cost: 30_000 }];
+    expect(statementOf(terms, oneVisit({ items }))).toMatchObject({ backPay: 0, timePay: 20_000 });
+  });
+
+  test("only an item outside sales comes off them, and one whose back is gone pays nothing", () => {
+    const backs = [
+      { id: "bottle", rateBp: 1000, outsideSales: true },
+      { id: "food", rateBp: 1000 },
+    ];
+    const items = [
+      { backId: "bottle", amount: 20_000 },
+      { backId: "food", amount: 4000 },
+      { backId: "gone", amount: 1000, yen: 500 },
+    ];
+    expect(
+      statementOf({ share: { tiers: HALF }, backs }, oneVisit({ sales: 50_000, items })),
+    ).toMatchObject({ salesPay: 15_000, backPay: 2400 });
+  });
+
   test("a tier keeps the figure that it leaves out, and may set one to 0", () => {
     const payAt = (tier) =>
       statementOf(
@@ -158,6 +245,26 @@ describe("ratios", () => {
   test("0 ÷ 0 is 0, and a ratio stops at 9,999", () => {
     expect(statementOf({}).payRatio).toBe(0);
     expect(statementOf({ time: { baseRate: 3000 } }, oneVisit({ sales: 100 })).payRatio).toBe(9999);
+  });
+
+  test("last period's ratio counts a guarantee that ended with that period", () => {
+    const time = {
+      paidBy: "period",
+      baseRate: 100_000,
+      guaranteedRate: 200_000,
+      guaranteeUntil: "2027-05-31",
+      slideBy: "salesRatio",
+      slideFrom: "lastPeriod",
+      tiers: [
+        { min: 150, rate: 120_000 },
+        { min: 300, rate: 150_000 },
+      ],
+    };
+    const previousShifts = [shiftOn(-3, { visits: [{ sales: 300_000 }] })];
+    expect(statementOf({ time }, [shiftOn(1)], { previousShifts })).toMatchObject({
+      slide: { value: 150, min: 150 },
+      timePay: 120_000,
+    });
   });
 
   test("a slide by last period's ratio measures both periods at the base rate", () => {
@@ -182,6 +289,21 @@ describe("what comes off", () => {
       shiftOn(day + 1, { uses: [{ deductionId: "ride", yen }] }),
     );
     expect(statementOf({ deductions }, shifts).deductionTotal).toBe(1500);
+  });
+
+  test("a fee's line says when its uses don't come to count × the shop's price", () => {
+    const deductions = [{ id: "ride", kind: "perUse", yen: 1500 }];
+    const lineWith = (yen) => {
+      const uses = [{ deductionId: "ride" }, { deductionId: "ride", yen }];
+      return statementOf({ deductions }, [shiftOn(1, { uses })]).lines.find((it) => it.charged);
+    };
+    expect(lineWith(null)).toMatchObject({ amount: 3000, hasOwnPrices: false });
+    expect(lineWith(500)).toMatchObject({ amount: 2000, hasOwnPrices: true });
+  });
+
+  test("the use of a fee that is gone costs nothing", () => {
+    const uses = [{ deductionId: "gone", yen: 1500 }];
+    expect(statementOf({}, [shiftOn(1, { uses })]).deductionTotal).toBe(0);
   });
 
   test("a cut takes only a rate of pay, and no adjustment applies without a shift", () => {

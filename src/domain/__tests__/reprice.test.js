@@ -49,6 +49,10 @@ describe("a payslip's figure in place of hers", () => {
     [{ minutes: 540 }, { timePay: 37_000 }],
     [{ quantities: { "time:5000": 240 } }, { timePay: 35_000, paidMinutes: 540 }],
     [{ quantities: { "time:5000": 240 }, minutes: 480, rate: 2000 }, { timePay: 28_000 }],
+    [
+      { quantities: { time: 240 }, rate: 2000 },
+      { timePay: 8000 + 25_000, daysWorked: 2 },
+    ],
     [{ days: 1 }, { gross: 41_040, deductionTotal: 3052, withheld: 3604 }],
     [{ counts: { bottle: 1 } }, { backPay: 3600, advances: 2000 }],
     [{ counts: { drink: 0 } }, { backPay: 4000 }],
@@ -68,6 +72,23 @@ describe("a payslip's figure in place of hers", () => {
       { gross: 42_040, deductionTotal: 4402 },
     ],
   ])("%j", (changes, expected) => expect(reprice(changes)).toMatchObject(expected));
+
+  test("a typed count is paid though she logged none, at the tier that it reaches", () => {
+    const backs = [{ id: "main", yen: 1000, tiers: [{ min: 3, yen: 2000 }] }];
+    const withNone = repricer(periodWith({ backs }));
+    expect([2, 3].map((main) => withNone({ counts: { main } }).backPay)).toEqual([2000, 6000]);
+  });
+
+  test("typed bottles move a slide by the points of their average price", () => {
+    const byPoints = {
+      time: { baseRate: 3000, slideBy: "points", step: { every: 1, add: 100 } },
+      backs: ["bottle", "food"].map((id) => ({ id, points: 1, pointsEvery: 10_000 })),
+    };
+    const withTwo = repricer(periodWith(byPoints, [shiftOn(1, { visits: [{ items: bottles }] })]));
+    expect([1, 2, 3].map((bottle) => withTwo({ counts: { bottle } }).rate)).toEqual([
+      3200, 3400, 3600,
+    ]);
+  });
 
   test("typed days are paid for in a shop that pays by the day", () => {
     const daily = repricer(periodWith({ time: { paidBy: "day", baseRate: 20_000 } }));
