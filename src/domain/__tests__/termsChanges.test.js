@@ -184,3 +184,25 @@ test("a slide's tiers never take another measure's unit", () => {
   const bySales = edited(base, slide("sales", 300_000));
   expect(mergeVersions(base, later, bySales)).toEqual(later);
 });
+
+test("a back stays in a later version whose other back has tiers by its count", () => {
+  const later = edited(FIRST, ({ terms }) =>
+    Object.assign(terms.backs[0], { tierBy: "count:bottle", tiers: [{ min: 3, yen: 2000 }] }),
+  );
+  const without = edited(FIRST, ({ terms }) => terms.backs.pop());
+  expect(mergeVersions(FIRST, later, without)).toEqual(later);
+});
+
+test("a removed fee goes from a later version that had added another", () => {
+  const later = edited(FIRST, (version) => fee("hair").write(version, 1000));
+  const without = edited(FIRST, ({ terms }) => terms.deductions.pop());
+  expect(mergeVersions(FIRST, later, without).terms.deductions).toStrictEqual([
+    later.terms.deductions[1],
+  ]);
+});
+
+test("one version's tax method never takes another's rate", () => {
+  const taxed = (method, rateBp) =>
+    edited(FIRST, ({ terms }) => (terms.withholding = { method, rateBp }));
+  expect(mergeVersions(FIRST, taxed("C", 1021), taxed("A", 1000))).toEqual(taxed("C", 1021));
+});
