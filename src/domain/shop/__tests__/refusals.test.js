@@ -1,5 +1,6 @@
 import { shopInput } from "../../../../test/shops";
 import { changesFor, NEW_SHOP, newShopForm, shopFormSchema, shopSoFar } from "../form";
+import { rulesIn } from "../rules/kinds";
 import { ruleOfPick } from "../rules/picks";
 import { problemsIn, ruleFormOf } from "../rules/ruleForm";
 import { toldApart } from "../sameNames";
@@ -196,6 +197,153 @@ test("a monthly minimum is paid by the period, against her share", () => {
     time: { paidBy: "period", baseRate: 180_000 },
     share: { tiers: [{ min: 0, rateBp: 5000 }], combine: "higher" },
   });
+});
+
+describe("what she types is what is saved", () => {
+  test("the four usual backs, each beside what it already had", () => {
+    const shop = shopWith({
+      backs: [
+        { id: "main", rateBp: 1000 },
+        { id: "drink", yen: 300 },
+      ],
+    });
+    const typed = { main_text: "2000", inStore_text: "1000", douhan_text: "3000" };
+    expect(done(shop, "usualBacks", typed).terms.backs).toMatchObject([
+      { id: "main", yen: 2000, rateBp: 1000 },
+      { id: "inStore", yen: 1000 },
+      { id: "douhan", yen: 3000 },
+      { id: "drink", yen: 300 },
+    ]);
+  });
+
+  test.each([
+    [{ type: "closingDays", days: [{ day_text: "25" }, { day_text: "10" }] }, { days: [10, 25] }],
+    [{ type: "weekly", weekday: 3 }, { anchor: 3 }],
+    [{ type: "weekly" }, { anchor: 0 }],
+  ])("the period %j, and back to month end", (typed, cycle) => {
+    const shop = done(PLAIN, { kind: "period" }, typed);
+    expect(shop.cycle).toEqual({ type: typed.type, ...cycle });
+    expect(done(shop, { kind: "period" }, { type: "monthly", anchor_text: "31" })).toEqual(PLAIN);
+  });
+
+  test("a time before the cutoff is in the small hours, unless she left it as it was", () => {
+    const paidFrom = (typed) =>
+      done(shopWith({ time: { paidFrom: 240 } }), { kind: "paidFrom" }, typed).terms.time.paidFrom;
+    expect([{ paidFrom_text: "4:59" }, { paidFrom_text: "5:00" }, {}].map(paidFrom)).toEqual([
+      1739, 300, 240,
+    ]);
+  });
+
+  test("a pick that names 本指名 sales or 給率 goes by them", () => {
+    expect(done(PLAIN, "mainOnly").terms.salesCounted).toBe("mainOnly");
+    const tiers = [{ min_percent: "80", rateBp_text: "10" }];
+    const byRatio = {
+      tierBy: "payRatio",
+      tiers: expect.arrayContaining([expect.objectContaining({ min: 80, rateBp: 1000 })]),
+    };
+    expect(done(done(PLAIN, "split"), "shareByRatio", { tiers }).terms.share).toMatchObject(
+      byRatio,
+    );
+    expect(
+      done(PLAIN, { kind: "back", id: "main", pick: "backByRatio" }, { tiers }).terms.backs[0],
+    ).toMatchObject(byRatio);
+  });
+
+  test("a saved shop's page takes the changed shop", () => {
+    expect(changesFor({ shop: PLAIN }, SLIDING)).toEqual([["shop", SLIDING]]);
+  });
+});
+
+describe("one change leaves her other figures alone", () => {
+  const early = { minutes: 60, until: null, rate: 1500, waivedBy: ["douhan"] };
+
+  test("removing a back leaves the early rate, and what else waives it", () => {
+    const shop = shopWith({
+      time: { early: { ...early, waivedBy: ["douhan", "bottle"] } },
+      backs: [{ id: "bottle", label: "ボトル", rateBp: 1000 }],
+    });
+    expect(ruleFormOf(shop, { kind: "back", id: "bottle" }).remove()).toEqual(
+      shopWith({ time: { early } }),
+    );
+  });
+
+  test("choosing the pay system that she has keeps her share beside the slide", () => {
+    const both = done(SLIDING, "split");
+    expect(done(both, "toSlide").terms).toEqual({ ...SLIDING.terms, share: both.terms.share });
+  });
+
+  test("a new shop's blank rate doesn't become ¥0", () => {
+    expect(done(NEW_SHOP, "welfare", { yen_text: "500" }).terms.time.baseRate).toBeNull();
+  });
+
+  test("a starting point sets the period until she has a pay day, and keeps no rate in another unit", () => {
+    const paid = { ...PLAIN, payDays: [{ closingDay: 31, kind: "date", monthsLater: 1, day: 10 }] };
+    expect(
+      [PLAIN, paid].map((shop) => withStartingPoint(shop, null, "kyabakura").cycle.type),
+    ).toEqual(["twiceMonthly", "monthly"]);
+    expect(withStartingPoint(PLAIN, null, "club").terms.time.baseRate).toBeNull();
+  });
+
+  test.each([
+    { time: { guaranteedRate: 4000, guaranteeUntil: "2027-06-30" } },
+    { time: { standbyRate: 1200 } },
+    { time: { early } },
+    { fines: [{ id: "absent", label: "当欠", rateBp: 40_000 }] },
+  ])("a figure by the hour never becomes a day's or a period's: %j", (terms) => {
+    expect([
+      ...done(shopWith(terms), { kind: "rate" }, { paidBy: "day", baseRate_day: "20000" }),
+      ...done(shopWith(terms), "periodGuarantee", { baseRate_text: "180000", rateBp_text: "50" }),
+    ]).toEqual(["paidBy figuresInOtherUnit", "baseRate_text figuresInOtherUnit"]);
+  });
+
+  const fine = { min: 0, yen: 5000 };
+  test.each([
+    ["quota", "deduct", [fine, { min: 3 }]],
+    ["bonusOrCut", "add", [fine, { min: 3 }]],
+    ["tieredFee", "deduct", [{ ...fine, min: 1 }, { min: 3 }]],
+    [
+      "tieredFee",
+      "deduct",
+      [
+        { ...fine, rateBp: 500 },
+        { min: 3, rateBp: 500 },
+      ],
+    ],
+    [
+      "tieredFee",
+      "deduct",
+      [
+        { ...fine, rateBp: 500 },
+        { min: 3, yen: 500 },
+      ],
+    ],
+    ["tieredFee", "deduct", [fine, { min: 3 }, { min: 9, yen: 100 }]],
+  ])("only a true quota opens as one, so a %s keeps its tiers: %s %j", (kind, effect, tiers) => {
+    const shop = shopWith({
+      adjustments: [{ id: "a", label: "ノルマ", effect, by: "count:douhan", tiers }],
+    });
+    const rule = rulesIn(shop).find(({ id }) => id === "a");
+    expect([rule.kind, done(shop, rule)]).toEqual([kind, shop]);
+  });
+});
+
+test("a block of 0, or two figures for one time or tier, is refused", () => {
+  const prices = ["5000", "3000"].map((yen_text) => ({
+    id: yen_text,
+    until_text: "21:00",
+    yen_text,
+  }));
+  expect([
+    done(PLAIN, "late", { yen_text: "500", perMinutes_text: "0" }),
+    done(PLAIN, "points", { points_text: "1", every_text: "0" }),
+    done(PLAIN, "douhanByArrival", { prices }),
+    done(PLAIN, "split", { tiers: [{ min_yen: "0", rateBp_text: "40" }] }),
+  ]).toEqual([
+    ["perMinutes_text aboveZero"],
+    ["every_text aboveZero"],
+    ["prices.1.until_text duplicateTime"],
+    ["rateBp_text duplicateTier"],
+  ]);
 });
 
 describe("a rule that another has left meaningless stops the save", () => {
