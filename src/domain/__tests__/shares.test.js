@@ -40,17 +40,23 @@ describe("two nights that pay ¥15,000 and ¥5,000, on sales of ¥10,000 and ¥4
   });
 });
 
-test("a back's running total goes through the visits by time, and then the night's totals", () => {
-  const items = [{ backId: "bottle", amount: 1005 }];
-  const visits = [
-    { id: "a", at: "23:00", items },
-    { id: "b", at: "21:00", items },
-  ];
-  const statement = statementOf({ backs: [{ id: "bottle", rateBp: 1000 }] }, [
-    shiftOn(1, { visits, totals: { sales: 0, items } }),
-  ]);
-  expect([statement.backPay, backsEarned(statement)]).toEqual([301, { b: 100, a: 101 }]);
-});
+test.each([
+  [1005, { b: 100, a: 101 }],
+  [1004, { b: 100, a: 100 }],
+])(
+  "a back on three bottles of ¥%i runs by time, with the night's totals last",
+  (amount, earned) => {
+    const items = [{ backId: "bottle", amount }];
+    const visits = [
+      { id: "a", at: "23:00", items },
+      { id: "b", at: "21:00", items },
+    ];
+    const statement = statementOf({ backs: [{ id: "bottle", rateBp: 1000 }] }, [
+      shiftOn(1, { visits, totals: { sales: 0, items } }),
+    ]);
+    expect([statement.backPay, backsEarned(statement)]).toEqual([301, earned]);
+  },
+);
 
 test("an entry of another period comes to nothing in this one", () => {
   const statement = statementOf({}, [], bonusOn("2027-06-01"));

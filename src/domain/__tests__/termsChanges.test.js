@@ -206,3 +206,10 @@ test("one version's tax method never takes another's rate", () => {
     edited(FIRST, ({ terms }) => (terms.withholding = { method, rateBp }));
   expect(mergeVersions(FIRST, taxed("C", 1021), taxed("A", 1000))).toEqual(taxed("C", 1021));
 });
+
+test("a later version keeps every tier of its slide when an earlier one gains another", () => {
+  const sliding = (...mins) =>
+    edited(FIRST, ({ terms }) => (terms.time.tiers = mins.map((min) => ({ min, rate: min / 25 }))));
+  const later = sliding(100_000, 200_000);
+  expect(mergeVersions(FIRST, later, sliding(150_000))).toEqual(later);
+});

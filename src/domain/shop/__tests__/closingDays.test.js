@@ -39,12 +39,13 @@ test("a corrected closing day goes back past a raise, but not past another closi
 test("of two raises that she moves to one period, the later holds", () => {
   const versions = saved(
     FIRST,
-    ["2027-05-01", 5, 3000],
+    ["2027-02-01", 31, 3200],
+    ["2027-05-01", 5, 3200],
     ["2027-06-06", 10, 3500],
     ["2027-06-11", 10, 4000],
   );
   const plan = planRemoval(versions, "2027-05-01", [], { "start:2027-06-06": "2027-07-01" });
-  expect(rowsOf(plan)).toEqual([FIRST, ["2027-07-01", 10, 4000]]);
+  expect(rowsOf(plan)).toEqual([FIRST, ["2027-02-01", 31, 3200], ["2027-07-01", 10, 4000]]);
 });
 
 test("a raise that no longer starts a period is asked about beside the terms just before it", () => {
