@@ -78,3 +78,7 @@ test.each([
 ])("a payslip with only %j would be a loss to drop: %s", (more, holds) => {
   expect(holdsFigures(payslip(MAY, more))).toBe(holds);
 });
+
+test("a tax that only one of them gives isn't taken for the whole period's", () => {
+  expect(joined({ actualWithheld: 1531 }, {})).toEqual([payslip(MAY)]);
+});
