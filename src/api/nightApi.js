@@ -52,7 +52,10 @@ export const nightApi = {
       for (const { id } of await readShopList(db)) shops.push(await readShop(db, id));
       const shop = shops.find(({ id }) => id === shopId);
       if (!shop) throw new Refusal("gone");
-      const night = await readNight(db, shop, date);
+      const [night, usual] = await Promise.all([
+        readNight(db, shop, date),
+        readUsual(db, shop, date),
+      ]);
       const statement = buildStatement(night.input);
       return {
         ...night,
@@ -64,7 +67,7 @@ export const nightApi = {
         now: now(),
         today: todayAt(shop),
         pay: nightPayOf(statement, date),
-        usual: await readUsual(db, shop, date),
+        usual,
       };
     }),
 

@@ -26,11 +26,10 @@ async function withEnds(db, shift, moment) {
   return { ...shift, ends: endsToOffer(shift, usual, moment) };
 }
 
-/** The night before `today`, if she worked it. It is nearly always in the `current` statement. */
-async function readLastNight(db, shop, today, current) {
-  const date = addDays(today, -1);
-  const shifts = await readShiftsAsSaved(db, shop.id, thatDay(date));
+/** The night of yesterday's `shifts`, if any. It is nearly always in the `current` statement. */
+async function readLastNight(db, shop, shifts, current) {
   if (shifts.length === 0) return null;
+  const date = shifts[0].businessDate;
   const earlier = date < current.period.start && (await readNight(db, shop, date));
   const statement = earlier ? buildStatement(earlier.input) : current.statement;
   return { date, shifts, terms: termsOn(shop, date), pay: nightPayOf(statement, date) };
@@ -48,7 +47,13 @@ export const todayApi = {
       const date = isStillThatNight
         ? open.businessDate
         : businessDateOf(moment, shop.cutoffMinutes);
-      const { period, input, terms, shifts, entries } = await readNight(db, shop, date);
+      const [night, last, misdated, yesterdays] = await Promise.all([
+        readNight(db, shop, date),
+        open ? null : findLastWorked(db, shopId),
+        findMisdated(db, shopId, date),
+        readShiftsAsSaved(db, shopId, thatDay(addDays(date, -1))),
+      ]);
+      const { period, input, terms, shifts, entries } = night;
       const running = forgotten ? null : (open ?? shifts.find((each) => isUnderWay(each, moment)));
 
       const soFarOf = (shift) =>
@@ -58,7 +63,6 @@ export const todayApi = {
       const statement = buildStatement(soFar);
       const { gross, net, daysWorked } = statement;
       const pay = nightPayOf(statement, date);
-      const last = open ? null : await findLastWorked(db, shopId);
       const away = minutesAway(last, date, moment);
       const isFresh = last && minutesBetween(last.end, moment) <= FRESH_MINUTES;
 
@@ -77,8 +81,8 @@ export const todayApi = {
         workedMinutes: sumOf(tonight, workedMinutesOf),
         standbyMinutes: sumOf(tonight, (shift) => shift.standbyMinutes),
         estimate: pay.gross,
-        misdated: await findMisdated(db, shopId, date),
-        lastNight: await readLastNight(db, shop, date, { period, statement }),
+        misdated,
+        lastNight: await readLastNight(db, shop, yesterdays, { period, statement }),
         periodSoFar: { period, gross, net, daysWorked },
         input: soFar,
       };

@@ -1,7 +1,9 @@
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createQueue } from "../services/queue";
 import { createSignal } from "../services/signal";
+import { rememberingAnswers } from "./answers";
 import { inTransaction, migrate } from "./migrate";
 import { revision } from "./schema";
 import { statementRunner } from "./statements";
@@ -15,9 +17,10 @@ const enqueue = createQueue();
 const commits = createSignal();
 let sqlite = null;
 let db = null;
+let answers = null;
 
-const countChanges = async () =>
-  (await sqlite.getFirstAsync("select total_changes() as rows_changed")).rows_changed;
+// Every write forgets the last answer to this.
+const countChanges = async () => (await db.get(sql`select total_changes()`))[0];
 
 export const database = {
   /**
@@ -36,7 +39,8 @@ export const database = {
       );
       // 16 MB holds ten years, so a search or a year's totals read the disk only once.
       await sqlite.execAsync("pragma cache_size = -16000");
-      db = drizzle(statementRunner(sqlite));
+      answers = rememberingAnswers(statementRunner(sqlite));
+      db = drizzle(answers.ask);
     }),
 
   read: (work) => enqueue(() => work(db)),
@@ -50,7 +54,7 @@ export const database = {
         const changed = (await countChanges()) > before;
         if (changed) await sqlite.execAsync(COUNT_WRITE);
         return { result, changed };
-      });
+      }).finally(answers.forget);
       if (changed) commits.announce();
       return result;
     }),

@@ -251,6 +251,7 @@ describe("sync", () => {
 
   test("lets her log in the middle of a backup, which still comes out whole", async () => {
     const code = await turnSyncOn();
+    await addVisit({ shopId, date: "2027-06-01" });
     const order = [];
     let logging;
     device.failWhen = (step) => {

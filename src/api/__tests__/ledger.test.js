@@ -17,7 +17,7 @@ import { readShop } from "../records/shops";
 import { termsApi } from "../termsApi";
 
 const ALL_TIME = { start: "2000-01-01", end: "2099-12-31" };
-const run = (sql, ...params) => device.sqlite.run(sql, params);
+const run = (sql, ...params) => database.write(() => device.sqlite.run(sql, params));
 const rowCount = () => device.sqlite.exec("select count(*) from ledger_rows")[0].values[0][0];
 
 const expectFresh = (shopId) =>
@@ -119,10 +119,12 @@ test("a long history takes as many queries as a short one, and reading it is no 
     const revision = await database.read(readRevision);
     await expectFresh("shop");
     await expectFresh("shop");
+    await run("select 1");
     device.queries = 0;
     await payApi.opening("shop");
     const count = device.queries;
     expect(await database.read(readRevision)).toBe(revision);
+    expect(count).toBeGreaterThan(0);
     return count;
   };
   expect(await queriesFor(300)).toBe(await queriesFor(20));
@@ -131,7 +133,7 @@ test("a long history takes as many queries as a short one, and reading it is no 
 test("rows from another version of the app are worked out again", async () => {
   await restoreLife(60);
   await expectFresh("shop");
-  run("update ledger_rows set app_version = '0.0.0', entry = json_set(entry, '$[2][2]', 1)");
+  await run("update ledger_rows set app_version = '0.0.0', entry = json_set(entry, '$[2][2]', 1)");
   await expectFresh("shop");
   await expectFresh("shop");
 });

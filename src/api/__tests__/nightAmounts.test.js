@@ -1,7 +1,7 @@
 import { editNight, openNight } from "../../../test/nights";
 import { addShift, addShop, newPhone, setNow } from "../../../test/phone";
+import { entryApi } from "../../../test/singleRecords";
 import { clockApi } from "../clockApi";
-import { entryApi } from "../entryApi";
 import { payApi } from "../payApi";
 
 const DATE = "2027-07-09";

@@ -85,7 +85,7 @@ describe("whatever she can save, she can restore", () => {
     await addNights(1);
     await turnSyncOn();
     const files = cloud.contents();
-    device.sqlite.exec("update shifts set business_date = 'soon'");
+    await database.write(() => device.sqlite.exec("update shifts set business_date = 'soon'"));
     await expect(syncApi.backUpNow()).rejects.toEqual(refusal("recordsInvalid"));
     expect([cloud.contents(), (await syncApi.status()).phoneOnly]).toEqual([files, true]);
   });

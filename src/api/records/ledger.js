@@ -1,9 +1,11 @@
 import { addDays } from "../../domain/calendar";
-import { buildStatement } from "../../domain/pay";
+import { totalsOf } from "../../domain/pay";
 import { payDayOf } from "../../domain/payday/payDays";
+import { periodAt } from "../../domain/shop/versions";
 import { reportError } from "../../services/errorLog";
 import { keepRows, readKeptRows } from "./ledgerRows";
 import { readRecordedPeriods } from "./periodInputs";
+import { todayAt } from "./shops";
 
 // What is owed, and what carries over, depend on every period that she has ever worked. So a closed
 // period's entry is kept, and only the dates that no kept row answers for are priced.
@@ -17,14 +19,24 @@ export function entryOf(shop, { period, payslip }, { due }) {
   return { period, payDay, due, payments, repays, accepted, skipped, takesCarry };
 }
 
+/** Today's period is asked for by itself, as Today and Pay ask for it, so SQLite reads it once. */
+async function readFrom(db, shop, start, end) {
+  const current = periodAt(shop.versions, todayAt(shop));
+  const holdsCurrent = start <= current.start && current.end <= end;
+  const ranges = holdsCurrent
+    ? [{ start, end: addDays(current.start, -1) }, current, { start: addDays(current.end, 1), end }]
+    : [{ start, end }];
+  const found = [];
+  for (const range of ranges.filter((it) => it.start <= it.end))
+    found.push(await readRecordedPeriods(db, shop, range));
+  return found.flat();
+}
+
 async function priceRows(db, shop, after, until) {
   const rows = [];
   const reached = () => rows.at(-1)?.until ?? after;
-  for (const found of await readRecordedPeriods(db, shop, {
-    start: addDays(after, 1),
-    end: until,
-  })) {
-    const entry = entryOf(shop, found, buildStatement(found.input));
+  for (const found of await readFrom(db, shop, addDays(after, 1), until)) {
+    const entry = entryOf(shop, found, totalsOf(found.input));
     rows.push({ after: reached(), until: entry.period.end, entry });
   }
   return reached() < until ? [...rows, { after: reached(), until, entry: null }] : rows;

@@ -25,7 +25,7 @@ import {
 } from "../../domain/shifts/times";
 import { now } from "../../services/clock";
 import { newId } from "../../services/random";
-import { rangeReader } from "./prepared";
+import { prepared, rangeReader } from "./prepared";
 import { rowsAsJson } from "./rowsAsJson";
 import { saveRecord } from "./save";
 import { readShopList, todayAt } from "./shops";
@@ -83,7 +83,9 @@ export const readShiftDates = rangeReader(shifts, shifts.businessDate, {
 
 export const readEntries = rangeReader(entries, entries.date);
 
-export const findOpenShift = (db) => db.select().from(shifts).where(isNull(shifts.end)).get();
+const openOne = prepared((db) => db.select().from(shifts).where(isNull(shifts.end)));
+
+export const findOpenShift = (db) => openOne(db).get();
 
 /** Her latest finished shifts at a shop, newest first. */
 const readRecentShifts = (db, shopId, limit, condition) =>

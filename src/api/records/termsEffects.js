@@ -1,4 +1,4 @@
-import { buildStatement } from "../../domain/pay";
+import { totalsOf } from "../../domain/pay";
 import { droppedItems } from "../../domain/shop/droppedItems";
 import { changedSpans, mayBeRepriced } from "../../domain/shop/effects";
 import { keepsDates } from "../../domain/shop/versions";
@@ -24,7 +24,7 @@ async function readRepriced(db, shop, versions, payslips) {
     .filter((it) => mayBeRepriced(shop.versions, versions, it.periodStart))
     .filter((it) => keepsDates(versions, it));
   const dueUnder = async (terms, date) =>
-    buildStatement((await readPeriodAt(db, { ...shop, versions: terms }, date)).input).due;
+    totalsOf((await readPeriodAt(db, { ...shop, versions: terms }, date)).input).due;
 
   const repriced = [];
   for (const { periodStart: start, periodEnd: end } of touched.slice(-MOST_PERIODS_TO_PRICE)) {

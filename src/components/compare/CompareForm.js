@@ -3,6 +3,7 @@ import { formatEffect, grossCheckText } from "../../helpers/comparisonWords";
 import { formatPeriod, formatYen } from "../../helpers/format";
 import useComparison, { useRunningComparison } from "../../hooks/pay/useComparison";
 import usePayslipPaste from "../../hooks/pay/usePayslipPaste";
+import BelowTheFold from "../common/BelowTheFold";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
 import EditorBody from "../common/EditorBody";
@@ -47,8 +48,12 @@ function Lines({ comparison, boxes }) {
   );
   return (
     <>
-      <Card title={t("compare.earnings")}>{[...earnings, gross].map(draw)}</Card>
-      <Card title={t("compare.deductions")}>{[...deductions, bottomLine].map(draw)}</Card>
+      <Card title={t("compare.earnings")}>
+        <BelowTheFold>{[...earnings, gross].map(draw)}</BelowTheFold>
+      </Card>
+      <BelowTheFold>
+        <Card title={t("compare.deductions")}>{[...deductions, bottomLine].map(draw)}</Card>
+      </BelowTheFold>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { CalendarPlus, ChevronDown, Trash2 } from "../../assets/icons";
 import useNightEditor from "../../hooks/night/useNightEditor";
 import useNightRows from "../../hooks/night/useNightRows";
+import BelowTheFold from "../common/BelowTheFold";
 import Button from "../common/Button";
 import EntriesCard from "./EntriesCard";
 import NightFrame from "./NightFrame";
@@ -43,35 +44,37 @@ export default function NightForm({ night, params, canGoOn, onAside }) {
             />
           ),
       )}
-      {!isShort && params.add !== "shift" && (
-        <Button
-          kind={rows.shifts.length > 0 ? "quiet" : "outlined"}
-          icon={CalendarPlus}
-          label={t(rows.shifts.length > 0 ? "shift.addAnother" : "shift.add")}
-          onPress={rows.addShift}
-        />
-      )}
-      {!isAboutEntry && entries}
-      {isShort ? (
-        <Button
-          kind="quiet"
-          icon={ChevronDown}
-          label={t("night.showAll")}
-          onPress={() => setShort(false)}
-        />
-      ) : (
-        <>
-          <PayCard night={night} editor={editor} />
-          {editor.remove && (
-            <Button
-              kind="danger"
-              icon={Trash2}
-              label={t("common.delete")}
-              onPress={editor.remove}
-            />
-          )}
-        </>
-      )}
+      <BelowTheFold>
+        {!isShort && params.add !== "shift" && (
+          <Button
+            kind={rows.shifts.length > 0 ? "quiet" : "outlined"}
+            icon={CalendarPlus}
+            label={t(rows.shifts.length > 0 ? "shift.addAnother" : "shift.add")}
+            onPress={rows.addShift}
+          />
+        )}
+        {!isAboutEntry && entries}
+        {isShort ? (
+          <Button
+            kind="quiet"
+            icon={ChevronDown}
+            label={t("night.showAll")}
+            onPress={() => setShort(false)}
+          />
+        ) : (
+          <>
+            <PayCard night={night} editor={editor} />
+            {editor.remove && (
+              <Button
+                kind="danger"
+                icon={Trash2}
+                label={t("common.delete")}
+                onPress={editor.remove}
+              />
+            )}
+          </>
+        )}
+      </BelowTheFold>
     </NightFrame>
   );
 }

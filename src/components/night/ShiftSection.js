@@ -3,6 +3,7 @@ import { backsInUse } from "../../domain/shifts/backsInUse";
 import { suggestedUses } from "../../domain/shifts/nightForm";
 import { nightTotals, totalsOfVisits } from "../../domain/shifts/totals";
 import useShiftRow from "../../hooks/night/useShiftRow";
+import BelowTheFold from "../common/BelowTheFold";
 import Card from "../common/Card";
 import { FormText } from "../common/FormFields";
 import ItemFields from "../today/ItemFields";
@@ -55,22 +56,26 @@ export default function ShiftSection({
           placeholder="0"
           hint={salesCounted === "mainOnly" && t("night.mainSalesOnly")}
         />
-        <ItemFields
-          name={`${path}.totals.items`}
-          backs={counted}
-          onVisits={totalsOfVisits(visits, night).items}
-        />
+        <BelowTheFold>
+          <ItemFields
+            name={`${path}.totals.items`}
+            backs={counted}
+            onVisits={totalsOfVisits(visits, night).items}
+          />
+        </BelowTheFold>
       </Card>
-      <PerUseCard name={`${path}.uses`} terms={row.terms} isSuggested={suggestsFees} />
-      {!isShort && (
-        <ShiftVisits
-          shiftId={id}
-          visits={visits}
-          backs={backs}
-          isUnsaved={!saved || (suggestsFees && id === params.justEndedId)}
-          onOpen={onVisit}
-        />
-      )}
+      <BelowTheFold>
+        <PerUseCard name={`${path}.uses`} terms={row.terms} isSuggested={suggestsFees} />
+        {!isShort && (
+          <ShiftVisits
+            shiftId={id}
+            visits={visits}
+            backs={backs}
+            isUnsaved={!saved || (suggestsFees && id === params.justEndedId)}
+            onOpen={onVisit}
+          />
+        )}
+      </BelowTheFold>
     </>
   );
 }

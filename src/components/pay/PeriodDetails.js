@@ -1,9 +1,8 @@
-import { useDeferredValue } from "react";
 import { comparePayslip } from "../../domain/payslip";
 import NextTiers from "./NextTiers";
 import TaxCard from "./TaxCard";
 
-function Details({ view }) {
+export default function PeriodDetails({ view }) {
   const { period, input, statement, today } = view;
   const { aboveStatutory } = comparePayslip(view);
   return (
@@ -16,10 +15,4 @@ function Details({ view }) {
       />
     </>
   );
-}
-
-/** What lies below the statement, drawn after her tap has been answered. */
-export default function PeriodDetails({ view }) {
-  const later = useDeferredValue(view, null);
-  return later?.period.start === view.period.start && <Details view={later} />;
 }

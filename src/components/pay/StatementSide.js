@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { CalendarPlus } from "../../assets/icons";
 import useActualPaid from "../../hooks/pay/useActualPaid";
 import usePeriodActions from "../../hooks/pay/usePeriodActions";
+import BelowTheFold from "../common/BelowTheFold";
 import Card from "../common/Card";
 import Message from "../common/Message";
 import Notice from "../common/Notice";
@@ -37,7 +38,7 @@ export default function StatementSide({ view, readOnly, isTurning, go }) {
       )}
       <CarryCard account={account} takesCarry={payslip.takesCarry} onChange={act?.setCarry} />
       {account.isRunning && check}
-      {!isEmpty && <PeriodDetails view={view} />}
+      <BelowTheFold>{!isEmpty && <PeriodDetails view={view} />}</BelowTheFold>
     </>
   );
 }

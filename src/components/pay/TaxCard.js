@@ -24,17 +24,20 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
             style={[styles.method, method === chosen && styles.chosen]}
           >
             <Txt variant="label">{t(`tax.names.${method}`)}</Txt>
-            {method === chosen && (
-              <Txt variant="tab" tone="accent">
-                {t("tax.yourShop")}
-              </Txt>
-            )}
             <Txt variant="strong" style={styles.figure}>
               {formatYen(yen)}
             </Txt>
-            <Txt variant="caption" tone={method === chosen ? "text" : "muted"} style={styles.basis}>
-              {t(`tax.bases.${method}`)}
-            </Txt>
+            <View style={styles.basis}>
+              {" "}
+              {method === chosen && (
+                <Txt variant="tab" tone="accent">
+                  {t("tax.yourShop")}
+                </Txt>
+              )}
+              <Txt variant="caption" tone={method === chosen ? "text" : "muted"}>
+                {t(`tax.bases.${method}`)}
+              </Txt>
+            </View>
           </View>
         ))}
       </View>

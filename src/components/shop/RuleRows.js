@@ -3,14 +3,17 @@ import { View } from "react-native";
 import { groupBy } from "../../domain/lists";
 import { fieldErrorText } from "../../helpers/errorText";
 import { ruleSheet } from "../../helpers/ruleSheet";
+import BelowTheFold from "../common/BelowTheFold";
 import { MenuGroup, MenuItem } from "../common/Menu";
 import Notice from "../common/Notice";
 import { RULE_ICONS } from "./ruleIcons";
 
+const GROUPS_IN_VIEW = 3;
+
 /** A shop's rule sheet: a row for each rule in force. Without `onOpen` it is only read. */
 export default function RuleRows({ shop, problems = {}, onOpen }) {
   const { t } = useTranslation();
-  return [...groupBy(ruleSheet(shop), (rule) => rule.group)].map(([group, rules]) => (
+  const groups = [...groupBy(ruleSheet(shop), (rule) => rule.group)].map(([group, rules]) => (
     <MenuGroup key={group} title={t(`rules.groups.${group}`)}>
       {rules.map((rule) => (
         <View key={rule.key}>
@@ -27,4 +30,10 @@ export default function RuleRows({ shop, problems = {}, onOpen }) {
       ))}
     </MenuGroup>
   ));
+  return (
+    <>
+      {groups.slice(0, GROUPS_IN_VIEW)}
+      <BelowTheFold>{groups.slice(GROUPS_IN_VIEW)}</BelowTheFold>
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { MoonStar, Plus } from "../../assets/icons";
 import { formatDate, formatPeriod, formatYen, joinParts } from "../../helpers/format";
 import useClock from "../../hooks/today/useClock";
+import BelowTheFold from "../common/BelowTheFold";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import FigureRow from "../common/FigureRow";
@@ -85,7 +86,9 @@ export default function TodayView({ shop, shops, today }) {
           onPress={() => navigate("Pay", { date, side: "statement" })}
         />
       </Card>
-      <NextTiers input={today.input} />
+      <BelowTheFold>
+        <NextTiers input={today.input} />
+      </BelowTheFold>
     </Body>
   );
 }

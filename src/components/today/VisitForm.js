@@ -6,6 +6,7 @@ import { isPricedByTime } from "../../domain/shifts/itemRows";
 import { backsToPrice } from "../../domain/shifts/visitItems";
 import { DESIGNATIONS } from "../../domain/shifts/visitSchema";
 import useVisitEditor from "../../hooks/today/useVisitEditor";
+import BelowTheFold from "../common/BelowTheFold";
 import Card from "../common/Card";
 import EditorBody from "../common/EditorBody";
 import { FormChoice, FormPicker, FormText, FormToggle } from "../common/FormFields";
@@ -66,12 +67,16 @@ export default function VisitForm({ visit }) {
           placeholder="0"
           hint={t("visit.salesHint")}
         />
-        <ItemFields name="items" backs={night.terms.backs} designation={designation} />
+        <BelowTheFold>
+          <ItemFields name="items" backs={night.terms.backs} designation={designation} />
+        </BelowTheFold>
       </Card>
-      <Card>
-        {!timeSetsPrice && time}
-        <FormText isPrivate name="note" lines={2} label={t("visit.note")} />
-      </Card>
+      <BelowTheFold>
+        <Card>
+          {!timeSetsPrice && time}
+          <FormText isPrivate name="note" lines={2} label={t("visit.note")} />
+        </Card>
+      </BelowTheFold>
     </EditorBody>
   );
 }

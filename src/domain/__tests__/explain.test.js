@@ -21,11 +21,14 @@ describe.each([
   ["usual terms", randomPeriod, 240],
   ["a shop's own rules", randomOwnPeriod, 120],
 ])("under %s", (terms, generate, mostPlanted) => {
+  const made = new Map();
   function* periods(count, firstSeed) {
     for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-      const random = seeded(seed);
-      const input = generate(random, PAY_SYSTEMS[seed % 4]);
-      yield { random, input, statement: buildStatement(input) };
+      if (!made.has(seed)) {
+        const input = generate(seeded(seed), PAY_SYSTEMS[seed % 4]);
+        made.set(seed, { input, statement: buildStatement(input) });
+      }
+      yield { random: seeded(seed + 100_000), ...made.get(seed) };
     }
   }
 

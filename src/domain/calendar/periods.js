@@ -2,13 +2,17 @@ import dayjs from "dayjs";
 import { addDays } from "./dates.js";
 
 // Always worked out from the anchor: adding a month to 28 February would lose a closing day of 30.
-const closingDateIn = (month, closingDay) =>
-  month.date(Math.min(closingDay, month.daysInMonth())).format("YYYY-MM-DD");
+function closingDateIn(year, month, closingDay) {
+  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  return new Date(Date.UTC(year, month - 1, Math.min(closingDay, lastDay)))
+    .toISOString()
+    .slice(0, 10);
+}
 
 function periodClosingOn(date, closingDays) {
-  const month = dayjs(date).startOf("month");
+  const [year, month] = date.split("-").map(Number);
   const closings = [-1, 0, 1]
-    .flatMap((offset) => closingDays.map((day) => closingDateIn(month.add(offset, "month"), day)))
+    .flatMap((offset) => closingDays.map((day) => closingDateIn(year, month + offset, day)))
     .sort();
   const index = closings.findIndex((closing) => closing >= date);
   return { start: addDays(closings[index - 1], 1), end: closings[index] };

@@ -1,5 +1,5 @@
 import { groupBy } from "../lists.js";
-import { buildStatement, nightIn, workedMinutesOf } from "../pay/index.js";
+import { nightIn, totalsOf, workedMinutesOf } from "../pay/index.js";
 import { comparePayslip } from "../payslip/index.js";
 import { lateNightMinutesOf } from "../shifts/lateNight.js";
 import { latenessOf } from "../shifts/lateness.js";
@@ -11,7 +11,7 @@ const isOfNight = ({ entryId, charged, kind }) =>
 
 function shiftOf(shift, { period, input }, lateOf) {
   const { businessDate, start, end, breakMinutes, standbyMinutes, rate, visits } = shift;
-  const alone = buildStatement({ period, terms: input.terms, shifts: [shift] });
+  const alone = totalsOf({ period, terms: input.terms, shifts: [shift] });
   return {
     businessDate,
     start,
@@ -21,8 +21,8 @@ function shiftOf(shift, { period, input }, lateOf) {
     rate,
     workedMinutes: workedMinutesOf(shift),
     lateNightMinutes: lateNightMinutesOf(shift),
-    counts: alone.lines
-      .filter((line) => line.kind === "back" && line.count > 0)
+    counts: alone.backs
+      .filter((line) => line.count > 0)
       .map(({ backId, label, count }) => ({ backId, label, count })),
     sales: alone.sales,
     late: lateOf(shift, shift),

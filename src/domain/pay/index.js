@@ -9,6 +9,6 @@ export { repricer } from "./reprice.js";
 export { linesToShow } from "./shownLines.js";
 export { slideRecords } from "./slideRecords.js";
 export { priceOfUnit } from "./slots.js";
-export { buildStatement } from "./statement.js";
+export { buildStatement, totalsOf } from "./statement.js";
 export { completeTerms, ROUNDING_UNITS, STANDARD_BACKS, TERM_CHOICES } from "./terms.js";
 export { USUAL_WITHHOLDING, withholdingNameOf } from "./withholding.js";

@@ -27,6 +27,13 @@ function guaranteeOf({ rules: { time }, slide }, period) {
   return { rate, inPlaceOf: slide.rate, until: endsEarly ? time.guaranteeUntil : null };
 }
 
+/** A statement's totals, sales and backs, without the cost of sharing them among records and days. */
+export function totalsOf(input) {
+  const rules = rulesOf(input.terms);
+  const work = price(rules, factsOf(rules, input));
+  return { ...work.totals, sales: work.facts.tally.sales, backs: work.priced.backPay };
+}
+
 /**
  * @param {import("./shapes.js").Input} input
  * @returns {import("./shapes.js").Statement}

@@ -14,17 +14,23 @@ export const createQueryClient = () =>
     },
   });
 
-export function readAllAgain(client) {
+const isAside = (query) => Boolean(query.meta?.isAside());
+const IN_VIEW = { predicate: (query) => !isAside(query) };
+
+export async function readAllAgain(client) {
   // A closed screen must not open on the figures from before.
   client.removeQueries({ type: "inactive" });
   // Invalidating alone would let a query's first read, begun before the change, stand.
   client.cancelQueries();
-  client.invalidateQueries();
+  const aside = client.getQueryCache().findAll({ predicate: isAside });
+  await client.invalidateQueries(IN_VIEW);
+  // The other tabs follow the frame that answers her tap.
+  requestAnimationFrame(() => client.invalidateQueries({ predicate: (it) => aside.includes(it) }));
 }
 
 /** The one subscriber that keeps screens fresh. Gives a function that stops it. */
 export const followChanges = (client) => appApi.onChange(() => readAllAgain(client));
 
-/** Resolves once the reads under way have ended. It starts none. */
+/** Resolves once the reads under way for what she sees have ended. It starts none. */
 export const readsDone = (client) =>
-  client.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false });
+  client.refetchQueries({ ...IN_VIEW, fetchStatus: "fetching" }, { cancelRefetch: false });

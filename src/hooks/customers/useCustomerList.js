@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { customerApi } from "../../api/customerApi";
+import useTabMeta from "../common/useTabMeta";
 
 const PAGE_SIZE = 30;
 
@@ -24,6 +25,7 @@ export default function useCustomerList(shows, filter) {
     initialPageParam: 0,
     getNextPageParam: ({ customers }, _, offset) =>
       customers.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+    meta: useTabMeta(),
     select: flatten,
     placeholderData: keepPreviousData,
   });
