@@ -50,11 +50,21 @@ const BY_THE_COMPILER = {
   message: "React Compiler does this.",
 };
 
+// Expo's set has all of a browser's, among which a stray `name` or `open` passes as defined.
+const PHONE_GLOBALS = {
+  ...globals["shared-node-browser"],
+  ...{ __DEV__: false, process: false, require: false, requestAnimationFrame: false },
+};
+const withPhoneGlobals = ({ languageOptions, ...config }) =>
+  languageOptions
+    ? { ...config, languageOptions: { ...languageOptions, globals: PHONE_GLOBALS } }
+    : config;
+
 const TESTS = ["**/__tests__/**", "test/**"];
 
 export default [
   { ignores: ["dist/", ".expo/", "android/", "ios/", "test-results/", "src/db/migrations/"] },
-  ...expo,
+  ...expo.map(withPhoneGlobals),
   {
     languageOptions: { ecmaVersion: "latest" },
     rules: {
@@ -67,13 +77,15 @@ export default [
       "import/namespace": ["error", { allowComputed: true }],
       "import/default": "error",
       "import/no-unresolved": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
     },
   },
   {
     files: ["src/**"],
     ignores: TESTS,
-    rules: { "import/no-restricted-paths": ["error", { zones }] },
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+    },
   },
   {
     // Node runs these directly, for the server and the benchmarks.
@@ -131,6 +143,7 @@ export default [
     languageOptions: { globals: globals.node },
     rules: { "expo/no-env-var-destructuring": "off" },
   },
+  { files: ["**/*.web.js", "{bench,e2e}/**"], languageOptions: { globals: globals.browser } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   // Playwright's fixtures call a function named `use`, and a test with none must destructure `{}`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },

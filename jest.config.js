@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 // These packages ship only as ES modules or as untranspiled source.
 const TRANSPILED = [
   "(jest-)?react-native.*",
@@ -22,10 +24,18 @@ process.env.TZ = "Asia/Tokyo";
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: "rules",
       testMatch: ["<rootDir>/{src/domain,src/locales,server,plugins}/**/*.test.js"],
+      // Node runs this code as it is. The phones' preset would make the property tests far slower.
+      transform: {
+        "\\.c?js$": [
+          "babel-jest",
+          { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+        ],
+      },
       transformIgnorePatterns,
     },
     {

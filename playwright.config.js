@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { BASE_URL, PHONE, PORT } from "./e2e/support/browser.js";
 import { launchOptions } from "./scripts/find-browser.js";
@@ -5,6 +6,7 @@ import { launchOptions } from "./scripts/find-browser.js";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

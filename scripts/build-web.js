@@ -1,10 +1,12 @@
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { brotliCompressSync, constants } from "node:zlib";
 import { expo, ROOT } from "./run.js";
 
 const SOURCES = ["App.js", "index.js", "app.json", "src", "assets", "public", "package-lock.json"];
-const STAMP = join(ROOT, "dist", ".stamp");
+const DIST = join(ROOT, "dist");
+const STAMP = join(DIST, ".stamp");
 
 function hashOf(names, extra = "") {
   const hash = createHash("sha256").update(extra);
@@ -28,5 +30,15 @@ const built = existsSync(STAMP) ? readFileSync(STAMP, "utf8") : "";
 
 if (built !== stamp) {
   expo("export", "--platform", "web", ...(built.startsWith(inlined) ? [] : ["--clear"]));
+  // Compressed once here, and not by the server for each new visitor.
+  for (const name of readdirSync(DIST, { recursive: true }).filter((it) =>
+    /\.(js|wasm)$/.test(it),
+  )) {
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    writeFileSync(
+      join(DIST, `${name}.br`),
+      brotliCompressSync(readFileSync(join(DIST, name)), { params }),
+    );
+  }
   writeFileSync(STAMP, stamp);
 }

@@ -41,13 +41,14 @@ const COMPRESSION = {
 };
 
 // Expo puts a hash of the content in the name of each script and asset.
-const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 
-const setHeaders = (response, path) =>
-  response.setHeader(
-    "cache-control",
-    HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
-  );
+function setHeaders(response, path) {
+  const caching = HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
+  response.setHeader("cache-control", caching);
+  // The static plugin leaves this off a file that was compressed beforehand.
+  response.setHeader("vary", "accept-encoding");
+}
 
 /** The web build and `POST /polish`. There is no logger: no line and no caller is written down. */
 export async function buildServer({
@@ -67,6 +68,11 @@ export async function buildServer({
   await server.register(helmet, SECURITY);
   await server.register(compress, COMPRESSION);
   await server.register(polishRoute, { polish });
-  await server.register(fastifyStatic, { root: webRoot, cacheControl: false, setHeaders });
+  await server.register(fastifyStatic, {
+    root: webRoot,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders,
+  });
   return server;
 }
