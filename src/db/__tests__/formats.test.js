@@ -5,6 +5,7 @@ import { herRows, restoreFile } from "../../../test/backups";
 import { RECOVERY_CODE } from "../../../test/history";
 import { addShift, addShop, allRows, newPhone, refusal, setNow } from "../../../test/phone";
 import { device } from "../../../test/standIns/device";
+import { restoreApi } from "../../api/backup/restoreApi";
 import { payApi } from "../../api/payApi";
 import { settingsApi } from "../../api/settingsApi";
 import { database } from "../database";
@@ -82,6 +83,25 @@ describe("four shops saved by 0.1.1", () => {
     await restoreBackup();
     expect(herRows()).toEqual(upgraded);
   });
+});
+
+test("a format-2 database and backup hold the same records, with the figures that 0.2.0 showed", async () => {
+  const expectFigures = async () =>
+    expect((await payApi.history("shop", 2027)).periods).toMatchObject(
+      JSON.parse(fixture("format-2.json")),
+    );
+  setNow("2027-06-14T21:00");
+  await newPhone(fixture("format-2.db"));
+  await expectFigures();
+  const rows = herRows();
+  expect([rows.shifts.length, rows.visits.length, rows.terms_versions.length]).toEqual([34, 99, 2]);
+  const [copy] = await restoreApi.safetyCopies();
+  expect((await restoreApi.openSafetyCopy(copy.id)).records.shops).toHaveLength(1);
+
+  await newPhone();
+  await restoreFile(fixture("format-2.paynote"), RECOVERY_CODE);
+  await expectFigures();
+  expect(herRows()).toEqual(rows);
 });
 
 test("a database from a newer version is refused and left alone", async () => {
