@@ -228,3 +228,23 @@ test("pay day: it is set for each closing day in the shop's terms", async ({ app
   await app.tab("Today");
   await expect(app.row("Pay day: Sun 25 Jul")).toContainText("¥60,000");
 });
+
+test("pay day: one envelope pays two months, and the rest comes mid-month", async ({ app }) => {
+  await start(app, "2027-07-10T18:00", { shifts: fourNightsIn("2027-05", "2027-06", "2027-07") });
+  await app.tab("Pay");
+  await app.fill({ "Actual paid amount": 120_000 });
+  await expect(app.text(`Does this also pay for ${MAY}?`)).toBeVisible();
+  await app.tap("Yes, it pays for that too");
+  await expect(app.field("Actual paid amount")).toHaveValue("60,000");
+
+  await app.fill({ "Actual paid amount": 53_000 });
+  await expect(app.text("−¥7,000: paid less than calculated")).toBeVisible();
+  await app.setTime("2027-07-20T18:00");
+  await expect(heading(app, JULY)).toBeVisible();
+  await app.fill({ "Actual paid amount": 7000 });
+  await app.tap(`What was still owed for ${JUNE}`);
+  await expect(app.text("Settled: paid in full")).toBeVisible();
+  await app.tap("Past periods");
+  await expect(app.row(MAY)).toContainText("Matched");
+  await expect(app.row(JULY)).toContainText("Waiting");
+});

@@ -47,7 +47,12 @@ function layoutFaults(fontScale) {
   const cutOff = shown("input[inputmode=numeric]").filter(
     (each) => each.scrollWidth > each.clientWidth,
   );
+  // A browser shows text that is outside a Text component, and a phone throws.
+  const bare = shown("#root :is(div, button):not([dir=auto])").filter((each) =>
+    [...each.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data !== ""),
+  );
   const faults = [
+    ...bare.map((each) => `bare text: ${each.textContent}`),
     ...cutOff.map((each) => `cut off: ${each.value}`),
     ...clipped.map((each) => `clipped: ${each.textContent}`),
     ...small.map((each) => `small: ${each.ariaLabel ?? each.textContent}`),

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants } from "node:zlib";
-import { expo, ROOT } from "./run.js";
+import { expoExport, ROOT } from "./run.js";
 
 const SOURCES = ["App.js", "index.js", "app.json", "src", "assets", "public", "package-lock.json"];
 const DIST = join(ROOT, "dist");
@@ -29,7 +29,7 @@ const stamp = `${inlined} ${hashOf(SOURCES)}`;
 const built = existsSync(STAMP) ? readFileSync(STAMP, "utf8") : "";
 
 if (built !== stamp) {
-  expo("export", "--platform", "web", ...(built.startsWith(inlined) ? [] : ["--clear"]));
+  expoExport("--platform", "web", ...(built.startsWith(inlined) ? [] : ["--clear"]));
   // Compressed once here, and not by the server for each new visitor.
   for (const name of readdirSync(DIST, { recursive: true }).filter((it) =>
     /\.(js|wasm)$/.test(it),

@@ -21,7 +21,7 @@ export function findBrowser() {
   return [process.env.CHROME_PATH, ...onPath, ...APPS].find((path) => path && existsSync(path));
 }
 
-export const launchOptions = () => ({
+export const launchOptions = (...flags) => ({
   executablePath: findBrowser(),
-  args: ["--disable-gpu", "--disable-quic"],
+  args: ["--disable-gpu", "--disable-quic", ...flags],
 });

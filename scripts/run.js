@@ -1,4 +1,5 @@
 import { spawnSync } from "node:child_process";
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -15,8 +16,11 @@ export function run(command, args, env = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const expo = (...args) =>
-  run("node", ["node_modules/expo/bin/cli", ...args], {
+// Left to itself, Metro uses one worker on two cores.
+const WORKERS = ["--max-workers", String(Math.min(8, availableParallelism()))];
+
+export const expoExport = (...args) =>
+  run("node", ["node_modules/expo/bin/cli", "export", ...args, ...WORKERS], {
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
   });

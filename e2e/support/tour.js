@@ -193,10 +193,11 @@ async function afterALapse({ app, t, at, peek }) {
   await app.tap(t("history.title"));
   await app.page
     .getByRole("button", { name: t("pay.states.short") })
-    .first()
+    .last()
     .click();
+  await peek("read-only-compare", app.button(t("compare.open")), app.title(t("compare.open")));
   await app.showCalendar();
-  await peek("read-only-night", app.day("2027-06-12"), app.group(t("night.gross")));
+  await peek("read-only-night", app.day("2027-05-02"), app.group(t("night.gross")));
   await app.openShop("クラブ");
   await at("read-only-shop", app.title(t("shop.view")));
 }

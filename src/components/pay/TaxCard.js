@@ -28,7 +28,6 @@ export default function TaxCard({ statement, withholding, aboveStatutory }) {
               {formatYen(yen)}
             </Txt>
             <View style={styles.basis}>
-              {" "}
               {method === chosen && (
                 <Txt variant="tab" tone="accent">
                   {t("tax.yourShop")}

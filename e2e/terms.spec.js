@@ -1,0 +1,34 @@
+import { nights } from "./support/driver.js";
+import { expect, test } from "./support/test.js";
+
+test("terms: a waiting raise outlives another change, and a past raise says what it reprices", async ({
+  app,
+}) => {
+  await app.open("2027-06-20T12:00");
+  await app.seed({
+    shop: { terms: { withholding: { method: "A", rateBp: 0 } } },
+    shifts: [...nights("2027-05", [3]), ...nights("2027-06", [3])],
+    payslips: [{ id: "p", periodStart: "2027-05-01", periodEnd: "2027-05-31", actualPaid: 17_500 }],
+  });
+  async function raise(rate, scope) {
+    await app.editRule("Hourly rate", { "Hourly rate": rate });
+    await app.tap("Save");
+    await app.dialog.row(scope).click();
+  }
+  await app.openShop();
+  await raise(4000, "From the next period");
+  await app.openShop();
+  await expect(app.text("Already entered, from 1 Jul 2027")).toContainText("¥4,000 an hour");
+  await raise(3500, "From another period");
+  await app.dialog.tap("Start with this period");
+  await expect(app.dialog.text("¥15,000 → ¥17,500")).toContainText("still holds");
+  await app.dialog.tap("Change the terms");
+
+  await app.row("Terms history").click();
+  await expect(app.row("From 1 Jul 2027")).toContainText("¥3,500 an hour → ¥4,000 an hour");
+  await app.back();
+  await app.tab("Pay");
+  await app.expectRows({ Gross: 17_500 });
+  await app.tap("Previous period");
+  await expect(app.text("Matches to the yen")).toBeVisible();
+});
