@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { comparePayslip } from "../../domain/payslip";
 import { formatPeriod } from "../../helpers/format";
 import { pair } from "../../helpers/reportWords";
@@ -28,6 +28,7 @@ export default function ReadOnlyComparison({ view: saved }) {
               figure={mine}
               details={[working, theirs && pair(t("document.columns.theirs"), theirs)]}
               isTotal={style === "total"}
+              style={styles[style]}
             />
           ))}
         </View>
@@ -36,3 +37,5 @@ export default function ReadOnlyComparison({ view: saved }) {
     </Body>
   );
 }
+
+const styles = StyleSheet.create({ part: { paddingHorizontal: 16 } });

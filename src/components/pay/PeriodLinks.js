@@ -14,7 +14,7 @@ export default function PeriodLinks({ account: { state }, readOnly, go }) {
   const link = (icon, label, onPress) => (
     <Touch onPress={onPress} style={styles.link}>
       <IconBadge icon={icon} size={36} />
-      <Txt variant="label" tone="accent" center>
+      <Txt variant="label" tone="accent" center style={styles.name}>
         {label}
       </Txt>
     </Touch>
@@ -41,5 +41,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  link: { flex: 1, alignItems: "center", gap: 4 },
+  link: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 4 },
+  name: { fontSize: 12 },
 }));

@@ -90,7 +90,7 @@ function nightsTable({ nights, statement }) {
     kind: "nights",
     columns: {
       date: "tight",
-      times: "",
+      times: "times",
       break: "figure",
       hours: "figure",
       lateNight: "figure",

@@ -20,7 +20,7 @@ th { border-bottom: 1pt solid black; overflow-wrap: normal; }
 .nights { font-size: 8pt; }
 .tight, .figure { width: 1%; white-space: pre; }
 .figure { text-align: right; }
-.blank { min-width: 22mm; }
+.blank, .times { min-width: 24mm; }
 .part td { padding-inline: 14pt; font-size: 8pt; }
 .total td { border-top: 1pt solid black; font-weight: bold; }
 `;

@@ -24,6 +24,7 @@ export async function readAllAgain(client) {
   client.cancelQueries();
   const aside = client.getQueryCache().findAll({ predicate: isAside });
   await client.invalidateQueries(IN_VIEW);
+  if (aside.length === 0) return;
   // The other tabs follow the frame that answers her tap.
   requestAnimationFrame(() => client.invalidateQueries({ predicate: (it) => aside.includes(it) }));
 }

@@ -17,6 +17,7 @@ test("a phone set up from a system backup leads her from Today to her newer reco
   const rows = herRows();
 
   await setUpNewPhone();
+  jest.useFakeTimers({ doNotFake: ["Date"] });
   render(<App />);
   await tap("New phone: check for a newer backup");
   await tap("Find backups in my cloud");
