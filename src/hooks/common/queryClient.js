@@ -25,7 +25,8 @@ export async function readAllAgain(client) {
   const aside = client.getQueryCache().findAll({ predicate: isAside });
   await client.invalidateQueries(IN_VIEW);
   if (aside.length === 0) return;
-  // The other tabs follow the frame that answers her tap.
+  // The next frame answers her tap, and the other tabs have the one after.
+  await new Promise((resolve) => requestAnimationFrame(resolve));
   requestAnimationFrame(() => client.invalidateQueries({ predicate: (it) => aside.includes(it) }));
 }
 
