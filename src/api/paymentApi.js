@@ -17,7 +17,7 @@ import { todayAt } from "./records/shops";
 
 const PART = z.object({ yen: stored("yen") });
 
-/** Takes `cleared` out of a period's record, and gives it as it was. A double tap's second finds it empty. */
+/** Clears part of a period's record, and gives it as it was: empty, on a double tap's second. */
 async function takeOut(db, shop, date, cleared = NO_PAYMENTS) {
   let taken;
   await changePeriodRecord(db, shop, date, (record) => {

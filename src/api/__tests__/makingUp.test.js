@@ -112,6 +112,14 @@ test("a right payslip that is paid in two parts has no findings", async () => {
   expect((await year()).total).toMatchObject({ income: 60_000, tax: 6000 });
 });
 
+test("pay that she puts towards an earlier period stays the income of its own payslip", async () => {
+  await start();
+  await enter(MAY, { actualPaid: 0 });
+  await enter(JUNE, { actualPaid: 54_000, actualWithheld: 6000, figures: { gross: 60_000 } });
+  await paymentApi.assign(shopId, JUNE, [{ period: (await viewOn(MAY)).period, yen: 4000 }]);
+  expect((await year()).total).toMatchObject({ income: 120_000, tax: 12_000, received: 54_000 });
+});
+
 test("an hour made up next month settles, though its tax rounds a yen apart", async () => {
   await start({ rateBp: 1021 });
   await enter(MAY, { actualPaid: 51_181 });

@@ -76,11 +76,15 @@ function asItHappened({ input, statement, account, payslip }, figuresAt) {
     const { due } = figuresAt(yenOf);
     return { yenOf, due, ...splitAround(due, account, payslip.payments) };
   });
-  const { yenOf, madeUp, forEarlier } = readings.find((it) => it.handed === it.due) ?? readings[0];
-  if (madeUp === forEarlier) return figuresAt(yenOf);
+  const { yenOf, due, madeUp, forEarlier } =
+    readings.find((it) => it.handed === it.due) ?? readings[0];
 
-  // A shortfall that was made up counts once, with its tax, in the period that earned it.
-  const asPaid = payLeaving(input, statement.due - madeUp + forEarlier);
+  // A shortfall that was made up counts once, with its tax, in the period that earned it. A
+  // payslip lacks or holds such pay only as far as it differs from her statement.
+  const gap = account.expected - due;
+  const moved = gap > 0 ? Math.min(madeUp, gap) : -Math.min(forEarlier, -gap);
+  if (moved === 0) return figuresAt(yenOf);
+  const asPaid = payLeaving(input, statement.due - moved);
   const follows = (row) => (row.isShareOfPay ? row.mine - amountIn(asPaid, row) : 0);
   return figuresAt((row) => yenOf(row) + follows(row), statement.gross - asPaid.gross);
 }
