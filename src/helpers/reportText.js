@@ -1,4 +1,4 @@
-import { paidInAll } from "../domain/export/document";
+import { paidInAll } from "../domain/payday/account";
 import { groupBy } from "../domain/lists";
 import { t } from "../locales";
 import { formatDate, formatPeriod, formatYen, joinList, joinParts, withSign } from "./format";

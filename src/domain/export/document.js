@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_YEARS } from "../../constants/limits.js";
 import { daysBetween } from "../calendar/index.js";
 import { Refusal } from "../errors.js";
 import { groupBy, sumOf } from "../lists.js";
-import { spanOf, totalExpected, totalOwed } from "../payday/account.js";
+import { paidInAll, spanOf, totalExpected, totalOwed } from "../payday/account.js";
 import { periodAt, versionAt } from "../shop/versions.js";
 import { reportOf } from "./report.js";
 
@@ -14,9 +14,6 @@ export function documentRangeOf(versions, from, to) {
   }
   return range;
 }
-
-/** What counts as paid for a period: its own payments, and what later ones made up. */
-export const paidInAll = ({ paid, repaid }) => (paid === null ? null : paid + repaid);
 
 export const totalsOf = (accounts) => ({
   expected: totalExpected(accounts),

@@ -1,5 +1,6 @@
 import { groupBy, sumOf } from "../lists.js";
 import { payLeaving } from "../pay/index.js";
+import { paidInAll } from "../payday/account.js";
 import { splitAround } from "../payday/instalments.js";
 import { amountIn, comparePayslip } from "../payslip/compare.js";
 
@@ -106,7 +107,7 @@ function typedSources(comparison, { extraPay, extraTaken }) {
  * is `due`. That, plus the `difference` and less what is `notEntered`, is what she `received`.
  */
 export function yearRowOf(view, categoryOf) {
-  const { paid, repaid } = view.account;
+  const { paid } = view.account;
   const comparison = comparePayslip(view);
   const mine = statementFigures(view, comparison, categoryOf);
   const figuresAt = (...args) => usedFigures(view, comparison, categoryOf, ...args);
@@ -115,7 +116,7 @@ export function yearRowOf(view, categoryOf) {
   const sources = typedSources(comparison, used);
   const { due } = used;
   // What a later payment made up belongs to the period that earned it.
-  const received = paid === null ? null : paid + repaid;
+  const received = paidInAll(view.account);
   const isMatched = received === due || paid === due;
   const sourceOf = (name) =>
     used[name] !== typed[name]

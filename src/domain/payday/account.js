@@ -94,6 +94,9 @@ export const accountOf = (accounts, period) =>
 
 export const owingAmong = (accounts) => accounts.filter((account) => account.owed > 0);
 
+/** What counts as paid for a period: its own payments, and what later ones made up. */
+export const paidInAll = ({ paid, repaid }) => (paid === null ? null : paid + repaid);
+
 export const spanOf = (some) => ({ start: some[0].period.start, end: some.at(-1).period.end });
 
 export const totalExpected = (accounts) => sumOf(accounts, (account) => account.expected);

@@ -1,5 +1,6 @@
 import { sumOf } from "../lists.js";
 import { repricer } from "../pay/index.js";
+import { paidInAll } from "../payday/account.js";
 import { splitAround } from "../payday/instalments.js";
 import { boxesOf, figuresOf, rowsOf, withParts } from "./rows.js";
 import { theirPayOf } from "./theirPay.js";
@@ -53,7 +54,7 @@ const NO_GAPS = { paidGap: 0, madeUp: 0, forEarlier: 0 };
 
 /** What lies between the amount that the payslip's lines give, `due`, and the one `compared`. */
 function gapsAfter(due, bottomLine = null, account, payments) {
-  const { paid, repaid, carriedOn } = account;
+  const { paid, carriedOn } = account;
   // A shop hands over no negative amount, so there the payslip's own figure is the one to check.
   if (paid === null || (paid === 0 && (bottomLine < 0 || carriedOn > 0))) {
     // Nor do all shops print one.
@@ -62,7 +63,12 @@ function gapsAfter(due, bottomLine = null, account, payments) {
   }
   const { handed, ...moved } = splitAround(bottomLine ?? due, account, payments);
   const target = bottomLine ?? handed;
-  return { ...moved, compared: paid + repaid, paidGap: handed - target, unexplained: target - due };
+  return {
+    ...moved,
+    compared: paidInAll(account),
+    paidGap: handed - target,
+    unexplained: target - due,
+  };
 }
 
 /** The payslip with each extra line on the row of an untyped entry of hers for the same yen. */

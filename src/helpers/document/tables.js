@@ -1,5 +1,6 @@
 import { clockText } from "../../domain/calendar";
-import { nightTotalsOf, paidInAll } from "../../domain/export/document";
+import { nightTotalsOf } from "../../domain/export/document";
+import { paidInAll } from "../../domain/payday/account";
 import { t } from "../../locales";
 import { formatDate, formatPeriod, formatYen, joinList, joinParts } from "../format";
 import { timesText } from "../nightWords";

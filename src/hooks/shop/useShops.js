@@ -8,5 +8,6 @@ export default function useShops() {
   const currentId = useSelector((state) => state.session.currentShopId);
   const shops = query.data ?? [];
   const shop = shops.find(({ id }) => id === currentId) ?? shops.find((each) => !each.readOnly);
-  return { query, shops, shop };
+  const isReadOnly = (shopId) => shops.some(({ id, readOnly }) => id === shopId && readOnly);
+  return { query, shops, shop, isReadOnly };
 }

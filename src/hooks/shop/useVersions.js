@@ -6,7 +6,7 @@ import useTermsChange from "./useTermsChange";
 
 export default function useVersions(shopId) {
   const query = useRecords({ queryKey: ["shop", shopId], queryFn: () => shopApi.get(shopId) });
-  const { readOnly } = useShops().shops.find(({ id }) => id === shopId) ?? {};
+  const readOnly = useShops().isReadOnly(shopId);
   const change = useTermsChange(shopId);
   const remove = useAction(change.remove);
   return { query, remove: readOnly ? null : remove, question: change.question };

@@ -8,7 +8,7 @@ import useShops from "../../hooks/shop/useShops";
 
 export default function CompareScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const readOnly = useShops().shops.some((shop) => shop.id === params.shopId && shop.readOnly);
+  const readOnly = useShops().isReadOnly(params.shopId);
   const openPeriod = (date) => navigation.replace("Compare", { ...params, date });
   return (
     <Screen title={t("compare.open")}>

@@ -9,7 +9,7 @@ import useShops from "../../hooks/shop/useShops";
 export default function ShopEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { shopId, startsOn } = params;
-  const readOnly = useShops().shops.some((shop) => shop.id === shopId && shop.readOnly);
+  const readOnly = useShops().isReadOnly(shopId);
   const titleOfSaved = readOnly ? "shop.view" : "shop.edit";
   return (
     <Screen title={t(shopId ? titleOfSaved : "shop.add")}>

@@ -21,10 +21,10 @@ function titleOf(t, night, { add, justEndedId }) {
 
 function Night({ navigation, params, onAside }) {
   const { t } = useTranslation();
-  const { shops } = useShops();
+  const { isReadOnly } = useShops();
   const query = useNight(params);
   const night = query.data;
-  const readOnly = shops.some((shop) => shop.id === night?.shop.id && shop.readOnly);
+  const readOnly = isReadOnly(night?.shop.id);
   const canGoOn =
     Boolean(night) && !params.justEndedId && isInRange(night.date) && night.date < night.today;
   const next = canGoOn

@@ -8,13 +8,12 @@ import { useVisitForEditor } from "../../hooks/today/useVisitEditor";
 
 export default function VisitEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const { shops } = useShops();
-  const isReadOnly = ({ shopId }) => shops.some((shop) => shop.id === shopId && shop.readOnly);
+  const { isReadOnly } = useShops();
   return (
     <Screen title={t(params.visitId ? "visit.edit" : "visit.add")}>
       <Loaded query={useVisitForEditor(params)}>
         {(visit) =>
-          isReadOnly(visit) ? <VisitReadOnly visit={visit} /> : <VisitForm visit={visit} />
+          isReadOnly(visit.shopId) ? <VisitReadOnly visit={visit} /> : <VisitForm visit={visit} />
         }
       </Loaded>
     </Screen>

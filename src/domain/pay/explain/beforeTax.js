@@ -1,6 +1,7 @@
 import { factsOf } from "../facts.js";
 import { linesOf, price } from "../price.js";
 import { rulesOf } from "../rules.js";
+import { totalsOf } from "../statement.js";
 
 /** Her totals and lines with gross moved by just enough to leave `actualPaid` due. */
 export function payLeaving(input, actualPaid) {
@@ -18,7 +19,7 @@ export function payLeaving(input, actualPaid) {
   // Tax is rounded down, so two amounts can leave the same, and pay comes in round ones.
   const round = movedBy(Math.ceil(low / 5) * 5);
   const work = round.totals.due === actualPaid ? round : movedBy(low);
-  return { ...work.totals, lines: linesOf(work), hers };
+  return { ...work.totals, lines: linesOf(work) };
 }
 
 /**
@@ -26,6 +27,7 @@ export function payLeaving(input, actualPaid) {
  * it takes the whole difference to be in gross.
  */
 export function differenceBeforeTax(input, actualPaid, actualWithheld = null) {
-  const { withheld, hers } = payLeaving(input, actualPaid);
-  return actualPaid - hers.due + (actualWithheld ?? withheld) - hers.withheld;
+  const hers = totalsOf(input);
+  const withheld = actualWithheld ?? payLeaving(input, actualPaid).withheld;
+  return actualPaid - hers.due + withheld - hers.withheld;
 }
