@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createQueue } from "../services/queue";
@@ -18,9 +17,7 @@ const commits = createSignal();
 let sqlite = null;
 let db = null;
 let answers = null;
-
-// Every write forgets the last answer to this.
-const countChanges = async () => (await db.get(sql`select total_changes()`))[0];
+let isChanged = false;
 
 export const database = {
   /**
@@ -39,7 +36,7 @@ export const database = {
       );
       // 16 MB holds ten years, so a search or a year's totals read the disk only once.
       await sqlite.execAsync("pragma cache_size = -16000");
-      answers = rememberingAnswers(statementRunner(sqlite));
+      answers = rememberingAnswers(statementRunner(sqlite, () => (isChanged = true)));
       db = drizzle(answers.ask);
     }),
 
@@ -48,14 +45,13 @@ export const database = {
   /** All of `work` is saved, or none of it. */
   write: (work) =>
     enqueue(async () => {
-      const { result, changed } = await inTransaction(sqlite, async () => {
-        const before = await countChanges();
+      isChanged = false;
+      const result = await inTransaction(sqlite, async () => {
         const result = await work(db);
-        const changed = (await countChanges()) > before;
-        if (changed) await sqlite.execAsync(COUNT_WRITE);
-        return { result, changed };
+        if (isChanged) await sqlite.execAsync(COUNT_WRITE);
+        return result;
       }).finally(answers.forget);
-      if (changed) commits.announce();
+      if (isChanged) commits.announce();
       return result;
     }),
 

@@ -41,6 +41,7 @@ export async function openDatabaseAsync() {
     },
     async prepareAsync(source) {
       const statement = sqlite.prepare(source);
+      device.openStatements += 1;
       return {
         async executeForRawResultAsync(params) {
           step(source);
@@ -48,9 +49,12 @@ export async function openDatabaseAsync() {
           statement.bind(params.map((param) => param ?? null));
           const rows = [];
           while (statement.step()) rows.push(statement.get());
-          return { getAllAsync: async () => rows };
+          return { changes: sqlite.getRowsModified(), getAllAsync: async () => rows };
         },
-        finalizeAsync: async () => statement.free(),
+        async finalizeAsync() {
+          device.openStatements -= 1;
+          statement.free();
+        },
       };
     },
   };

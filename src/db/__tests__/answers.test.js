@@ -1,5 +1,6 @@
 import { addShop, newPhone } from "../../../test/phone";
 import { device } from "../../../test/standIns/device";
+import { todayApi } from "../../api/todayApi";
 import { database } from "../database";
 import { shops } from "../schema";
 
@@ -20,4 +21,16 @@ test("a query is answered once, until a write or a rollback", async () => {
   });
   await expect(failing).rejects.toThrow("full");
   expect([...seen, await database.read(cutoffIn)]).toEqual([360, 300]);
+});
+
+test("reading a screen again leaves no more statements open", async () => {
+  await newPhone();
+  const shopId = await addShop();
+  async function openAfterReading() {
+    await database.write(() => {});
+    await todayApi.get(shopId);
+    return device.openStatements;
+  }
+  const first = await openAfterReading();
+  expect([await openAfterReading(), await openAfterReading()]).toEqual([first, first]);
 });
