@@ -32,3 +32,25 @@ test("terms: a waiting raise outlives another change, and a past raise says what
   await app.tap("Previous period");
   await expect(app.text("Matches to the yen")).toBeVisible();
 });
+
+test("terms: an amount typed under the wrong period type moves to the day that she picks", async ({
+  app,
+}) => {
+  await app.open("2027-06-02T12:00");
+  await app.seed({
+    shifts: nights("2027-05", [30]),
+    payslips: [{ id: "p", periodStart: "2027-05-01", periodEnd: "2027-05-31", actualPaid: 13_469 }],
+  });
+  await app.openShop();
+  await app.editRule("Pay period", {}, () => app.choose("Daily"));
+  await app.tap("Save");
+  await app.dialog.row("Correct a mistake").click();
+  await expect(app.dialog.row("Move it to")).toHaveText("Move it to Mon 31 May 2027");
+  await app.dialog.tap("Previous period");
+  await app.dialog.row("Move it to Sun 30 May 2027").click();
+
+  await app.tab("Pay");
+  await app.tap("Past periods");
+  await app.row("Sun 30 May 2027").click();
+  await expect(app.text("Matches to the yen")).toBeVisible();
+});

@@ -1,10 +1,43 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ArrowRight, CalendarCheck, Trash2 } from "../../assets/icons";
 import { addDays } from "../../domain/calendar";
 import { receivedOf } from "../../domain/payday/payments";
 import { formatDate, formatPeriod, formatYen } from "../../helpers/format";
 import { MenuItem } from "../common/Menu";
+import Pager from "../common/Pager";
 import Txt from "../common/Txt";
+
+// A month becomes up to six weeks, or 31 days.
+const MOST_TO_LIST = 3;
+
+function Moves({ options, taken, answer }) {
+  const { t } = useTranslation();
+  const [place, setPlace] = useState(options.length - 1);
+  const move = (option) => (
+    <MenuItem
+      key={option.end}
+      icon={ArrowRight}
+      label={t("versions.payslip.move", { period: formatPeriod(option) })}
+      hint={taken.includes(option.end) && t("versions.payslip.joins")}
+      onPress={() => answer(option.end)}
+    />
+  );
+  if (options.length <= MOST_TO_LIST) return options.map(move);
+
+  const to = (other) => (options[other] ? () => setPlace(other) : null);
+  return (
+    <>
+      <Pager
+        unit="period"
+        label={formatPeriod(options[place])}
+        onPrevious={to(place - 1)}
+        onNext={to(place + 1)}
+      />
+      {move(options[place])}
+    </>
+  );
+}
 
 /** What becomes of a payslip whose period would be no more. */
 export default function PayslipChoices({ question, answer }) {
@@ -25,15 +58,7 @@ export default function PayslipChoices({ question, answer }) {
           onPress={() => answer("keep")}
         />
       )}
-      {options.map((option) => (
-        <MenuItem
-          key={option.end}
-          icon={ArrowRight}
-          label={t("versions.payslip.move", { period: formatPeriod(option) })}
-          hint={taken.includes(option.end) && t("versions.payslip.joins")}
-          onPress={() => answer(option.end)}
-        />
-      ))}
+      <Moves options={options} taken={taken} answer={answer} />
       <MenuItem
         icon={Trash2}
         label={t("versions.payslip.clear")}
