@@ -217,3 +217,12 @@ test("night: a fine takes the day that she picked, in place of the blank advance
   await app.showCalendar();
   await expect(app.day("2027-06-06")).toHaveAccessibleName(/Fine/);
 });
+
+test("night: a calendar that spans two months says where the second starts", async ({ app }) => {
+  await app.open("2027-07-03T12:00");
+  await app.seed({ shop: { cycle: { type: "monthly", anchor: 20 } } });
+  await app.tab("Pay");
+  await app.showCalendar();
+  await expect(app.day("2027-06-30")).toHaveText("30");
+  await expect(app.day("2027-07-01")).toHaveText("1 Jul");
+});

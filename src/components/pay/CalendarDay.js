@@ -19,7 +19,7 @@ export default function CalendarDay({ day, isPicked, isToday, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const veil = useVeil();
-  const { date, gross, isWorked, isPlanned, hasAdvance, hasFine } = day;
+  const { date, gross, isNewMonth, isWorked, isPlanned, hasAdvance, hasFine } = day;
   const label = joinParts([
     formatDate(date),
     gross !== null && veil(formatYen(gross)),
@@ -40,8 +40,13 @@ export default function CalendarDay({ day, isPicked, isToday, onPress }) {
       ]}
     >
       <View style={[styles.number, isToday && styles.today]}>
-        <Txt variant="label" tone={isToday ? "onButton" : "text"} maxFontSizeMultiplier={1.3}>
-          {Number(date.slice(8))}
+        <Txt
+          variant={isNewMonth ? "tab" : "label"}
+          center
+          tone={isToday ? "onButton" : "text"}
+          maxFontSizeMultiplier={1.3}
+        >
+          {isNewMonth ? formatDate(date, "newMonth") : Number(date.slice(8))}
         </Txt>
       </View>
       <Txt variant="tab" center maxFontSizeMultiplier={1.3} style={styles.gross} {...FITTED}>

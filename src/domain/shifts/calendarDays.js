@@ -25,6 +25,7 @@ export function weeksOf(range, days, shiftDates) {
   const cells = datesBetween(range.start, range.end).map((date) => ({
     date,
     gross: null,
+    isNewMonth: date > range.start && date.endsWith("-01"),
     isPlanned: !days[date]?.isWorked && shiftDates.includes(date),
     ...days[date],
   }));

@@ -51,6 +51,7 @@ export default {
     fullDay: "ddd D MMM YYYY",
     fullDate: "D MMM YYYY",
     monthDay: "D MMM",
+    newMonth: "D MMM",
     weekday: "ddd",
     dateTime: "D MMM YYYY HH:mm",
     rangeStart: "D MMM",

@@ -51,6 +51,7 @@ export default {
     fullDay: "YYYY年M月D日(ddd)",
     fullDate: "YYYY年M月D日",
     monthDay: "M月D日",
+    newMonth: "M/D",
     weekday: "ddd",
     dateTime: "YYYY年M月D日 HH:mm",
     rangeStart: "YYYY年M月D日",
