@@ -162,6 +162,28 @@ test("uses the payslip where it is typed, says so, and adds up in every row", as
   }
 });
 
+const FINE = [{ label: "罰金", kind: "deduction", yen: 1800 }];
+test.each([
+  ["a fine", [15_000, 1500, FINE], [11_700, 1800], [15_000, 1500, 0]],
+  ["part of a fine", [15_000, 1500, FINE], [11_700, 1000], [15_000, 1500, 800]],
+  ["tax", [15_000, 3000, []], [12_000, 1500], [15_000, 1500, 0]],
+  ["a fine but not the pay", [12_000, 1200, FINE], [9000, 1800], [12_000, 1200, 0]],
+  ["pay but not the fine", [12_000, 1200, FINE], [9000, 2700], [15_000, 1500, 1800]],
+  ["both", [12_000, 1200, FINE], [9000, 4500], [15_000, 1500, 0]],
+])("a later payment for %s adds only pay to her income", async (_, slip, paid, expected) => {
+  const [gross, actualWithheld, extraLines] = slip;
+  const shopId = await addShop({ terms: { withholding: { method: "A", rateBp: 1000 } } });
+  await addShift(shopId, "2027-05-05");
+  await payApi.savePayslip(shopId, "2027-05-05", {
+    figures: { gross },
+    actualWithheld,
+    extraLines,
+    payments: paid.map((yen, nth) => ({ date: `2027-06-1${nth}`, yen })),
+  });
+  const [{ income, tax, extraTaken, difference }] = await rowsOf(shopId);
+  expect([income, tax, extraTaken, difference]).toEqual([...expected, 0]);
+});
+
 test("a new name or address is another payer, but an address typed later is not", async () => {
   const shopId = await addShop();
   for (const month of [1, 2, 3, 4]) await addShift(shopId, `2027-0${month}-05`);

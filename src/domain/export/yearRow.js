@@ -3,6 +3,7 @@ import { payLeaving } from "../pay/index.js";
 import { paidInAll } from "../payday/account.js";
 import { splitAround } from "../payday/instalments.js";
 import { amountIn, comparePayslip } from "../payslip/compare.js";
+import { refundsAmong } from "./refunds.js";
 
 /** What the payslip's typed yen add to a row of her statement, or null where none are typed. */
 function typedChange({ mine, theirs, parts }) {
@@ -44,11 +45,14 @@ function statementFigures({ statement, payslip }, comparison, categoryOf) {
   };
 }
 
-/** The figures for the return, with each row at `yenOf(row)` and `more` yen of further pay. */
-function usedFigures({ account }, comparison, categoryOf, yenOf, more = 0) {
+/**
+ * The figures for the return, with each row at `yenOf(row)`, `more` yen of further pay, and
+ * `refunded` yen off what only the payslip took.
+ */
+function usedFigures({ account }, comparison, categoryOf, yenOf, { more = 0, refunded = 0 } = {}) {
   const { earnings, gross, deductions, extraLines } = comparison;
   const extra = (kind) => sumOf(extraLines, (line) => (line.kind === kind ? line.yen : 0));
-  const [extraPay, extraTaken] = [extra("earning"), extra("deduction")];
+  const [extraPay, extraTaken] = [extra("earning"), extra("deduction") - refunded];
   const yenAt = (key) => yenOf(deductions.find((row) => row.key === key));
   const [usedDeductions, usedFines, usedCharges] = byKind(takenIn(comparison), categoryOf, yenOf);
   const typedPay = extraPay + sumOf(earnings, (row) => row.sign * (yenOf(row) - row.mine));
@@ -72,7 +76,7 @@ function usedFigures({ account }, comparison, categoryOf, yenOf, more = 0) {
  * The payslip's figure wherever she typed one. For the rest, what those figures imply if that gives
  * exactly what she was handed, and otherwise her statement's.
  */
-function asItHappened({ input, statement, account, payslip }, figuresAt) {
+function asItHappened({ input, statement, account, payslip }, { deductions }, figuresAt) {
   const readings = [asOnPayslip, (row) => row.implied].map((yenOf) => {
     const { due } = figuresAt(yenOf);
     return { yenOf, due, ...splitAround(due, account, payslip.payments) };
@@ -85,9 +89,23 @@ function asItHappened({ input, statement, account, payslip }, figuresAt) {
   const gap = account.expected - due;
   const moved = gap > 0 ? Math.min(madeUp, gap) : -Math.min(forEarlier, -gap);
   if (moved === 0) return figuresAt(yenOf);
-  const asPaid = payLeaving(input, statement.due - moved);
+
+  const overcharges = [
+    { row: null, yen: figuresAt(yenOf).extraTaken },
+    ...deductions.map((row) => ({
+      row,
+      yen: row.isShareOfPay ? row.difference : yenOf(row) - row.mine,
+    })),
+  ];
+  const refunds = refundsAmong(overcharges, moved, gap);
+  const refundOf = (row) => refunds.find((it) => it.row === row)?.yen ?? 0;
+  const asPay = moved - sumOf(refunds, ({ yen }) => yen);
+  const asPaid = asPay === 0 ? statement : payLeaving(input, statement.due - asPay);
   const follows = (row) => (row.isShareOfPay ? row.mine - amountIn(asPaid, row) : 0);
-  return figuresAt((row) => yenOf(row) + follows(row), statement.gross - asPaid.gross);
+  return figuresAt((row) => yenOf(row) - refundOf(row) + follows(row), {
+    more: statement.gross - asPaid.gross,
+    refunded: refundOf(null),
+  });
 }
 
 /** Where the payslip gave each figure: in whole, `partly`, or null for not at all. */
@@ -112,7 +130,8 @@ export function yearRowOf(view, categoryOf) {
   const mine = statementFigures(view, comparison, categoryOf);
   const figuresAt = (...args) => usedFigures(view, comparison, categoryOf, ...args);
   const typed = figuresAt(asOnPayslip);
-  const used = paid !== null && comparison.isTyped ? asItHappened(view, figuresAt) : typed;
+  const used =
+    paid !== null && comparison.isTyped ? asItHappened(view, comparison, figuresAt) : typed;
   const sources = typedSources(comparison, used);
   const { due } = used;
   // What a later payment made up belongs to the period that earned it.
