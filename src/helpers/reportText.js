@@ -45,8 +45,11 @@ function feeLines(nights) {
   );
 }
 
+const addsNothing = ({ account, comparison }) =>
+  account.paid === null && !comparison.isTyped && account.expected === account.due;
+
 const differenceLines = (report) =>
-  report.account.paid === null && !report.comparison.isTyped
+  addsNothing(report)
     ? []
     : [
         ...accountRows(report).map(({ title, figure }) => pair(title, figure)),

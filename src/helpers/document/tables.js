@@ -129,8 +129,9 @@ const paymentsTable = (report) =>
     notes: [verdictText(report.account) ?? t("document.noPayment")],
   });
 
-export const periodTables = (report) => [
-  ...(report.nights.length > 0 ? [nightsTable(report)] : []),
-  statementTable(report),
-  paymentsTable(report),
-];
+export const periodTables = (report) =>
+  [
+    ...(report.nights.length > 0 ? [nightsTable(report)] : []),
+    statementTable(report),
+    paymentsTable(report),
+  ].map((each) => ({ ...each, caption: each.caption + mark(formatPeriod(report.period)) }));

@@ -8,14 +8,13 @@ const STYLE = `
 }
 body { margin: 0 1pt; font: 9pt/1.4 sans-serif; color: black; overflow-wrap: anywhere; }
 h1 { margin: 0 0 4pt; font-size: 16pt; }
-h2 { margin: 16pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid; font-size: 12pt; }
-h2, h3 { break-after: avoid; }
-h3 { margin: 9pt 0 3pt; font-size: 9.5pt; }
+h2 { margin: 16pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid; font-size: 12pt; break-after: avoid; }
 p { margin: 2pt 0; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 tr, .whole { break-inside: avoid; }
 th, td { padding: 2pt 4pt; border: 0.5pt solid gray; text-align: left; vertical-align: top; white-space: pre-line; }
 th { border-bottom: 1pt solid black; overflow-wrap: normal; }
+.caption { padding: 9pt 0 3pt; border: none; font-size: 9.5pt; font-weight: bold; }
 .term { width: 25%; }
 .nights { font-size: 8pt; }
 .tight, .figure { width: 1%; white-space: pre; }
@@ -25,11 +24,14 @@ th { border-bottom: 1pt solid black; overflow-wrap: normal; }
 .total td { border-top: 1pt solid black; font-weight: bold; }
 `;
 
+// The caption is in the head, so that each page of a long table names its period.
 export const TABLE = `
 <div class="{{kind}}">
-{{#caption}}<h3>{{.}}</h3>{{/caption}}
 <table>
-{{#hasHead}}<thead><tr>{{#head}}<th class="{{style}}">{{text}}</th>{{/head}}</tr></thead>{{/hasHead}}
+<thead>
+{{#caption}}<tr><td class="caption" colspan="{{head.length}}">{{caption}}</td></tr>{{/caption}}
+{{#hasHead}}<tr>{{#head}}<th class="{{style}}">{{text}}</th>{{/head}}</tr>{{/hasHead}}
+</thead>
 <tbody>
 {{#rows}}<tr class="{{rowStyle}}">{{#cells}}<td class="{{style}}">{{text}}</td>{{/cells}}</tr>
 {{/rows}}
