@@ -54,6 +54,9 @@ export default {
   rules,
   errors: {
     aboveZero: "Enter more than 0.",
+    salesInYen: "Enter sales in yen, such as 300000 or 30万.",
+    sameRuleName:
+      "You already have one by this name. Change that one, or name this one differently.",
     duplicateTier: "Another tier starts at the same figure.",
     duplicateTime: "Another price has the same time.",
     duplicateDay: "This day is already listed.",

@@ -53,6 +53,8 @@ export default {
   rules,
   errors: {
     aboveZero: "0より大きい数を入力してください。",
+    salesInYen: "売上は円で入力してください（例：300000、30万）。",
+    sameRuleName: "同じ名前のルールがあります。そちらを変更するか、別の名前にしてください。",
     duplicateTier: "同じ条件の段階がすでにあります。",
     duplicateTime: "同じ時刻の単価がすでにあります。",
     duplicateDay: "同じ締め日がすでにあります。",

@@ -92,6 +92,20 @@ test.each([
     "baseRate_text required",
   ],
   ["a slide with no tier", PLAIN, "slide", { tiers: [] }, "tiers noTiers"],
+  [
+    "sales typed in 万 without it",
+    PLAIN,
+    "slide",
+    { tiers: [tier("30", "4000")] },
+    "tiers.0.min_yen salesInYen",
+  ],
+  [
+    "a second fee of one name and kind",
+    shopWith({ deductions: [{ id: "first", label: "厚生費", kind: "perShift", yen: 500 }] }),
+    { kind: "deduction", id: "second" },
+    { label: "厚生 費", yen_text: "500" },
+    "label sameRuleName",
+  ],
   ["half a step", PLAIN, "slideInSteps", { every_yen: "10万" }, "add_text required"],
   ["a step of 0", PLAIN, "slideInSteps", { every_yen: "0", add_text: "1" }, "every_yen aboveZero"],
   [

@@ -68,6 +68,7 @@ const prices = (form) =>
 
 export const back = {
   ids: ({ terms }) => terms.backs.filter(hasRow).map(({ id }) => id),
+  hasNamesake: item.hasNamesake,
   read(shop, id) {
     const saved = item.read(shop, id);
     const shown = (price) => (price.label === nameByTime(price) ? { ...price, label: "" } : price);

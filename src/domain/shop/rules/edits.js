@@ -1,4 +1,5 @@
 import { completeTerms } from "../../pay/index.js";
+import { isSameName } from "../sameNames.js";
 
 export const withTerms = (shop, changes) => ({ ...shop, terms: { ...shop.terms, ...changes } });
 
@@ -32,6 +33,15 @@ export const itemRule = (name, blank) => ({
   ids: ({ terms }) => terms[name].map(({ id }) => id),
   read: ({ terms }, id) => terms[name].find((item) => item.id === id) ?? { id, ...blank },
   write: (shop, item) => withTerms(shop, { [name]: withItem(shop.terms[name], item) }),
+  hasNamesake: ({ terms }, { id, label, kind, effect }) =>
+    terms[name].some(
+      (other) =>
+        other.id !== id &&
+        other.kind === kind &&
+        other.effect === effect &&
+        label !== "" &&
+        isSameName(other.label, label),
+    ),
   remove: (shop, id) =>
     withTerms(shop, { [name]: shop.terms[name].filter((item) => item.id !== id) }),
 });

@@ -41,10 +41,17 @@ const KINDS_OF_UNITS = {
   percent: "ratio",
 };
 
+// Rule sheets give sales in 万, so a level of ¥30 is a slip. One of ¥1 means any sales at all.
+const LEAST_SALES = 1000;
+
 /** A figure in the unit of the measure `by`. */
 export function level(key, by, words, more) {
   const unit = unitOfMeasure(by);
-  return number(key, KINDS_OF_UNITS[unit], `${words}.${unit}`, { per: unit, ...more });
+  return number(key, KINDS_OF_UNITS[unit], `${words}.${unit}`, {
+    per: unit,
+    least: unit === "yen" ? LEAST_SALES : 0,
+    ...more,
+  });
 }
 
 export const tiers = (by, label, pay, more) =>

@@ -47,7 +47,11 @@ const plainText = {
 const TYPES = {
   text: plainText,
   shopName: plainText,
-  number: { show: numberText, schema: ({ kind, blank }) => typed(kind, blank) },
+  number: {
+    show: numberText,
+    schema: ({ kind, blank, least = 0 }) =>
+      typed(kind, blank).refine((value) => value <= 1 || value >= least, "salesInYen"),
+  },
   clock: {
     show: (_, value) => clockShown(value),
     // The small hours belong to the night before. A time that she hasn't changed stays as it was.

@@ -7,7 +7,8 @@ import { early, paidFrom, rounding, standby } from "./time.js";
 /**
  * Every kind of rule, by the group that shows it and in the order of the sheet. A kind has:
  *
- * - `ids(shop)` if a shop can have several, or else `isInForce(shop)` unless every shop has it;
+ * - `ids(shop)` and `hasNamesake(shop, figures)` if a shop can have several, or else
+ *   `isInForce(shop)` unless every shop has it;
  * - `read(shop, id)`, its figures, and `write(shop, figures)`, the shop with them;
  * - `fields(form, shop, picked)`, the form for the choices made so far;
  * - `check(figures, shop)` if some figures can't be meant, and `remove(shop, id)` if it can go.

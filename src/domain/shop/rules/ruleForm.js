@@ -5,6 +5,7 @@ import { paySystemOf } from "../paySystem.js";
 import { termsSchema } from "../termsSchema.js";
 import { sameValue } from "../versions.js";
 import { withTime } from "./edits.js";
+import { refuse } from "./fields.js";
 import { formOf, issuesFrom, readForm } from "./inputs.js";
 import { isInForce, RULE_KINDS, rulesIn } from "./kinds.js";
 import { PICKS } from "./picks.js";
@@ -40,7 +41,10 @@ export function ruleFormOf(saved, { kind, id, pick, label, spareId }) {
     const fields = fieldsOf(form);
     const { figures, issues } = readForm(fields, form, shop);
     if (issues.length > 0) return { issues };
-    return { figures, issues: issuesFrom(definition.check?.(figures, shop), fields) };
+    const refusal = definition.hasNamesake?.(shop, figures)
+      ? refuse("label", "sameRuleName")
+      : definition.check?.(figures, shop);
+    return { figures, issues: issuesFrom(refusal, fields) };
   }
 
   const schema = z.any().transform((form, context) => {
