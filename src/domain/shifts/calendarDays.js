@@ -25,7 +25,7 @@ export function weeksOf(range, days, shiftDates) {
   const cells = datesBetween(range.start, range.end).map((date) => ({
     date,
     gross: null,
-    isNewMonth: date > range.start && date.endsWith("-01"),
+    ...(date > range.start && date.endsWith("-01") && { isNewMonth: true }),
     isPlanned: !days[date]?.isWorked && shiftDates.includes(date),
     ...days[date],
   }));
