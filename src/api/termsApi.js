@@ -5,9 +5,10 @@ import { payslips, shops } from "../db/schema";
 import { addDays } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, date as dateSchema, stored } from "../domain/input/stored";
-import { planEdit, planRemoval } from "../domain/shop/changes";
+import { cycleRunAt, planEdit, planRemoval } from "../domain/shop/changes";
 import { termsAdopting } from "../domain/shop/corrections";
-import { outrankingVersion } from "../domain/shop/effects";
+import { outrankingVersion, replacedIn, unseenVersion } from "../domain/shop/effects";
+import { clashesInUnit } from "../domain/shop/merge";
 import { holdsFigures } from "../domain/shop/movedPayslips";
 import { shopSchema } from "../domain/shop/schema";
 import { contentOf, periodAt, sameValue, versionAt } from "../domain/shop/versions";
@@ -39,8 +40,15 @@ function readEdit(shop, startsOn, input) {
 }
 
 function editPlan(shop, entered, edit, answers) {
+  const unseen = unseenVersion(shop.versions, edit);
+  if (unseen && clashesInUnit(edit.base, edit.edited, contentOf(unseen)))
+    throw new Refusal("laterTermsInOtherUnit");
   const plan = planEdit(shop.versions, edit, entered, answers);
-  return { ...plan, outranked: plan.versions && outrankingVersion(plan.versions, edit) };
+  return {
+    ...plan,
+    outranked: plan.versions && outrankingVersion(plan.versions, edit),
+    replaced: unseen && replacedIn(unseen, edit),
+  };
 }
 
 /** The three ways that terms change. Each plans from the shop and the payslips that she entered. */
@@ -92,14 +100,18 @@ const apply = (shopId, change, answers) =>
   });
 
 export const termsApi = {
-  /** Where an edit may begin, or null if that makes no difference to her. */
+  /** Where an edit may begin and a corrected cycle would, or null if it makes no difference to her. */
   choicesFor: (shopId, startsOn, input) =>
     database.read(async (db) => {
       const shop = await readShop(db, shopId);
       const { base, edited } = readEdit(shop, startsOn, input);
       if (sameValue(base, edited)) return null;
       if (shop.versions.length === 1 && !(await hasRecords(db, shopId))) return null;
-      return { starts: startsOf(shop, startsOn), versions: shop.versions, today: todayAt(shop) };
+      const { versions } = shop;
+      const cycleFrom = sameValue(base.cycle, edited.cycle)
+        ? startsOn
+        : cycleRunAt(versions, startsOn).start;
+      return { starts: startsOf(shop, startsOn), cycleFrom, versions, today: todayAt(shop) };
     }),
 
   /** The next `question` about a `change`, or else what saving it would do. */
@@ -110,6 +122,7 @@ export const termsApi = {
       const others = entered.filter(({ periodStart }) => periodStart !== plan.meantFor);
       return {
         outranked: plan.outranked,
+        replaced: plan.replaced,
         // It isn't dated with the terms.
         movesCutoff:
           change.scope !== "correction" &&

@@ -58,11 +58,12 @@ const unpricedText = ({ unpriced }) =>
     t(`versions.losses.${loss}`, { items: joinList(items.map(backName)) }),
   );
 
-function outrankedText({ outranked }) {
-  const lines = outranked ? changesBetween(outranked.wanted, outranked.kept) : [];
+/** Where her edit and another change meet, and only one can hold. */
+function clashText(key, clash) {
+  const lines = clash ? changesBetween(clash.wanted, clash.kept) : [];
   if (lines.length === 0) return null;
-  const date = formatDate(outranked.startsOn, "fullDate");
-  return bulleted(t("versions.review.outranked", { date }), lines);
+  const date = formatDate(clash.startsOn, "fullDate");
+  return bulleted(t(`versions.review.${key}`, { date }), lines);
 }
 
 /** What she should know before a change of terms is saved, or "" if there is nothing. */
@@ -70,7 +71,8 @@ export const effectsText = (review) =>
   [
     ...repricedText(review),
     ...unpricedText(review),
-    outrankedText(review),
+    clashText("replaced", review.replaced),
+    clashText("outranked", review.outranked),
     review.movesCutoff && t("versions.review.cutoff"),
   ]
     .filter(Boolean)

@@ -2,6 +2,7 @@ import { addShift, addShop, addVisit, newPhone, refusal, setNow } from "../../..
 import { shopInput } from "../../../test/shops";
 import { entryApi } from "../../../test/singleRecords";
 import { EARLIEST_DATE } from "../../constants/limits";
+import { effectsText } from "../../helpers/termsChangeWords";
 import { payApi } from "../payApi";
 import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";
@@ -354,4 +355,124 @@ test.each([
   await addVisit({ shopId, date: "2027-06-10" }, { drinks: 10 });
   expect(lossesOf(await review("thisPeriod", drinkOf(price)))).toEqual([loss]);
   expect(lossesOf(await review("nextPeriod", drinkOf(price)))).toEqual([]);
+});
+
+describe("a second change to a rule that already has one waiting", () => {
+  const timeOf =
+    (changes) =>
+    (_, { time }) =>
+      Object.assign(time, changes);
+  const tier =
+    (at, changes) =>
+    (_, { time }) =>
+      Object.assign(time.tiers[at], changes);
+  const newTier = (_, { time }) => time.tiers.push({ min: 500_000, rate: 6000 });
+  const early =
+    (changes) =>
+    (_, { time }) =>
+      Object.assign(time.early, changes);
+  const inJuly = async () => (await statementOn(MONTHS[2])).input.terms;
+  const DAILY = timeOf({ paidBy: "day", baseRate: 25_000 });
+  const absent = (_, { fines }) => fines.push({ id: "absent", label: "当欠", rateBp: 30_000 });
+
+  test.each([
+    ["another tier's rate", "nextPeriod", tier(1, { rate: 5000 }), "100000:4000 300000:5000"],
+    ["its threshold", "nextPeriod", tier(0, { min: 150_000 }), "150000:4000 300000:4500"],
+    ["a new tier", "thisPeriod", newTier, "100000:4000 300000:4500 500000:6000"],
+  ])("a tier's raise holds beside %s", async (_, scope, alter, expected) => {
+    const tiers = [
+      { min: 100_000, rate: 3500 },
+      { min: 300_000, rate: 4500 },
+    ];
+    await save("correction", timeOf({ tiers }));
+    await save("nextPeriod", tier(0, { rate: 4000 }));
+    await save(scope, alter);
+    expect((await inJuly()).time.tiers.map(({ min, rate }) => `${min}:${rate}`).join(" ")).toBe(
+      expected,
+    );
+  });
+
+  test("a first hour's new rate holds beside its new end and waiver", async () => {
+    await save("correction", timeOf({ early: { minutes: 60, rate: 1500 } }));
+    await save("nextPeriod", early({ rate: 2000 }));
+    await save("nextPeriod", early({ minutes: null, until: 1260, waivedBy: ["douhan"] }));
+    expect((await inJuly()).time.early).toEqual({
+      minutes: null,
+      until: 1260,
+      rate: 2000,
+      waivedBy: ["douhan"],
+    });
+  });
+
+  test("she is told first when it replaces that one, and only then", async () => {
+    await save("nextPeriod", rateOf(4000));
+    expect(effectsText(await review("nextPeriod", rateOf(4500)))).toBe(
+      "This replaces a change that you entered from 1 Jul 2027:\n• Hourly rate: ¥4,000 an hour → ¥4,500 an hour",
+    );
+    expect(effectsText(await review("nextPeriod", drinkOf({ yen: 300 })))).toBe("");
+  });
+
+  test.each([
+    ["standby", timeOf({ standbyRate: 1500 })],
+    ["a guarantee", timeOf({ guaranteedRate: 30_000 })],
+    ["a fine of hours", absent],
+  ])("%s by the hour is refused where daily pay is waiting", async (_, alter) => {
+    await save("nextPeriod", DAILY);
+    await expect(save("nextPeriod", alter)).rejects.toEqual(refusal("laterTermsInOtherUnit"));
+    expect((await inJuly()).time).toMatchObject({ paidBy: "day", baseRate: 25_000 });
+  });
+
+  test("a fee's new amount is refused where it is waiting to become a percentage", async () => {
+    await save(
+      "nextPeriod",
+      (_, terms) => (terms.deductions = [{ ...WELFARE, kind: "percentOfGross", rateBp: 500 }]),
+    );
+    await expect(save("nextPeriod", (_, terms) => (terms.deductions[0].yen = 800))).rejects.toEqual(
+      refusal("laterTermsInOtherUnit"),
+    );
+  });
+
+  test("a fine of three hours never becomes three days, and she is told where it ends", async () => {
+    await save("nextPeriod", DAILY);
+    expect(effectsText(await review("thisPeriod", absent))).toContain("Removed 当欠");
+    await save("thisPeriod", absent);
+    expect((await statementOn(MONTHS[1])).input.terms.fines).toMatchObject([{ rateBp: 30_000 }]);
+    expect((await inJuly()).fines).toEqual([]);
+  });
+});
+
+test("deleting a mistaken version undoes it in later ones, which keep their own changes", async () => {
+  await save("nextPeriod", drinkOf({ yen: 300 }));
+  await save("thisPeriod", rateOf(35_000));
+  await termsApi.apply(shopId, removal("2027-06-01"));
+  expect(await rates()).toEqual([3000, 3000, 3000]);
+  expect((await statementOn(MONTHS[2])).input.terms.backs[3]).toMatchObject({ yen: 300 });
+});
+
+test("a corrected closing day stops at the shop that she left", async () => {
+  await save("thisPeriod", (shop) => (shop.name = "Yuri"));
+  await save("correction", cycleOf(CLOSING_20));
+  expect(await Promise.all(MONTHS.slice(0, 2).map(periodOn))).toEqual([
+    "2027-05-01 2027-05-31",
+    "2027-06-01 2027-06-20",
+  ]);
+});
+
+test("a checked period that changes only through carried advances is named first", async () => {
+  await save("2027-04-01", rateOf(3500));
+  await save("2027-05-01", rateOf(4000));
+  for (const date of ["2027-04-10", MONTHS[0]]) await addShift(shopId, date);
+  await entryApi.save({
+    id: "a",
+    shopId,
+    date: "2027-04-10",
+    kind: "advance",
+    label: "",
+    yen: 20_000,
+  });
+  // May's net is ¥17,458, and April's ¥15,214 at ¥3,500 or ¥12,969 at ¥3,000.
+  await pay(MONTHS[0], 12_672);
+  expect((await termsApi.review(shopId, removal("2027-04-01"))).repriced).toEqual([
+    { period: { start: "2027-05-01", end: "2027-05-31" }, before: 12_672, after: 10_427 },
+  ]);
 });

@@ -1,9 +1,12 @@
 import { totalsOf } from "../../domain/pay";
+import { accountsOf } from "../../domain/payday/account";
 import { droppedItems } from "../../domain/shop/droppedItems";
 import { changedSpans, mayBeRepriced } from "../../domain/shop/effects";
 import { keepsDates } from "../../domain/shop/versions";
 import { isItemInUse } from "./itemsInUse";
+import { readLedger } from "./ledger";
 import { readPeriodAt } from "./periods";
+import { todayAt } from "./shops";
 
 // A correction can reach ten years of periods, and she couldn't read a list of them all.
 const MOST_PERIODS_TO_PRICE = 12;
@@ -19,19 +22,46 @@ async function readUnpriced(db, shopId, spans) {
   return [...found.values()];
 }
 
-async function readRepriced(db, shop, versions, payslips) {
-  const touched = payslips
-    .filter((it) => mayBeRepriced(shop.versions, versions, it.periodStart))
-    .filter((it) => keepsDates(versions, it));
-  const dueUnder = async (terms, date) =>
-    totalsOf((await readPeriodAt(db, { ...shop, versions: terms }, date)).input).due;
+/** The ledger's entry for the same period under other `versions`. */
+async function repricedEntry(db, shop, versions, entry) {
+  const { input } = await readPeriodAt(db, { ...shop, versions }, entry.period.start);
+  return { ...entry, due: totalsOf(input).due };
+}
 
-  const repriced = [];
-  for (const { periodStart: start, periodEnd: end } of touched.slice(-MOST_PERIODS_TO_PRICE)) {
-    const [before, after] = [await dueUnder(shop.versions, start), await dueUnder(versions, start)];
-    if (before !== after) repriced.push({ period: { start, end }, before, after });
-  }
-  return { repriced, earlierChecked: Math.max(0, touched.length - MOST_PERIODS_TO_PRICE) };
+async function readRepriced(db, shop, versions, payslips) {
+  const starts = new Set(
+    payslips.filter((it) => keepsDates(versions, it)).map((it) => it.periodStart),
+  );
+  const isChecked = ({ period }) => starts.has(period.start);
+  const entries = await readLedger(db, shop);
+  const before = accountsOf(entries, todayAt(shop));
+  // An unchecked period matters too, where its advances may carry into a checked one.
+  const matters = (at) =>
+    isChecked(entries[at]) ||
+    before[at].carriedOn > 0 ||
+    (at + 1 in entries && isChecked(entries[at + 1]));
+  const touched = entries.filter(
+    ({ period }, at) => matters(at) && mayBeRepriced(shop.versions, versions, period.start),
+  );
+
+  const changed = new Map();
+  for (const entry of touched.slice(-MOST_PERIODS_TO_PRICE))
+    changed.set(entry, await repricedEntry(db, shop, versions, entry));
+  const after = accountsOf(
+    entries.map((entry) => changed.get(entry) ?? entry),
+    todayAt(shop),
+  );
+  const dueOf = ({ due, carried }) => due - carried;
+  return {
+    repriced: before
+      .map((account, at) => ({
+        period: account.period,
+        before: dueOf(account),
+        after: dueOf(after[at]),
+      }))
+      .filter((it) => isChecked(it) && it.before !== it.after),
+    earlierChecked: touched.filter((entry) => isChecked(entry) && !changed.has(entry)).length,
+  };
 }
 
 /** What giving the shop these `versions` would do to her records and her checked `payslips`. */

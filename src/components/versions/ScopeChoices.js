@@ -17,9 +17,19 @@ const ICONS = {
 };
 
 /** From when changed terms apply. */
-export default function ScopeChoices({ question: { starts, versions, today }, answer }) {
+export default function ScopeChoices({ question: { starts, cycleFrom, versions, today }, answer }) {
   const { t } = useTranslation();
   const [date, setDate] = useState(null);
+  const hintOf = (scope, from) =>
+    [
+      formatSpan(from, null),
+      t(`versions.scopeHints.${scope}`),
+      scope === "correction" &&
+        cycleFrom < from &&
+        t("versions.cycleReaches", { span: formatSpan(cycleFrom, null) }),
+    ]
+      .filter(Boolean)
+      .join("\n");
 
   if (date) {
     return (
@@ -37,7 +47,7 @@ export default function ScopeChoices({ question: { starts, versions, today }, an
           key={scope}
           icon={ICONS[scope]}
           label={t(`versions.scopes.${scope}`)}
-          hint={`${formatSpan(from, null)}\n${t(`versions.scopeHints.${scope}`)}`}
+          hint={hintOf(scope, from)}
           onPress={() => answer(scope)}
         />
       ))}

@@ -10,6 +10,13 @@ const YEAR = { start: "2027-01-01", end: "2027-12-31" };
 const FIRST = contentOf(
   shopInput({
     terms: {
+      time: { early: { minutes: 60, rate: 1500 } },
+      share: {
+        tiers: [
+          { min: 0, rateBp: 4000 },
+          { min: 300_000, rateBp: 5000 },
+        ],
+      },
       backs: [{ id: "bottle", label: "ボトル", rateBp: 1000 }],
       deductions: [{ id: "welfare", label: "厚生費", kind: "perShift", yen: 500 }],
     },
@@ -41,6 +48,11 @@ const THINGS = [
   at(({ terms }) => terms.backs[3], "yen"),
   at(({ terms }) => terms.backs[3], "points"),
   at(({ terms }) => terms.backs[4], "rateBp"),
+  at(({ terms }) => terms.time.early, "rate"),
+  at(({ terms }) => terms.time.early, "minutes"),
+  at(({ terms }) => terms.share.tiers[0], "rateBp"),
+  at(({ terms }) => terms.share.tiers[1], "rateBp"),
+  at(({ terms }) => terms.share.tiers[1], "min"),
   fee("welfare"),
   fee("hair"),
 ];

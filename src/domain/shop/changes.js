@@ -106,10 +106,13 @@ function settle(old, changed, payslips, answers, canKeep = () => false) {
   return question ? { question } : placePayslips(versions, payslips, answers, canKeep);
 }
 
-/** The versions in a row, around `date`, that share one cycle: `{ start, until }`. */
-function cycleRunAt(versions, date) {
-  const { cycle } = versionAt(versions, date);
-  const differs = (version) => !sameValue(version.cycle, cycle);
+/**
+ * The versions in a row, around `date`, that share one cycle: `{ start, until }`. Under another name
+ * it may be another shop, which only happens to close on the same day.
+ */
+export function cycleRunAt(versions, date) {
+  const { cycle, name } = versionAt(versions, date);
+  const differs = (version) => !sameValue(version.cycle, cycle) || version.name !== name;
   const lastOther = versions.findLastIndex((it) => it.startsOn <= date && differs(it));
   const next = versions.find((it) => it.startsOn > date && differs(it));
   return { start: versions[lastOther + 1].startsOn, until: next?.startsOn };
@@ -142,8 +145,12 @@ export function planEdit(versions, edit, payslips, answers = {}) {
   return settle(versions, changed, payslips, answers, canKeep);
 }
 
-/** The version before takes over the dates of the one that starts on `startsOn`. */
+/** Undoes what the version that starts on `startsOn` changed, there and wherever that had carried. */
 export function planRemoval(versions, startsOn, payslips, answers = {}) {
-  const rest = versions.filter((version) => version.startsOn !== startsOn);
+  const [own, before] = [0, -1].map((days) =>
+    contentOf(versionAt(versions, addDays(startsOn, days))),
+  );
+  const undone = withEdit(versions, { from: startsOn, opened: startsOn }, own, before);
+  const rest = undone.filter((version) => version.startsOn !== startsOn);
   return settle(versions, rest, payslips, answers);
 }

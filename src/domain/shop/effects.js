@@ -38,3 +38,16 @@ export function outrankingVersion(versions, { base, edited, from }) {
     }))
     .find(({ wanted, kept }) => !sameValue(wanted, kept));
 }
+
+/** The version in force on `from`, if it came after the one that she opened and so she didn't see it. */
+export function unseenVersion(versions, { from, opened }) {
+  const version = versionAt(versions, from);
+  return version.startsOn > opened ? version : null;
+}
+
+/** That version as it would be if its own changes held, and as it will be. */
+export const replacedIn = (version, { base, edited }) => ({
+  startsOn: version.startsOn,
+  wanted: mergeVersions(base, contentOf(version), edited),
+  kept: mergeVersions(base, edited, contentOf(version)),
+});

@@ -2,24 +2,41 @@ import { tidy } from "../input/numerals.js";
 import { sameValue } from "./versions.js";
 
 /** Values that mean nothing by halves. */
-const WHOLE = ["cycle", "withholding", "early", "step", "salesPoints"];
+const WHOLE = ["cycle", "withholding", "step", "salesPoints"];
 
 /**
  * The keys that give other figures their unit. Where one changes, its figures go with it, so that
  * a raise by the hour never becomes a day's pay, or 10 points ¥10 of sales.
  */
 const UNITS = {
-  paidBy: ["baseRate", "slideBy", "tiers", "step", "guaranteedRate", "standbyRate", "early"],
+  paidBy: [
+    "baseRate",
+    "slideBy",
+    "tiers",
+    "step",
+    "guaranteedRate",
+    "standbyRate",
+    "early",
+    "fineRates",
+  ],
   slideBy: ["tiers", "step"],
   tierBy: ["tiers"],
   kind: ["yen", "rateBp"],
   by: ["effect", "of", "tiers"],
   effect: ["by", "of", "tiers"],
+  // A cheaper start lasts some minutes or until a time, never both.
+  minutes: ["until"],
 };
 
 const isObject = (value) => value?.constructor === Object;
 const isItemList = (value) => Array.isArray(value) && value.every((item) => item?.id);
+const isTierList = (value) => Array.isArray(value) && value[0]?.min !== undefined;
 const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+const mergeMaps = (base, winner, other) =>
+  [...new Set([...other.keys(), ...winner.keys()])]
+    .map((key) => mergeValue(base.get(key), winner.get(key), other.get(key)))
+    .filter(Boolean);
 
 function mergeItems(...lists) {
   const [base, winner, other] = lists.map(byId);
@@ -29,9 +46,22 @@ function mergeItems(...lists) {
   for (const { id, label } of added(lists[2], winner)) {
     if (names.includes(tidy(label))) other.delete(id);
   }
-  return [...new Set([...other.keys(), ...winner.keys()])]
-    .map((id) => mergeValue(base.get(id), winner.get(id), other.get(id)))
-    .filter(Boolean);
+  return mergeMaps(base, winner, other);
+}
+
+/** Tiers have no ids. Each goes by its threshold in `base`, or by the one whose place it has taken. */
+function byOldThreshold(tiers, base) {
+  const has = (list, tier) => list.some(({ min }) => min === tier.min);
+  const isMoved = (tier, old) =>
+    tiers.length === base.length && !has(base, tier) && !has(tiers, old);
+  return new Map(tiers.map((tier, at) => [(isMoved(tier, base[at]) ? base[at] : tier).min, tier]));
+}
+
+function mergeTiers(...lists) {
+  const [base, winner] = lists;
+  const merged = mergeMaps(...lists.map((tiers) => byOldThreshold(tiers, base)));
+  const clashes = new Set(merged.map(({ min }) => min)).size < merged.length;
+  return clashes ? winner : merged.sort((a, b) => a.min - b.min);
 }
 
 function mergeFields(base, winner, other) {
@@ -57,6 +87,7 @@ function mergeValue(...sides) {
   if (sameValue(winner, base)) return other;
   if (sameValue(other, base)) return winner;
   if (sides.every(isObject)) return mergeFields(...sides);
+  if (sides.every(isTierList)) return mergeTiers(...sides);
   return sides.every(isItemList) ? mergeItems(...sides) : winner;
 }
 
@@ -81,9 +112,41 @@ function withNamedBacks(terms, known) {
   return missing ? withNamedBacks({ ...terms, backs: [...terms.backs, missing] }, known) : terms;
 }
 
+/** A fine's percentage is of the rate, so it is merged among the figures in the rate's unit. */
+function withFineRatesInTime(version) {
+  const { time, fines } = version.terms;
+  const rated = fines.filter(({ rateBp }) => rateBp > 0).map(({ id, rateBp }) => [id, rateBp]);
+  const terms = { ...version.terms, time: { ...time, fineRates: Object.fromEntries(rated) } };
+  return { ...version, terms };
+}
+
+function withFineRatesBack(terms) {
+  const { fineRates, ...time } = terms.time;
+  const fines = terms.fines
+    .map((fine) => ({ ...fine, rateBp: fineRates[fine.id] ?? 0 }))
+    .filter(({ yen, rateBp }) => yen + rateBp > 0);
+  return { ...terms, time, fines };
+}
+
 /** Two changes to the version `base` as one. Where both change the same thing, `winner`'s holds. */
 export function mergeVersions(base, winner, other) {
-  const merged = mergeValue(base, winner, other);
+  const merged = mergeValue(...[base, winner, other].map(withFineRatesInTime));
   const known = [...winner.terms.backs, ...other.terms.backs];
-  return { ...merged, terms: withNamedBacks(merged.terms, known) };
+  return { ...merged, terms: withNamedBacks(withFineRatesBack(merged.terms), known) };
 }
+
+function putsBackUnit(base, winner, other, merged) {
+  if (![base, winner, other, merged].every((side) => side && typeof side === "object"))
+    return false;
+  const partOf = (side, key) =>
+    isItemList(side) ? side.find(({ id }) => id === other[key]?.id) : side[key];
+  return Object.keys(other).some((key) =>
+    key in UNITS
+      ? winner[key] === base[key] && merged[key] !== other[key]
+      : putsBackUnit(...[base, winner, other, merged].map((side) => partOf(side, key))),
+  );
+}
+
+/** Whether `winner` has new figures in a unit that `other` has left, so that both can't hold. */
+export const clashesInUnit = (base, winner, other) =>
+  putsBackUnit(base, winner, other, mergeVersions(base, winner, other));

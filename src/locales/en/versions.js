@@ -4,6 +4,7 @@ export default {
     hint: "Each period is worked out with the terms of its time. To add a raise, edit the terms in force.",
     inForce: "In force",
     waiting: "Already entered, from {{date}}:",
+    openWaiting: "Open those terms",
     first: "The first terms",
     changes: {
       added: "Added {{title}}: {{now}}",
@@ -31,6 +32,7 @@ export default {
       always: "Statements under earlier terms are worked out again too.",
       another: "Any period, past or coming.",
     },
+    cycleReaches: "The pay period is corrected under earlier terms too: {{span}}.",
     pickPeriod: "Choose the first period under the new terms.",
     startHere: "Start with this period",
     start: {
@@ -44,7 +46,8 @@ export default {
       keep: "Keep that period",
       keepHint: "It and earlier ones stay. The new pay period starts on {{date}}.",
       move: "Move it to {{period}}",
-      joins: "It would be added to the one that you just moved there.",
+      joins:
+        "It would be added to the one that you just moved there. The rate, and any payslip figure that only one of them has, would be erased.",
       clear: "Clear it",
       clearHint: "Its amounts and payslip figures are erased. Your shifts stay.",
     },
@@ -55,6 +58,7 @@ export default {
       earlierChecked_one: "{{count}} earlier checked period is worked out again too.",
       earlierChecked: "{{count}} earlier checked periods are worked out again too.",
       cutoff: "The new cutoff time applies at once, to whatever you log from now on.",
+      replaced: "This replaces a change that you entered from {{date}}:",
       outranked: "From {{date}}, a change that you entered before still holds:",
     },
     losses: {
@@ -69,9 +73,11 @@ export default {
     delete: "Delete these terms",
     deleteTitle: "Delete these terms?",
     deleteMessage:
-      "The terms from {{date}} go, and their periods are worked out with the terms before them.",
+      "What changed on {{date}} is undone, in later periods too. Changes that you entered for later dates stay.",
   },
   errors: {
+    laterTermsInOtherUnit:
+      "Not saved. The terms that you entered for that period count this in another unit, such as by the day. Open those terms and make the change there.",
     termsUnsettled:
       "Your records changed while you were choosing, so nothing was saved. Save again.",
   },

@@ -4,6 +4,7 @@ export default {
     hint: "各期間は、その時の条件で計算します。昇給は、適用中の条件を編集して追加します。",
     inForce: "適用中",
     waiting: "{{date}}からの変更（入力済み）",
+    openWaiting: "その条件を開く",
     first: "最初の条件",
     changes: {
       added: "{{title}}を追加：{{now}}",
@@ -31,6 +32,7 @@ export default {
       always: "前の条件の期間も計算し直します。",
       another: "過去の期間も、先の期間も選べます。",
     },
+    cycleReaches: "締め日は、前の条件の期間も直します（{{span}}）。",
     pickPeriod: "新しい条件が始まる期間を選んでください。",
     startHere: "この期間から変える",
     start: {
@@ -44,7 +46,7 @@ export default {
       keep: "この期間は残す",
       keepHint: "この期間まではそのままで、新しい締めは{{date}}から始まります。",
       move: "{{period}}に移す",
-      joins: "先に移した分と合計されます。",
+      joins: "先に移した分と合計されます。明細の時給と、片方にしかない明細の数字は消えます。",
       clear: "消す",
       clearHint: "もらった額と明細の数字を消します。出勤の記録は残ります。",
     },
@@ -54,6 +56,7 @@ export default {
       repriced: "確認済みの期間で、もらう額が変わります。",
       earlierChecked: "それより前の確認済みの{{count}}期間も計算し直します。",
       cutoff: "営業日の区切りだけは、これからの記録にすぐ適用されます。",
+      replaced: "{{date}}から入力済みの変更を、次のように置き換えます。",
       outranked: "{{date}}からは、先に入力した変更がそのまま残ります。",
     },
     losses: {
@@ -68,9 +71,12 @@ export default {
     adopted: "設定を直しました（{{span}}）。それより前の期間はそのままです。",
     delete: "この条件を削除",
     deleteTitle: "この条件を削除しますか？",
-    deleteMessage: "{{date}}からの条件を削除し、その期間はひとつ前の条件で計算し直します。",
+    deleteMessage:
+      "{{date}}からの変更を、その後の期間も含めて取り消します。あとの日付で入力した変更は残ります。",
   },
   errors: {
+    laterTermsInOtherUnit:
+      "保存していません。その期間には、単位の違う条件（日給など）が入力済みです。その条件を開いて変更してください。",
     termsUnsettled:
       "選んでいる間に記録が変わったため、保存していません。もう一度保存してください。",
   },
