@@ -18,6 +18,10 @@ const BEFORE_A_REQUEST = anyOf(`
   ^ さん 様 から ので たら 今日も 今日は 明日も 明日は これからも 仕事 出張 ゴルフ 旅行 帰り 体に 体には 体調に 体調には
   あまり あんまり`);
 const HER_OWN = anyOf(`待って まって 楽しみにして たのしみにして 応援して 感謝して 祈って 願って`);
+// After any other ん, でる may be 出る: もちろんでるよ.
+const DOING = "[っしい]て|(?:[飲呑住休読遊喜混悩並選呼]|楽し)んで";
+// After a condition, it is a regret: 来てくれたらよかったな.
+const GLAD = "(?<!たら|ば)[よ良]かった";
 const WHEN = anyOf(
   `今日 きょう 昨日 きのう 昨夜 今夜 先日 先週 この前 この間 こないだ さっき 先程 先ほど 今年 去年`,
 );
@@ -40,7 +44,8 @@ const SAID = `(?<![のは]|という|っていう|より)|(?<=${WHEN}は)`;
 
 /**
  * A `greeting` or a `request` can only end a sentence, and so can a `remark`, by its ね or よ. A
- * `plain` form may also lead into a noun, or ask. `asks` is certain only before a question mark.
+ * `plain` form may also lead into a noun, or ask. `asks` is certain only before a question mark, and
+ * a `parting` only as the last words: おやすみ、取れたよ is a day off.
  */
 export const ENDINGS = [
   ending("greeting", `(?:${SAID})ありがとう?ね?`, "ありがとうございます"),
@@ -55,25 +60,21 @@ export const ENDINGS = [
   ending("greeting", "(お疲れ|おつかれ)(様|さま)", "$1$2です"),
   ending("greeting", "(ごちそう|ご馳走)(様|さま)", "$1$2でした"),
   ending("greeting", "(?<=^|さん)おはよう?", "おはようございます"),
-  ending("greeting", "^おやすみ", "おやすみなさい"),
+  ending("parting", "^おやすみ", "おやすみなさい"),
   ending("request", `(?<=${BEFORE_A_REQUEST})(${REQUESTS})ね`, "$1くださいね"),
   ending(
     "remark",
     `(${anyOf(Object.keys(INVITATIONS).join(" "))})([ねよ])`,
     (_, verb, mark) => INVITATIONS[verb] + mark,
   ),
-  ending("remark", "([っしい]て|んで)い?る(よね|[ねよ])", "$1います$2"),
-  ending(
-    "remark",
-    `(${FEELINGS}(?:い|かった)|[よ良]かった)(?:(よね|[ねよ])|な[あぁ]?)`,
-    "$1です$2",
-  ),
+  ending("remark", `(${DOING})い?る(よね|[ねよ])`, "$1います$2"),
+  ending("remark", `(${FEELINGS}(?:い|かった)|${GLAD})(?:(よね|[ねよ])|な[あぁ]?)`, "$1です$2"),
   ending("remark", `(${STATES})だった(よね|[ねよ])`, "$1でした$2"),
   ending("remark", `(${STATES})だ(よね|[ねよ])`, "$1です$2"),
   ending("plain", `(${FEELINGS}(?:い|かった)|[よ良]かった)`, "$1です"),
   ending("plain", `(${STATES})だった`, "$1でした"),
   ending("plain", `(${HER_OWN})い?る`, "$1います"),
-  ending("asks", "([っしい]て|んで)い?る", "$1います"),
+  ending("asks", `(${DOING})い?る`, "$1います"),
 ];
 
 const STRESSED = `(?=${FEELINGS}|${STATES}|ありがと|[よ良]かった)`;

@@ -12,6 +12,7 @@ const QUESTION_WORD =
 // With a subject or a time gone by, 〜てね tells a story.
 const STORY =
   /(?<!あり)が(?!んば)|私|わたし|あたし|昨日|きのう|昨夜|先週|先月|先日|この前|この間|こないだ|さっき|去年|昔/;
+const GOES_ON_WITH_A_STORY = /^(?:やっと|ようやく|それで|そしたら|おかげで|結局)/;
 // What came before was someone's words, or a word that she is talking about.
 const QUOTES =
   /^(?:って|っと|と(?!っ?ても|ころで|りあえず)|なんて|だって|とか|の(?![んみ])|を|が(?!んば)|じゃな|だけ|より|みたい|で[すし])/;
@@ -31,7 +32,8 @@ function kindsAt({ gap }, sentence, next) {
   if (COMMA.test(gap) && !STOP.test(gap)) return ["greeting"];
   if (QUESTION_WORD.test(sentence)) return ["greeting"];
   const hasEnded = !next || STOP.test(gap) || OPENS_A_SENTENCE.test(next.words);
-  return ["greeting", "remark", !STORY.test(sentence) && "request", hasEnded && "plain"];
+  const isStory = STORY.test(sentence) || GOES_ON_WITH_A_STORY.test(next?.words ?? "");
+  return ["greeting", "remark", !isStory && "request", hasEnded && "plain", !next && "parting"];
 }
 
 function endingOf(phrase, sentence, next) {
