@@ -58,7 +58,14 @@ export class File extends Entry {
   get size() {
     return this.node.bytes.length;
   }
-  bytes = async () => this.node.bytes;
+  async bytes() {
+    if (this.uri.startsWith("content:")) throw new Error("A drive would hold up every Expo module");
+    return this.node.bytes;
+  }
+  async copy(file) {
+    if (file.exists) throw new Error("Destination already exists");
+    file.write(this.node.bytes);
+  }
   write(bytes) {
     disk.nodes.set(this.key, { name: this.name, ...disk.nodes.get(this.key), bytes });
   }

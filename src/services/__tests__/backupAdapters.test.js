@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { Platform } from "react-native";
 import {
   findOffer,
   herRows,
@@ -90,6 +91,16 @@ test("a shared file restores through the picker, though decrypting gives 16 byte
 });
 
 describe("on Android", () => {
+  test("a file shared with an app that doesn't report back ends the reminder", async () => {
+    const android = jest.replaceProperty(Platform, "OS", "android");
+    await saveCode();
+    setNow("2027-08-01T12:00");
+    disk.shares = false;
+    const before = await syncApi.status();
+    await syncApi.saveFile().finally(android.restore);
+    expect([before.remind, (await syncApi.status()).remind]).toEqual([true, false]);
+  });
+
   test("closing the picker leaves sync off, and a folder on the phone is told from a drive", async () => {
     await saveCode();
     expect([await syncApi.turnOn(), (await syncApi.status()).enabled]).toEqual([false, false]);

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { deviceStore } from "../deviceStore";
+import { throughCache } from "./throughCache";
 
 const ON_THE_PHONE = /^content:\/\/com\.android\.(externalstorage|providers\.\w+)\.documents\//;
 const OWN_FOLDER = "PayNote";
@@ -84,7 +85,10 @@ export const cloudFolder = {
   async open(name) {
     const uri = (await knownFiles())[name] ?? (await listFiles())[name];
     if (!uri) throw new Error(`${name} is not in the folder`);
-    return new File(uri);
+    const source = new File(uri);
+    // Its own `bytes` would wait for the drive on the thread that the secure store and the lock use.
+    const bytes = () => throughCache(name, (file) => source.copy(file).then(() => file.bytes()));
+    return { size: source.size, bytes };
   },
 
   // `write` would hold the screen until the drive answered. `move` copies on another thread.

@@ -1,21 +1,12 @@
-import { File, Paths } from "expo-file-system";
 import { CloudStorage, CloudStorageScope } from "react-native-cloud-storage";
 import { Refusal } from "../../domain/errors";
+import { throughCache } from "./throughCache";
+
+// The library moves bytes only between files, by plain path, and won't replace a local file.
 
 const SCOPE = CloudStorageScope.Documents;
 const DOWNLOAD_POLL_MS = 500;
 const DOWNLOAD_POLLS = 60;
-
-// The library moves bytes only between files, by plain path, and won't replace a local file.
-async function throughCache(name, work) {
-  const file = new File(Paths.cache, `icloud-${name}`);
-  if (file.exists) file.delete();
-  try {
-    return await work(file, decodeURIComponent(file.uri.replace("file://", "")));
-  } finally {
-    if (file.exists) file.delete();
-  }
-}
 
 async function download(name) {
   if (await CloudStorage.exists(name, SCOPE)) return;
