@@ -78,7 +78,7 @@ test("a wrong file or code changes nothing, and a restore can be undone and its 
 
   await openRestore(app);
   await app.row("Put back this safety copy").click();
-  await expect(app.text("holds less than this phone: Shifts, Visits")).toBeVisible();
+  await expect(app.text("lacks some of what this phone holds: Shifts, Visits")).toBeVisible();
   await expect(app.group("Last night worked")).toHaveText("Last night worked—31 May 2027");
   await app.tap("Restore these records");
   await expect(app.group("Today's estimate")).toContainText("Mine");

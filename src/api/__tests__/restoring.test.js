@@ -24,6 +24,7 @@ import { addDays } from "../../domain/calendar";
 import { codeApi } from "../backup/codeApi";
 import { restoreApi } from "../backup/restoreApi";
 import { syncApi } from "../backup/syncApi";
+import { payApi } from "../payApi";
 import { saveRecord } from "../records/save";
 
 const fixture = (name) => readFileSync(join(__dirname, "../../../test/fixtures", name));
@@ -188,6 +189,41 @@ describe("the suggested backup is the one with her 60 shifts, and not", () => {
     await syncApi.backUpIfDue();
     await expectSuggested(code);
   });
+});
+
+describe("of two backups with the same nights, the suggested one", () => {
+  const paid = (actualPaid) => payApi.savePayslip(shopId, "2027-03-01", { actualPaid });
+  async function paidOnNewPhone(code) {
+    await newPhone();
+    await restoreNewest(code);
+    return (await payApi.statement(shopId, "2027-03-01")).payslip.actualPaid;
+  }
+
+  test.each([null, 5000])("isn't one dated a year ahead, where %s was paid", async (earlier) => {
+    await addNights(3);
+    await paid(earlier);
+    setNow("2028-06-03T12:00");
+    const code = await turnSyncOn();
+    setNow("2027-06-03T12:00");
+    await paid(50_000);
+    await syncApi.turnOn();
+    expect(await paidOnNewPhone(code)).toBe(50_000);
+  });
+
+  test("has the payment that a mistaken restore lacks", async () => {
+    await addNights(3);
+    const code = await turnSyncOn();
+    const [early] = Object.keys(cloud.contents());
+    await paid(50_000).then(syncApi.backUpIfDue);
+    setNow("2027-06-04T12:00");
+    await restoreFromCloud(early).then(syncApi.backUpIfDue);
+    expect(await paidOnNewPhone(code)).toBe(50_000);
+  });
+});
+
+test("a fuller backup still warns of a night that only this phone has", async () => {
+  await addNights(1);
+  expect((await openFile(await fileOf(5), RECOVERY_CODE)).shortfalls).toEqual(["shifts"]);
 });
 
 test("a backup is shown beside the phone, with the parts in which it holds less", async () => {

@@ -1,7 +1,8 @@
-import { fullestFirst, loggedIn } from "../../domain/backup/choice";
+import { fullestFirst } from "../../domain/backup/choice";
 import { checkSize } from "../../domain/backup/envelope";
-import { syncFilesAmong } from "../../domain/backup/fileNames";
+import { stampOf, syncFilesAmong } from "../../domain/backup/fileNames";
 import { Refusal } from "../../domain/errors";
+import { now } from "../../services/clock";
 import { cloudFolder } from "../../services/cloud/folder";
 import { withDeadline } from "../deadline";
 
@@ -32,9 +33,8 @@ const sizeOf = ({ name }) =>
 /** Fullest first. Format 1's names have no counts, so with one of those all go by their size. */
 export async function ranked(files) {
   if (files.length < 2) return files;
-  if (files.every((file) => file.counts)) {
-    return fullestFirst(files, (file) => loggedIn(file.counts));
-  }
-  const sizes = await Promise.all(files.map(sizeOf));
-  return fullestFirst(files, (file) => sizes[files.indexOf(file)]);
+  const fullness = files.every((file) => file.counts)
+    ? files.map((file) => file.counts.records)
+    : await Promise.all(files.map(sizeOf));
+  return fullestFirst(files, (file) => fullness[files.indexOf(file)], stampOf(now()));
 }

@@ -1,6 +1,11 @@
 import { database, readRevision } from "../../db/database";
 import { safetyCopies } from "../../db/schema";
-import { lastOfEachWriter, shortfallsOf, summaryOf } from "../../domain/backup/choice";
+import {
+  lastOfEachWriter,
+  shortfallsOf,
+  summaryOf,
+  tablesLacking,
+} from "../../domain/backup/choice";
 import { checkEnvelope, formatOf, opensWith, unsealBackup } from "../../domain/backup/envelope";
 import { stampOf, syncFilesAmong } from "../../domain/backup/fileNames";
 import { readPayload } from "../../domain/backup/payload";
@@ -15,7 +20,7 @@ import { bytesOf, cloud, ranked } from "./cloud";
 import { codeApi } from "./codeApi";
 import { noteOffer } from "./offers";
 import { keepSafetyCopy, listSafetyCopies, openSafetyCopy } from "./safetyCopies";
-import { hasShop, readSummary, replaceRecords } from "./snapshot";
+import { hasShop, readIds, readSummary, replaceRecords } from "./snapshot";
 import { changeState, havingSeen, leftThePhone, NO_WRITER, readState } from "./syncState";
 
 const failingAs = (code) => (error) => {
@@ -32,14 +37,18 @@ async function load(reading) {
 async function besideThePhone(contents) {
   const summary = summaryOf(contents.records);
   const phone = await database.read(async (db) => ((await hasShop(db)) ? readSummary(db) : null));
-  return { ...contents, summary, phone, shortfalls: phone ? shortfallsOf(summary, phone) : [] };
+  const lacking = tablesLacking(contents.records, await database.read(readIds));
+  const shortfalls = phone ? shortfallsOf(summary, phone, lacking) : [];
+  return { ...contents, summary, phone, shortfalls };
 }
 
 async function carryOnFrom({ code, savedAt, cloudName }) {
   await codeApi.adopt(code);
   const [file] = syncFilesAmong([cloudName]);
   const canSync = Boolean(file) && (await codeApi.isSaved());
-  const [stamp, revision] = [stampOf(savedAt), await database.read(readRevision)];
+  const revision = await database.read(readRevision);
+  // A date still to come would hide every other phone's backup until then.
+  const [stamp] = [savedAt, now()].map(stampOf).sort();
   await changeState((state) => ({
     ...(file && havingSeen(state, file)),
     ...leftThePhone(now(), revision),

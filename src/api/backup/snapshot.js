@@ -16,13 +16,23 @@ const ROWID = sql`rowid`;
 
 export const hasShop = async (db) => (await db.$count(tables.shops)) > 0;
 
+const notDeleted = (table) => table.deleted && eq(table.deleted, false);
+
+export async function readIds(db) {
+  const ids = {};
+  for (const name of COUNTED) {
+    const table = tables[name];
+    const all = sql`json_group_array(${table.id})`.mapWith(JSON.parse);
+    ids[name] = (await db.select({ all }).from(table).where(notDeleted(table)).get()).all;
+  }
+  return ids;
+}
+
 /** What `summaryOf` gives for a backup, for the records on the phone. */
 export async function readSummary(db) {
   const summary = {};
-  for (const name of COUNTED) {
-    const table = tables[name];
-    summary[name] = await db.$count(table, table.deleted && eq(table.deleted, false));
-  }
+  for (const name of COUNTED)
+    summary[name] = await db.$count(tables[name], notDeleted(tables[name]));
   const { shifts, payslips } = tables;
   const payments = sql`total(json_array_length(${payslips.payments}))`;
   const paid = db.select({ payments }).from(payslips);

@@ -17,20 +17,32 @@ export const summaryOf = (records) => ({
   ),
 });
 
-/** The parts of a summary in which `backup` has less than `phone`. */
-export const shortfallsOf = (backup, phone) => [
-  ...COUNTS.filter((part) => backup[part] < phone[part]),
+/** Of the phone's `ids`, by table, the tables with any that a backup's `records` lack. */
+export const tablesLacking = (records, ids) =>
+  COUNTED.filter((table) => {
+    const held = new Set(records[table].map(({ id }) => id));
+    return ids[table].some((id) => !held.has(id));
+  });
+
+/** The parts of a summary in which `backup` has less than `phone`, or that are `lacking` a record. */
+export const shortfallsOf = (backup, phone, lacking) => [
+  ...COUNTS.filter((part) => backup[part] < phone[part] || lacking.includes(part)),
   ...((backup.lastNight ?? "") < (phone.lastNight ?? "") ? ["lastNight"] : []),
 ];
 
-export const loggedIn = ({ shifts, visits }) => shifts + visits;
+export const recordsIn = (summary) => sumOf(COUNTS, (part) => summary[part]);
 
 /** Each writer's last file, from `syncFilesAmong`'s list. */
 export const lastOfEachWriter = (files) =>
   [...groupBy(files, (file) => file.writer).values()].map(([last]) => last);
 
-export const fullestFirst = (files, fullnessOf) =>
-  [...files].sort((a, b) => fullnessOf(b) - fullnessOf(a) || compareText(b.stamp, a.stamp));
+/** Among equals the latest is first, but one dated after `nowStamp` had a wrong clock, and is last. */
+export function fullestFirst(files, fullnessOf, nowStamp) {
+  const timeOf = ({ stamp }) => (stamp > nowStamp ? "" : stamp);
+  return [...files].sort(
+    (a, b) => fullnessOf(b) - fullnessOf(a) || compareText(timeOf(b), timeOf(a)),
+  );
+}
 
 /**
  * Whether a writer's last file may hold records that this phone lacks. `seen` has the last
@@ -38,8 +50,8 @@ export const fullestFirst = (files, fullnessOf) =>
  * time of the latest backup that it restored.
  */
 export function isNews(file, { seen, settledStamp }, phone) {
-  if (file.counts && loggedIn(file.counts) === 0) return false;
+  if (file.counts && file.counts.shifts === 0) return false;
   if (file.writer in seen) return file.sequence > seen[file.writer];
-  const holdsMore = file.counts !== null && loggedIn(file.counts) > loggedIn(phone);
+  const holdsMore = file.counts !== null && file.counts.records > recordsIn(phone);
   return holdsMore || file.stamp > settledStamp;
 }

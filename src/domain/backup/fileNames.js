@@ -1,8 +1,10 @@
+import { recordsIn } from "./choice.js";
+
 const KEEP_LATEST = 5;
 // Today, and the seven days with a backup before it.
 const KEEP_DAYS = 8;
 // Format 1's names end at the sequence.
-const NAME = /^paynote-(\d{8}T\d{4}Z)-([0-9a-f]{8})-(\d+)(?:-(\d+)-(\d+))?\.paynote$/;
+const NAME = /^paynote-(\d{8}T\d{4}Z)-([0-9a-f]{8})-(\d+)(?:-(\d+)-(\d+)-(\d+))?\.paynote$/;
 
 /** A moment in UTC. A UTC day turns at 09:00 in Japan, so it holds a whole night. */
 export const stampOf = (moment) =>
@@ -11,21 +13,23 @@ export const stampOf = (moment) =>
 export const savedFileName = (savedAt) => `paynote-${stampOf(savedAt)}.paynote`;
 
 /** The counts let her compare backups without downloading or unlocking them. */
-export const syncFileName = ({ savedAt, summary: { shifts, visits } }, { writer, sequence }) =>
-  `paynote-${stampOf(savedAt)}-${writer}-${String(sequence).padStart(6, "0")}-${shifts}-${visits}.paynote`;
+export function syncFileName({ savedAt, summary }, { writer, sequence }) {
+  const counts = [summary.shifts, summary.visits, recordsIn(summary)].join("-");
+  return `paynote-${stampOf(savedAt)}-${writer}-${String(sequence).padStart(6, "0")}-${counts}.paynote`;
+}
 
 /** The sync files among `names`. Each writer's come last written first, whatever its clock said. */
 export const syncFilesAmong = (names) =>
   names
     .map((name) => NAME.exec(name))
     .filter(Boolean)
-    .map(([name, stamp, writer, sequence, shifts, visits]) => ({
+    .map(([name, stamp, writer, sequence, shifts, visits, records]) => ({
       name,
       stamp,
       writer,
       sequence: Number(sequence),
       savedAt: stamp.replace(/(....)(..)(..)T(..)/, "$1-$2-$3T$4:"),
-      counts: shifts ? { shifts: Number(shifts), visits: Number(visits) } : null,
+      counts: shifts ? { shifts: +shifts, visits: +visits, records: +records } : null,
     }))
     .sort((a, b) => b.sequence - a.sequence);
 

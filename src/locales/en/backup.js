@@ -73,7 +73,7 @@ export default {
     },
     inBackup: "Backup",
     onPhone: "This phone",
-    holdsLess: "This backup holds less than this phone: {{parts}}.",
+    holdsLess: "This backup lacks some of what this phone holds: {{parts}}.",
     keepsCode:
       "This backup has another recovery code. This phone keeps its own for new backups, so keep both.",
     replaces:
