@@ -1,7 +1,8 @@
 import { and, eq, ne, or, sql } from "drizzle-orm";
-import { drafts, entries, visits } from "../../db/schema";
-import { renamedIn, spellingsOf, withoutNames } from "../../domain/customers/names";
-import { readMatches } from "./customerPicks";
+import { customers, drafts, entries, visits } from "../../db/schema";
+import { foldForSearch } from "../../domain/customers";
+import { nameEraser, renamedIn, stemsOf } from "../../domain/customers/names";
+import { matching } from "./customers";
 import { saveRecord } from "./save";
 
 export const readDrafts = (db, customerId) =>
@@ -20,13 +21,13 @@ const setText = (db, table, key, text, condition) =>
     .set({ [key]: text })
     .where(condition);
 
-async function eraseNames(db, table, key, names) {
+async function eraseNames(db, table, key, stems, erase) {
   const mentioning = await db
     .select({ id: table.id, text: table[key] })
     .from(table)
-    .where(or(...names.map((name) => sql`instr(lower(${table[key]}), lower(${name})) > 0`)));
+    .where(or(...stems.map((stem) => sql`instr(lower(${table[key]}), lower(${stem})) > 0`)));
   for (const { id, text } of mentioning) {
-    await setText(db, table, key, withoutNames(text, names), eq(table.id, id));
+    await setText(db, table, key, erase(text), eq(table.id, id));
   }
 }
 
@@ -41,13 +42,13 @@ export async function eraseMentions(db, customer) {
     and(eq(visits.customerId, customer.id), ne(visits.note, "")),
   );
 
-  // A name that another customer also goes by may mean that one.
-  const names = [];
-  for (const name of spellingsOf(customer)) {
-    const { matches } = await readMatches(db, name);
-    if (!matches.some((other) => spellingsOf(other).includes(name))) names.push(name);
-  }
-  if (names.length === 0) return;
-  await eraseNames(db, visits, "note", names);
-  await eraseNames(db, entries, "label", names);
+  const stems = stemsOf(customer);
+  if (stems.length === 0) return;
+  const others = await db
+    .select({ name: customers.name, reading: customers.reading })
+    .from(customers)
+    .where(or(...stems.map((stem) => matching(foldForSearch(stem)))));
+  const erase = nameEraser(customer, others);
+  await eraseNames(db, visits, "note", stems, erase);
+  await eraseNames(db, entries, "label", stems, erase);
 }

@@ -1,4 +1,4 @@
-import { calledName, renamedIn, spellingsOf, withoutNames } from "../customers/names";
+import { calledName, hasHonorific, nameEraser, renamedIn } from "../customers/names";
 import { memoPhrases } from "../drafts";
 
 test.each([
@@ -19,6 +19,7 @@ test.each([
   ["山本さん(IT)", "山田", "山本さん(IT)さん\nまたね", "山田さん\nまたね"],
   ["田中", "山田", "先日田中さんに", "先日山田さんに"],
   ["林", "森", "林さんと小林さん", "森さんと小林さん"],
+  ["久保", "久保田", "久保さんと大久保さん", "久保田さんと大久保さん"],
   ["金", "金田", "金さん\n金曜日の料金", "金田さん\n金曜日の料金"],
   ["Ken", "$& Kenji", "Hi Ken, Kent and McKen", "Hi $& Kenji, Kent and McKen"],
   ["K.*", "Kay", "Hi K.*, OK?", "Hi Kay, OK?"],
@@ -26,15 +27,27 @@ test.each([
   expect(renamedIn(draft, { name: before }, { name: after })).toBe(expected);
 });
 
-test("a name leaves a note, and longer names stay", () => {
-  expect(withoutNames("田中と田中様、田中太郎、ken, Kent", ["田中", "Ken"])).toBe(
-    "…と…様、田中太郎、…, Kent",
+test.each([
+  ["田中", [], "田中と田中様、田中太郎", "…と…、田中太郎"],
+  ["Ken", [], "ken, Kent", "…, Kent"],
+  ["田中さん", [], "今日田中さんと田中様、田中社長", "今日…と…、…"],
+  ["佐藤", [], "佐藤専務の部下", "…の部下"],
+  ["田中 太郎", [], "田中さんの連れ、田中 太郎", "…の連れ、…"],
+  ["久保", [], "大久保さんと久保さん", "大久保さんと…"],
+  ["たか", [], "ゆたかさん", "ゆたかさん"],
+  ["ドンペリ社長", [], "ドンペリ社長がドンペリ2本", "…がドンペリ2本"],
+  ["Aさん", [], "a nice guy", "a nice guy"],
+  ["田中", ["田中 次郎"], "田中さん、田中 次郎", "田中さん、田中 次郎"],
+])("deleting %s, beside %j, turns the note %s into %s", (name, others, note, expected) => {
+  const erase = nameEraser(
+    { name },
+    others.map((other) => ({ name: other })),
   );
+  expect(erase(note)).toBe(expected);
 });
 
-test("a name saved with its honorific leaves a note under any other", () => {
-  const names = spellingsOf({ name: "田中さん", reading: "" });
-  expect(withoutNames("今日田中さんと田中様、田中社長", names)).toBe("今日…と…様、…社長");
+test("a name with a title, or an emoji after its honorific, needs no さん", () => {
+  expect(["佐藤専務", "田中さん💕", "さんま"].map(hasHonorific)).toEqual([true, true, false]);
 });
 
 test("a memo's phrases keep a dotted name whole, and have no limit", () => {
@@ -43,5 +56,6 @@ test("a memo's phrases keep a dotted name whole, and have no limit", () => {
     "ゴルフ",
     "猫",
   ]);
+  expect(memoPhrases("V.S.O.P、Dr.ペッパー. Golf.")).toEqual(["V.S.O.P", "Dr.ペッパー", "Golf"]);
   expect(memoPhrases([...Array(45).keys()].join("、"))).toHaveLength(45);
 });

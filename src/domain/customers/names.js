@@ -1,9 +1,11 @@
 // A customer's name inside her own writing: drafts and visit notes.
 
-const HONORIFIC = "さん|さま|様|ちゃん|くん|君|社長|会長|部長|先生|殿";
+const HONORIFIC = "さん|さま|様|ちゃん|くん|君|社長|会長|専務|常務|部長|課長|院長|先生|先輩|殿";
+const WHEN = "今日|昨日|明日|先日|今夜|昨夜|今度|今回|前回|先週|来週";
 const SCRIPTS = ["A-Za-zÀ-ɏＡ-Ｚａ-ｚ0-9", "一-鿿々", "ァ-ヶー", "ぁ-ん"];
 
-const LAST_HONORIFIC = new RegExp(`(${HONORIFIC})$`);
+// An emoji may follow it: 田中さん💕.
+const LAST_HONORIFIC = new RegExp(`(${HONORIFIC})[^${SCRIPTS.join("")}]*$`);
 
 export const hasHonorific = (name) => LAST_HONORIFIC.test(name);
 const withoutHonorific = (name) => name.replace(LAST_HONORIFIC, "");
@@ -18,16 +20,15 @@ export const calledName = ({ name, reading, draftsUseReading }) =>
 const scriptOf = (letter) => SCRIPTS.find((script) => new RegExp(`[${script}]`).test(letter));
 
 /**
- * Japanese has no spaces, so a name ends where the script changes: 金 isn't in 金曜日. One of two
- * letters or more is also whole before an honorific, whatever leads up to it: 今日田中さんと.
+ * Japanese has no spaces, so a name ends where the script changes or an honorific starts: 金 isn't in
+ * 金曜日, nor 久保 in 大久保さん. It may also follow a word for when: 今日田中さんと.
  */
 function asWholeWord(name) {
   const [first, last] = [scriptOf(name[0]), scriptOf(name.at(-1))];
   const spelt = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
-  const honoured = hasHonorific(name) ? "" : `(?=${HONORIFIC})`;
-  const before = first ? `(?<![${first}])` : "";
-  const after = last && honoured ? `(?=${HONORIFIC}|[^${last}]|$)` : "";
-  return before + spelt + after + (withoutHonorific(name).length > 1 ? `|${spelt}${honoured}` : "");
+  const before = first ? `(?<=^|[^${first}]|${WHEN})` : "";
+  const after = last && !hasHonorific(name) ? `(?=${HONORIFIC}|[^${last}]|$)` : "";
+  return before + spelt + after;
 }
 
 const anyOf = (names) =>
@@ -47,8 +48,28 @@ export function renamedIn(text, before, after) {
   });
 }
 
-/** The ways that she may have written a customer's name. */
-export const spellingsOf = ({ name, reading }) =>
-  [name, withoutNotes(name), withoutHonorific(withoutNotes(name)), reading].filter(Boolean);
+/** What every spelling of a customer's name starts with: each name's first word, with no honorific. */
+export const stemsOf = ({ name, reading }) =>
+  [withoutNotes(name), reading ?? ""]
+    .map((each) => withoutHonorific(each.split(/\s/)[0]))
+    .filter(Boolean);
 
-export const withoutNames = (text, names) => text.replace(new RegExp(anyOf(names), "gi"), "…");
+/** The ways that she may have written it. A stem alone may be any word: ドンペリ社長's isn't him. */
+const spellingsOf = (customer) =>
+  [
+    customer.name,
+    withoutNotes(customer.name),
+    customer.reading,
+    ...stemsOf(customer).flatMap((stem) =>
+      HONORIFIC.split("|").map((honorific) => stem + honorific),
+    ),
+  ].filter(Boolean);
+
+/** `erase(text)` takes out a customer's name, but not where it may mean one of the `others`. */
+export function nameEraser(customer, others) {
+  const theirs = new Set(others.flatMap(spellingsOf).map((name) => name.toLowerCase()));
+  const mine = spellingsOf(customer).map((name) => name.toLowerCase());
+  const longer = [...theirs].filter((name) => mine.some((own) => name.includes(own)));
+  const pattern = new RegExp(anyOf([...mine, ...longer]), "gi");
+  return (text) => text.replace(pattern, (name) => (theirs.has(name.toLowerCase()) ? name : "…"));
+}

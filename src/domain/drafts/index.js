@@ -23,8 +23,8 @@ export const polishRequestSchema = z.object({
     ),
 });
 
-// A comma or a stop inside a number stays, and so does a dot inside a name: ドン・ペリニヨン.
-const BETWEEN_PHRASES = /[\n、。，；;！!？?／]|[,.](?!\d)|(?<!\S)・|・(?!\S)/;
+// A comma or a stop inside a number stays, and so does a dot inside a name: ドン・ペリニヨン, V.S.O.P.
+const BETWEEN_PHRASES = /[\n、。，；;！!？?／]|,(?!\d)|\.(?!\S)|(?<!\S)・|・(?!\S)/;
 
 /** The memo cut into phrases for her to pick from. */
 export function memoPhrases(memo) {

@@ -43,7 +43,7 @@ export default {
     deleted: "Deleted customer",
     deleteTitle: "Delete this customer?",
     deleteMessage:
-      "The name, birthday, memo, drafts and the notes on their visits are erased, and the name is taken out of other visits' notes and the labels on advances and charges. The visits stay, so your pay doesn't change.\n\nBackups made before now, and any copy kept from before a restore, still hold all of it.",
+      "The name, birthday, memo, drafts and the notes on their visits are erased, and the name is taken out of other visits' notes and the labels on advances and charges, where it is spelt the same and can't be someone else's. Other customers' memos stay as they are. So do the visits, so your pay doesn't change.\n\nBackups made before now, and any copy kept from before a restore, still hold all of it.",
   },
   draft: {
     title: "Draft message",
