@@ -91,6 +91,24 @@ test("one tap hides amounts and names on every tab, also after a restart", async
   await expect(app.text("••••")).toHaveCount(0);
 });
 
+test("while hidden, a question keeps its amounts back until she asks for them", async ({ app }) => {
+  const charge = { id: "e", date: "2027-05-03", kind: "charge", label: "田中さん", yen: 80_000 };
+  await app.seed({ entries: [charge] });
+  await app.tap("Hide amounts and names");
+  await app.tap("Add visit");
+  await app.fill({ Customer: "新井社長", Sales: 1 });
+  await expect(app.text("will be added")).not.toContainText("新井");
+  await app.back();
+  await app.dialog.tap("Discard changes");
+
+  await app.tab("Pay");
+  await app.openNight(charge.date);
+  await app.tap("Delete");
+  await expect(app.dialog.text("¥••••")).not.toContainText("田中");
+  await app.dialog.tap("Show amounts and names");
+  await expect(app.dialog.text("¥80,000")).toBeVisible();
+});
+
 test("a change of language rewords every tab, and the tabs keep their place", async ({
   app,
   page,

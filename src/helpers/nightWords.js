@@ -41,7 +41,7 @@ export function deleteQuestion(what, shifts, entries, amounts) {
     count > 0 && t("units.visits", { count }),
     shifts.some((shift) => shift.totals) && t("night.totals"),
     ...entries.map(
-      (entry) => `${entryName(entry)} ${formatYen(amounts[entry.id] ?? entry.yen ?? 0)}`,
+      ({ id, kind, yen }) => `${entryName({ kind })} ${formatYen(amounts[id] ?? yen ?? 0)}`,
     ),
   ];
   return {

@@ -68,7 +68,8 @@ export async function writeNight(db, night) {
     const saved = await findRecord(db, entries, typed.id);
     const entry = { ...typed, ...placeOfEntry(typed, saved, night, lastShift) };
     const twins = saved ? [] : await unseenTwins(db, entry, night);
-    if (twins.length > 0) warnings.push({ kind: "repeatedEntry", names: twins.map(entryName) });
+    if (twins.length > 0)
+      warnings.push({ kind: "repeatedEntry", names: [entryName({ kind: entry.kind })] });
     await writeEntry(db, entry).catch(inRow(`entries.${index}`));
     if (typed.date !== night.date) place = { shopId: entry.shopId, date: entry.date };
   }

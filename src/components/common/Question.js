@@ -3,20 +3,22 @@ import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 import { themedStyles } from "../../assets/theme";
 import { voidSecondTap } from "../../hooks/common/doubleTap";
+import { useIsVeiled } from "../../hooks/common/useVeil";
 import Button from "./Button";
 import Card from "./Card";
 import TapShield from "./TapShield";
 import Txt from "./Txt";
-import { Unveiled } from "./Veil";
+import VeilButton from "./VeilButton";
 
 function Dialog({ title, message, action, destructive, cancel, choices, onAnswer }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hidesAmounts = useIsVeiled() && `${title}${message}`.includes("¥");
   useEffect(() => voidSecondTap(), []);
   return (
     <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
       <View style={styles.dialog}>
-        <Card title={title}>
+        <Card title={title} action={hidesAmounts && <VeilButton />}>
           {message ? <Txt>{message}</Txt> : null}
           <Button
             kind={choices ? "quiet" : "outlined"}
@@ -37,7 +39,7 @@ function Dialog({ title, message, action, destructive, cancel, choices, onAnswer
   );
 }
 
-/** A modal is a window of its own, so it has its own shield. She can't reach the eye from it. */
+/** A modal is a window of its own, so it has its own shield and its own eye. */
 export default function Question(props) {
   return (
     <Modal
@@ -46,9 +48,7 @@ export default function Question(props) {
       aria-label={props.title}
       onRequestClose={() => props.onAnswer(false)}
     >
-      <Unveiled>
-        <Dialog {...props} />
-      </Unveiled>
+      <Dialog {...props} />
       <TapShield />
     </Modal>
   );

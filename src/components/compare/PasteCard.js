@@ -60,6 +60,7 @@ export default function PasteCard({ pasting, startsOpen }) {
         onPress={() => read()}
       />
       <TextField
+        isPrivate
         label={t("compare.pasting.text")}
         lines={3}
         autoCorrect={false}

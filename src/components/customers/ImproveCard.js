@@ -22,6 +22,7 @@ export default function ImproveCard({ draft }) {
         </Notice>
       )}
       <TextField
+        isPrivate
         label={t("draft.line")}
         hint={t("draft.lineHint")}
         error={error}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../assets/theme";
 import { customerMarks } from "../../helpers/recordWords";
-import { useIsVeiled } from "../../hooks/common/useVeil";
+import useVeil, { useIsVeiled } from "../../hooks/common/useVeil";
 import useCustomerMatches from "../../hooks/today/useCustomerMatches";
 import Chip from "../common/Chip";
 import { FormText } from "../common/FormFields";
@@ -17,6 +17,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
   const { setValue, clearErrors } = useFormContext();
   // While names are hidden, she sees only those that she asks for by typing.
   const isVeiled = useIsVeiled();
+  const veil = useVeil();
   const [customerId, typedName] = useWatch({ name: ["customerId", "customerName"] });
   const query = typedName.trim();
   const isSearching = query !== "" && !recent.some(({ id }) => id === customerId);
@@ -54,7 +55,7 @@ export default function CustomerField({ recent, deleted, onPick }) {
         placeholder={
           deleted && customerId ? t("customers.deleted") : t("visit.customerPlaceholder")
         }
-        hint={isNew && t("visit.newCustomer", { name: query })}
+        hint={isNew && t("visit.newCustomer", { name: veil(query) })}
         onChange={() => customerId && setValue("customerId", null, DIRTY)}
       />
       {options.length > 0 && (isTyped || !isVeiled) && (

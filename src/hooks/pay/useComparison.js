@@ -13,7 +13,7 @@ export const useStatementForEditor = ({ shopId, date }) =>
 
 /** The payslip's form, with its `rows` and the `boxes` that its figures are listed by. */
 export default function useComparison(view) {
-  const rows = rowsOf(view);
+  const rows = rowsOf(useVeiledView(view));
   const boxes = boxesOf(rows);
   const editor = useEditor({
     schema: formSchema(boxes, false),

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AppState, Platform } from "react-native";
+import { AppState, Keyboard, Platform } from "react-native";
 import App from "../../../App";
 import { addShop, newPhone, setNow } from "../../../test/phone";
 import { find, SLOW, tap, type } from "../../../test/screens";
@@ -65,6 +65,14 @@ test("Android is kept out of pictures until she allows screenshots", async () =>
   expect(phone.secureFlag).toBe(true);
   screen.unmount();
   android.restore();
+});
+
+test("hiding takes the focus from a field, which would go on showing its amount", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  render(<App />);
+  const eye = await screen.findByLabelText("Hide amounts and names", {}, SLOW);
+  await act(async () => fireEvent.press(eye));
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test("the lock goes on only after she has passed the phone's check", async () => {

@@ -43,6 +43,7 @@ export default function CustomersScreen({ navigation }) {
       <View style={styles.search}>
         <TextField
           hideLabel
+          isPrivate
           inputMode="search"
           label={t("customers.search")}
           placeholder={t("customers.search")}
