@@ -248,3 +248,17 @@ test("pay day: one envelope pays two months, and the rest comes mid-month", asyn
   await expect(app.row(MAY)).toContainText("Matched");
   await expect(app.row(JULY)).toContainText("Waiting");
 });
+
+test("pay day: a night with a visit and no times is pointed out until it has them", async ({
+  app,
+}) => {
+  const at = "2027-06-10T18:30+09:00";
+  const dinner = { id: "d", businessDate: "2027-06-10", start: at, end: at, visits: [{ id: "v" }] };
+  await start(app, "2027-07-10T18:00", { shifts: [...fourNightsIn("2027-06"), dinner] });
+  await app.tab("Pay");
+  await expect(app.text("visits but no times")).toBeVisible();
+  await app.tap("Thu 10 Jun");
+  await app.save();
+  await app.expectRows({ Gross: 75_000 });
+  await expect(app.text("visits but no times")).toHaveCount(0);
+});

@@ -12,10 +12,14 @@ import { readShiftsInFull } from "./records/shifts";
 import { nameOn, readShop, todayAt } from "./records/shops";
 
 /** The closed period that an amount typed into a running one may be for, unless it has its own. */
-function otherPeriodMeant(shop, accounts, today) {
-  const likeliest = likeliestPaid(accounts, today);
+function otherPeriodMeant(shop, accounts, { start }, today) {
+  const likeliest = likeliestPaid(
+    accounts.filter(({ period }) => period.end < start),
+    today,
+  );
   if (likeliest) return { period: likeliest.period, hasRecords: true };
-  const period = periodAt(shop.versions, addDays(periodAt(shop.versions, today).start, -1));
+  const running = periodAt(shop.versions, start < today ? start : today);
+  const period = periodAt(shop.versions, addDays(running.start, -1));
   const account = accountOf(accounts, period);
   return account && account.received !== null ? null : { period, hasRecords: Boolean(account) };
 }
@@ -46,7 +50,10 @@ async function readView(db, shopId, pickDate, readShifts) {
     owing: owingAmong(accounts),
     paidAlong: paidAlongWith(accounts, account, found.payslip),
     isToCheck: toCheck?.start === period.start,
-    otherMeant: account.isRunning ? otherPeriodMeant(shop, accounts, today) : null,
+    otherMeant:
+      account.isRunning || account.isInDoubt
+        ? otherPeriodMeant(shop, accounts, period, today)
+        : null,
   };
 }
 
@@ -67,7 +74,7 @@ export const payApi = {
       const shop = await readShop(db, shopId);
       const today = todayAt(shop);
       const accounts = await readAllAccounts(db, shop);
-      const dueOf = (account) => (account?.expected > 0 ? dueWith(accounts, account) : null);
+      const dueOf = (account) => (account?.toCome > 0 ? dueWith(accounts, account) : null);
       return {
         today,
         toCheck: dueOf(accountToCheck(accounts, today)),

@@ -12,6 +12,7 @@ import PayslipCard from "./PayslipCard";
 import PeriodDetails from "./PeriodDetails";
 import PeriodHero from "./PeriodHero";
 import StatementCard from "./StatementCard";
+import UntimedNights from "./UntimedNights";
 
 /** The pay check leads once a period has closed. Until then it follows the statement. */
 export default function StatementSide({ view, readOnly, isTurning, go }) {
@@ -27,6 +28,7 @@ export default function StatementSide({ view, readOnly, isTurning, go }) {
     <>
       <PeriodHero statement={statement} account={account} />
       {statement.provisional && <Notice text={t("pay.provisional")} />}
+      <UntimedNights input={input} />
       {!account.isRunning && check}
       {!readOnly && <AddButtons go={go} />}
       {isEmpty ? (

@@ -5,13 +5,14 @@ import { formatDate, formatPeriod } from "../../helpers/format";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 
-/** Asks what an amount typed into a period that is still running is for. */
+/** Asks what an amount typed into a running period is for. */
 export default function WhichPeriod({ view, act }) {
   const { t } = useTranslation();
   const { period, account, otherMeant } = view;
   const owing = owingMeant(view);
+  const question = `payments.which.${period.end < view.today ? "closedSince" : "question"}`;
   return (
-    <Notice icon={CircleHelp} text={t("payments.which.question", { date: formatDate(period.end) })}>
+    <Notice icon={CircleHelp} text={t(question, { date: formatDate(period.end) })}>
       {otherMeant && (
         <Button
           kind={otherMeant.hasRecords ? "filled" : "outlined"}

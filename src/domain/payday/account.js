@@ -55,8 +55,8 @@ function open(entry, before, shortOnes) {
   };
 }
 
-function stateOf({ paid, repaid, balance, isAccepted, isRunning, payDay }, entry, today) {
-  if (paid === null) return isRunning || (payDay ?? today) > today ? "waiting" : "unchecked";
+function stateOf({ paid, repaid, balance, isAccepted, isDue }, entry) {
+  if (paid === null) return isDue ? "unchecked" : "waiting";
   if (isAccepted) return "settled";
   if (balance > 0) return "over";
   if (balance < 0) return paid + repaid === 0 ? "unpaid" : "short";
@@ -64,16 +64,36 @@ function stateOf({ paid, repaid, balance, isAccepted, isRunning, payDay }, entry
   return wasMadeUp ? "settled" : "matched";
 }
 
+/** Its one amount came while the period still ran, and she hasn't said that it is this period's. */
+function isInDoubt(entry, today) {
+  const [only, ...more] = entry.payments;
+  return (
+    Boolean(only) && more.length === 0 && !only.isEarly && isRunning(entry, only.date ?? today)
+  );
+}
+
+/** All that she has entered came before the pay day, which may bring the rest. */
+const wasPaidAhead = ({ payments, payDay }) =>
+  payments.every(({ date }) => date !== null && date < payDay);
+
 /** Completes an account, once every later period has repaid what it does. */
-function close(account, entry, today) {
+function close(account, entry, before, today) {
   const balance = account.difference + account.repaid;
   account.balance = balance;
   // She accepted one figure. If her records now give another, that is a new question.
   account.isAccepted = balance !== 0 && entry.accepted === balance;
   account.isRunning = isRunning(entry, today);
+  account.isDue = !account.isRunning && (entry.payDay ?? today) <= today;
   account.isSkipped = entry.skipped;
-  account.owed = account.isAccepted || account.isRunning ? 0 : Math.max(0, -balance);
-  account.state = stateOf(account, entry, today);
+  account.isInDoubt = isInDoubt(entry, today);
+
+  // With none for the period before, an amount in doubt is most likely that one's.
+  const hasAmount = account.paid !== null && !(account.isInDoubt && before?.received === null);
+  const short = hasAmount && !account.isAccepted ? Math.max(0, -balance) : 0;
+  account.owed = account.isDue ? short : 0;
+  // Null once she has entered what its pay day brought.
+  account.toCome = hasAmount ? (short > 0 && wasPaidAhead(entry) ? short : null) : account.expected;
+  account.state = stateOf(account, entry);
   return account;
 }
 
@@ -86,7 +106,9 @@ export function accountsOf(entries, today) {
     if (account.difference < 0) shortOnes.set(entry.period.start, account);
     accounts.push(account);
   }
-  return accounts.map((account, index) => close(account, entries[index], today));
+  return accounts.map((account, index) =>
+    close(account, entries[index], accounts[index - 1], today),
+  );
 }
 
 export const accountOf = (accounts, period) =>

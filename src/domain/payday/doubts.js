@@ -1,10 +1,9 @@
 /** A night that is paid on the night still runs while she is clocked in. */
-const canStillGrow = ({ account, statement, period, today }) =>
-  account.isRunning || (statement.provisional && today <= period.end);
+const isTypedOnShift = ({ statement, period, today, payslip: { payments } }) =>
+  statement.provisional && today <= period.end && payments.length === 1 && !payments[0].isEarly;
 
-/** Whether she has yet to say what an amount in a period that is still running is for. */
-export const isAmountInDoubt = ({ payslip: { payments }, ...view }) =>
-  canStillGrow(view) && payments.length === 1 && !payments[0].isEarly;
+/** Whether she has yet to say what an amount that she typed into a running period is for. */
+export const isAmountInDoubt = (view) => view.account.isInDoubt || isTypedOnShift(view);
 
 /** The earlier period that the amount may make up: one that is owed just that, or else the latest. */
 export function owingMeant({ account: { received, period }, owing }) {

@@ -13,6 +13,7 @@ export default {
     due: "Due on pay day",
     perHour: "{{amount}} take-home an hour",
     provisional: "A shift is still open. Its hours are added when it ends.",
+    untimed: "These nights have visits but no times, so their hours aren't counted yet.",
     empty: "Nothing logged in this period",
     emptyHint: "Clock in on Today, or add a shift you have already worked.",
     actualPaid: "Actual paid amount",
@@ -126,6 +127,7 @@ export default {
     deleteTitle: "Delete this payment?",
     which: {
       question: "This period runs until {{date}}. Which is this amount?",
+      closedSince: "You entered this before the period closed on {{date}}. Which is this amount?",
       other: "Pay for {{period}}",
       advance: "An advance",
       own: "This period's pay",

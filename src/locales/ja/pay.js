@@ -13,6 +13,7 @@ export default {
     due: "給料日にもらう額",
     perHour: "手取り時給 {{amount}}",
     provisional: "勤務中です。その時間は、退勤すると加わります。",
+    untimed: "来店だけ記録して、時刻が未入力の日があります。その時間はまだ計算に入っていません。",
     empty: "この期間の記録はまだありません",
     emptyHint: "「今日」で出勤するか、働いた日の勤務を追加してください。",
     actualPaid: "もらった額",
@@ -122,6 +123,7 @@ export default {
     deleteTitle: "この受け取りを削除しますか？",
     which: {
       question: "この期間は{{date}}までです。どの分の金額ですか？",
+      closedSince: "締め日（{{date}}）より前に入力した金額です。どの分の金額ですか？",
       other: "{{period}}の給料",
       advance: "日払い",
       own: "この期間の給料",

@@ -45,6 +45,23 @@ test("pay that is still being earned isn't owed yet", () => {
   expect([owedOn("2027-06-30"), owedOn("2027-07-01")]).toEqual([0, 40]);
 });
 
+test("a part paid ahead leaves the rest to come on pay day, and owed only from then", () => {
+  const june = entry(6, 100, [{ date: "2027-07-05", yen: 20 }], { payDay: "2027-07-10" });
+  const on = (today) => accountsOf([june], today);
+  expect(nextToBePaid(on("2027-07-05"), "2027-07-05")).toMatchObject({ toCome: 80, owed: 0 });
+  expect(accountToCheck(on("2027-07-10"), "2027-07-10")).toMatchObject({ toCome: 80, owed: 80 });
+});
+
+test("June's amount, left in July while that ran, stays in doubt and makes no debt", () => {
+  const july = entry(7, 105, [{ date: "2027-07-08", yen: 60 }], { payDay: "2027-08-10" });
+  const accounts = accountsOf([entry(6, 60), july], "2027-08-10");
+  expect(accountToCheck(accounts, "2027-08-10")).toMatchObject({
+    isInDoubt: true,
+    toCome: 105,
+    owed: 0,
+  });
+});
+
 test.each([
   ["nothing changes", entry(5, 100, 70), 130, ["settled", 0], ["matched", 0]],
   ["May turns out to be due more", entry(5, 110, 70), 130, ["short", -10], ["matched", 0]],
