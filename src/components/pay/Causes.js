@@ -31,6 +31,7 @@ export default function Causes({
 }) {
   const { t } = useTranslation();
   const noneHint = difference < 0 ? "causes.noneHint" : "causes.noneOverHint";
+  const hasNoSingle = explanations.every(({ causes }) => causes.length > 1);
   const adopt = useAdoptCause(view.shop.id, view.period.start);
 
   const fixLabel = ({ kind, name, roundingMinutes }) =>
@@ -63,8 +64,9 @@ export default function Causes({
           </Panel>
         );
       })}
-      <Hint>{t(explanations.length > 0 ? "causes.onlyPossibilities" : noneHint)}</Hint>
-      {explanations.length === 0 && !readOnly && difference < 0 && (
+      {explanations.length > 0 && <Hint>{t("causes.onlyPossibilities")}</Hint>}
+      {hasNoSingle && <Hint>{t(noneHint)}</Hint>}
+      {hasNoSingle && !readOnly && difference < 0 && (
         <Button kind="outlined" icon={Plus} label={t("causes.logForgotten")} onPress={onAddEntry} />
       )}
     </View>

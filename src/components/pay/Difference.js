@@ -23,9 +23,8 @@ export default function Difference({ view, act, go }) {
   const isAnswered = mixUp !== null || comparison.isTyped || payslip.payments.length > 1;
   return (
     <>
-      {mixUp ? (
-        <Notice text={t(`pay.${mixUp}`)} />
-      ) : (
+      {mixUp && <Notice text={t(`pay.${mixUp}`)} />}
+      {!mixUp && account.state !== "unpaid" && (
         <Hint>
           {t(beforeTax === 0 ? "pay.onlyTax" : "pay.beforeTax", {
             amount: formatEffect(beforeTax),
@@ -45,7 +44,7 @@ export default function Difference({ view, act, go }) {
       ))}
       {act && paidAlong.length > 0 && <ShareOutOffer others={paidAlong} onAccept={act.shareOut} />}
       {findings}
-      {account.state === "unpaid" && <Hint>{t("pay.unpaidHint")}</Hint>}
+      {account.state === "unpaid" && account.isDue && <Hint>{t("pay.unpaidHint")}</Hint>}
       {explanations && (explanations.length > 0 || !isAnswered) && (
         <Causes
           view={view}

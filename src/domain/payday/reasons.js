@@ -18,23 +18,31 @@ function mixUpIn({ account, statement, payslip }) {
  */
 export function reasonsFor(view) {
   const { input, account, owing, payslip, paidAlong } = view;
-  const { figures, actualWithheld: withheld } = payslip;
+  const { figures, extraLines, actualWithheld: withheld } = payslip;
   // The statement knows nothing of what was carried over or repaid.
   const paid = account.due + account.difference;
   const settlements = settlementsFor(account, owing);
-  const needsGuess = settlements.length + paidAlong.length === 0 && account.paid > 0;
+  const extra = (kind) => sumOf(extraLines, (line) => (line.kind === kind ? line.yen : 0));
+  // Pay that only the payslip has moves its tax and tiers too, which no guess allows for.
+  const needsGuess =
+    settlements.length + paidAlong.length + extra("earning") === 0 && account.paid > 0;
   // A slip of the shop's is in what it first paid. Fitted to a part repayment, a cause is chance.
   const firstPaid = paid - sumOf(laterPayments(payslip), ({ yen }) => yen);
+  const toExplain = firstPaid + extra("deduction");
   const explanations = needsGuess
-    ? explainDifference(input, firstPaid, { figures, withheld })
+    ? explainDifference(input, toExplain, { figures, withheld })
     : null;
-  const likeliest =
-    withheld === null && firstPaid === paid + account.repaid ? explanations?.[0] : null;
+  // Two causes together fit a round amount by chance too often to lead with.
+  const likeliest = explanations?.find(({ causes }) => causes.length === 1);
+  const isWhole = withheld === null && toExplain === paid + account.repaid;
   return {
     settlements,
     mixUp: mixUpIn(view),
     explanations,
-    explained: firstPaid - account.due,
-    beforeTax: likeliest?.beforeTax ?? differenceBeforeTax(input, paid + account.repaid, withheld),
+    explained: toExplain - account.due,
+    beforeTax:
+      likeliest && isWhole
+        ? likeliest.beforeTax
+        : differenceBeforeTax(input, paid + account.repaid, withheld),
   };
 }
