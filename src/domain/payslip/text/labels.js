@@ -76,6 +76,25 @@ function labelsIn(words, vocabulary) {
   return labels;
 }
 
+/** In "ボトル 110,000 バック 11,000" the first amount is the price, and the second what it pays. */
+function withBacksJoined(stretches) {
+  const joined = [];
+  for (const { labels, figures } of stretches) {
+    const last = joined.at(-1);
+    const isItsBack =
+      labels.length === 1 &&
+      /^(?:バック|back)$/.test(labels[0].spelling) &&
+      last?.figures.length > 0 &&
+      last.labels.at(-1)?.meaning?.key?.startsWith("back:");
+    if (isItsBack)
+      last.figures.push(
+        ...figures.map((figure) => ({ ...figure, isResult: true, continues: true })),
+      );
+    else joined.push({ labels, figures });
+  }
+  return joined;
+}
+
 /** A line as its stretches of `{ labels, figures }`. Only the first can be without labels. */
 export function stretchesOf(line, vocabulary) {
   const stretches = [];
@@ -94,5 +113,5 @@ export function stretchesOf(line, vocabulary) {
     }
   }
   close();
-  return stretches;
+  return withBacksJoined(stretches);
 }

@@ -50,16 +50,17 @@ function partsOf(all) {
     const value = Math.round(sizeOf(multipliers[0]) * price.value * 1e4) / 1e4;
     // A fraction of a yen would need the shop's rounding.
     if (Number.isInteger(value) && value <= MAX_YEN) amounts = [{ value, sign: price.sign }];
-  } else if (amounts.length === 0 && multipliers.length === 0 && price) {
-    [price, amounts] = [null, [price]];
   }
   return { quantities, price: percent ? null : price, amounts };
 }
 
 function timeFigures(quantities, bareIs) {
-  return quantities.flatMap(({ unit, value }) => {
+  // In "5時間×11日" the hours are each day's.
+  const dayCount = quantities.find(({ unit, isFactor }) => unit === "days" && isFactor)?.value ?? 1;
+  return quantities.flatMap(({ unit, value, isFactor }) => {
     const key = unit === "count" ? "days" : (unit ?? bareIs);
-    if (key === "minutes") return [[key, unit ? Math.round(value) : Math.round(value * 60)]];
+    if (key === "minutes")
+      return [[key, Math.round(unit ? value : value * 60) * (isFactor ? dayCount : 1)]];
     return key === "days" && Number.isInteger(value) && value <= 31 ? [[key, value]] : [];
   });
 }

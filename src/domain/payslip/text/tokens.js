@@ -40,7 +40,11 @@ const WORD = sticky(
 );
 const LEADER = sticky("[-ー]{2,}|[.・=*_]{2,}");
 const NOTHING = sticky(`(?:[-ー]|なし|無し)(?![${LETTER}])`);
-const CSV = new RegExp(`[${LETTER}"],["\\d-]|^\\d+,(?:\\d{1,2}|\\d{4,})(?:,|$)|^\\d{4,},`, "i");
+// The O of "1O,500" is a misread 0, and ends no cell.
+const CSV = new RegExp(
+  `[${LETTER}"](?<!\\d[oil]{1,3}),["\\d-]|^\\d+,(?:\\d{1,2}|\\d{4,})(?:,|$)|^\\d{4,},`,
+  "i",
+);
 
 function tokensOf(line, ownNames) {
   const tokens = [];
