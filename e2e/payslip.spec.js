@@ -124,3 +124,33 @@ test("difference: line by line", async ({ app }) => {
   await expect(app.field("Hours on the payslip")).toHaveValue("19:00");
   await expect(left).toHaveText("Still unexplained¥0");
 });
+
+test("payslip: pasted into the running period, it goes to its own and loses no amount unasked", async ({
+  app,
+}) => {
+  await start(app);
+  await app.tab("Pay");
+  await app.tap("Next period");
+  await expect(app.text("Nothing logged in this period")).toBeVisible();
+  await app.tap("Paste the payslip");
+  await app.fill({ "The payslip's text": "本指名 120 8,000\n当欠 3,000\n手取り 58,200" });
+  await app.tap("Read this text");
+  await app.tap("Go to that period");
+  await app.tap("Read this text");
+
+  await app.within("Payslip line 2").tap("It is one of my lines");
+  await app.dialog.tap("Main designation");
+  await expect(app.field("Main designation on the payslip")).toHaveValue("8,000");
+  await app.tap("Save");
+  await expect(app.dialog.text("Leave out 1 pasted amount?")).toBeVisible();
+  await app.dialog.tap("Cancel");
+  await app.within("Payslip line 1").choose("Taken off");
+  await app.save();
+  await expect(app.group("Still unexplained")).toContainText("¥0");
+  await expect(app.group("Possible causes")).toHaveCount(0);
+
+  await app.tap("Line by line");
+  await app.tap("Clear the payslip's figures");
+  await expect(app.group("Payslip line 1")).toHaveCount(0);
+  await expect(app.field("Main designation on the payslip")).toHaveValue("");
+});

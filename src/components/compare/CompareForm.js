@@ -4,6 +4,7 @@ import { formatPeriod, formatYen } from "../../helpers/format";
 import useComparison, { useRunningComparison } from "../../hooks/pay/useComparison";
 import usePayslipPaste from "../../hooks/pay/usePayslipPaste";
 import BelowTheFold from "../common/BelowTheFold";
+import Button from "../common/Button";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
 import EditorBody from "../common/EditorBody";
@@ -60,13 +61,14 @@ function Lines({ comparison, boxes }) {
 
 const NO_LINES = [];
 
-export default function CompareForm({ view, startsWithPaste, onOpenPeriod }) {
+export default function CompareForm({ view, pastedText, onOpenPeriod }) {
   const { t } = useTranslation();
   const { editor, rows, boxes } = useComparison(view);
   const comparison = useRunningComparison(view, boxes, editor.form.control);
   const pasting = usePayslipPaste(view, boxes, editor.form);
   const { unexplained } = comparison;
   const meant = view.otherMeant?.hasRecords ? view.otherMeant.period : null;
+  const openMeant = () => onOpenPeriod(meant?.start, pasting.text ?? pastedText);
 
   const summary = (
     <>
@@ -100,13 +102,19 @@ export default function CompareForm({ view, startsWithPaste, onOpenPeriod }) {
     <EditorBody editor={{ ...editor, problem: null }} summary={summary}>
       {meant && (
         <Notice text={t("compare.stillRunning", { period: formatPeriod(meant) })}>
-          <Chip label={t("compare.goToPeriod")} onPress={() => onOpenPeriod(meant.start)} />
+          <Chip
+            label={t("compare.goToPeriod")}
+            onPress={() => (pasting.text ? editor.leave(openMeant) : openMeant())}
+          />
         </Notice>
       )}
-      <PasteCard pasting={pasting} startsOpen={startsWithPaste} />
+      <PasteCard pasting={pasting} firstText={pastedText} />
       <AmountCard view={view} />
       {/* After a paste, what needs her eye comes first. */}
       {pasting.reading ? [findings, ...extras, lines] : [lines, ...extras, findings]}
+      {comparison.isTyped && (
+        <Button kind="quiet" label={t("compare.clear")} onPress={pasting.clear} />
+      )}
     </EditorBody>
   );
 }

@@ -42,11 +42,7 @@ export default function ExtraLines({ rows, pasted, onTie }) {
           />
           {hasLabel(pasted, field) && (
             <View style={layout.wrap}>
-              <Chip
-                icon={Link}
-                label={t("compare.pasting.tie")}
-                onPress={() => setTying(field.label)}
-              />
+              <Chip icon={Link} label={t("compare.pasting.tie")} onPress={() => setTying(index)} />
             </View>
           )}
         </Panel>
@@ -57,7 +53,12 @@ export default function ExtraLines({ rows, pasted, onTie }) {
         onPress={() => append({ label: "", kind: "deduction", yen: "" })}
       />
       {tying !== null && (
-        <TieSheet label={tying} rows={rows} onPick={tie} onClose={() => setTying(null)} />
+        <TieSheet
+          label={fields[tying]?.label}
+          rows={rows}
+          onPick={tie}
+          onClose={() => setTying(null)}
+        />
       )}
     </Card>
   );

@@ -1,8 +1,10 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { ClipboardPaste, Undo2 } from "../../assets/icons";
 import { layout } from "../../assets/theme";
+import { unplacedAmong } from "../../domain/payslip/form";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
@@ -10,8 +12,9 @@ import Notice from "../common/Notice";
 import TextField from "../common/TextField";
 import Txt from "../common/Txt";
 
-function Filled({ reading: { figures, others } }) {
+function Filled({ reading: { figures } }) {
   const { t } = useTranslation();
+  const others = unplacedAmong(useWatch({ name: "extraLines" }));
   const text = t("compare.pasting.filled", { count: Object.keys(figures).length });
   return (
     <Notice tone="success" text={text}>
@@ -22,10 +25,11 @@ function Filled({ reading: { figures, others } }) {
   );
 }
 
-export default function PasteCard({ pasting, startsOpen }) {
+/** It starts open if there is a `firstText`, even an empty one. */
+export default function PasteCard({ pasting, firstText }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(startsOpen);
-  const [text, setText] = useState("");
+  const [isOpen, setOpen] = useState(firstText !== undefined);
+  const [text, setText] = useState(firstText ?? "");
 
   async function read(typedText) {
     if (!(await pasting.paste(typedText))) return;

@@ -7,8 +7,11 @@ import { figuresOf } from "./rows.js";
 
 // The form keeps its figures in a list, in the order of `boxes`, since a key may hold a full stop.
 
-/** The kind of an amount that was pasted and isn't counted, until she says what it is. */
+/** The kinds of an amount that isn't counted: by her choice, or as she has yet to say what it is. */
 export const LEFT_OUT = "leftOut";
+export const UNPLACED = "unplaced";
+
+export const unplacedAmong = (lines) => lines.filter(({ kind }) => kind === UNPLACED);
 
 const MINUS = /^([¥\\]?)\s*[-▲△]/;
 const signedYen = z
@@ -48,7 +51,7 @@ export function formSchema(boxes, lenient) {
   const field = (schema) => (lenient ? schema.catch(null) : schema);
   const line = payslipFields(typed).extraLines.element;
   const counted = lenient ? line.extend({ label: z.string() }) : line;
-  const leftOut = z.object({ kind: z.literal(LEFT_OUT) });
+  const leftOut = z.object({ kind: z.literal([LEFT_OUT, UNPLACED]) });
 
   return z
     .object({
@@ -62,7 +65,7 @@ export function formSchema(boxes, lenient) {
         .map(({ key }, index) => [key, form.figures[index]])
         .filter(([, value]) => value !== null);
       const { withheld = null, ...figures } = Object.fromEntries(entered);
-      const extraLines = form.extraLines.filter((each) => each && each.kind !== LEFT_OUT);
+      const extraLines = form.extraLines.filter((each) => each && "yen" in each);
       return { ...form, actualWithheld: withheld, figures, extraLines };
     });
 }

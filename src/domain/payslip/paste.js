@@ -1,6 +1,6 @@
 import { MAX_LIST_LENGTH, MAX_NAME_LENGTH } from "../../constants/limits.js";
 import { textOf } from "../input/typed.js";
-import { figureText, LEFT_OUT } from "./form.js";
+import { figureText, UNPLACED } from "./form.js";
 import { readPayslipWith } from "./read.js";
 import { spellingOf } from "./text/vocabulary.js";
 
@@ -54,7 +54,7 @@ export function withReading(form, boxes, before, after) {
     ...form.extraLines.filter((line) => !hasLabel(added, line) && !hasLabel(gone, line)),
     ...added.map(({ label, yen, isFee }) => ({
       label,
-      kind: isFee ? "deduction" : LEFT_OUT,
+      kind: isFee ? "deduction" : UNPLACED,
       yen: textOf(yen),
     })),
   ];
@@ -72,6 +72,16 @@ export function withReading(form, boxes, before, after) {
 export function withNewReading(form, boxes, last, reading) {
   const paid = reading.figures.paid === undefined ? undefined : last?.figures.paid;
   return withReading(form, boxes, { figures: { paid }, others: [] }, reading);
+}
+
+/** The form with the extra line at `index` as the figure of `key`, and its label's other amounts gone. */
+export function withLinePlaced(form, boxes, index, key) {
+  const line = form.extraLines[index];
+  return {
+    ...form,
+    figures: boxes.map((box, at) => (box.key === key ? line.yen : form.figures[at])),
+    extraLines: form.extraLines.filter((other) => !hasLabel([line], other)),
+  };
 }
 
 export const withoutTie = (labels, label) => labels.filter((it) => !isSameLabel(it.label, label));

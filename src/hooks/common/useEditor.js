@@ -25,5 +25,16 @@ export default function useEditor({ remove, removeQuestion, ...options }) {
         remove(),
     );
 
-  return { ...editor, remove: remove ? askThenRemove : null, isFinished: () => finished.current };
+  /** Leaves by `go` with no question, as what she typed goes with her. */
+  function leave(go) {
+    finished.current = true;
+    go();
+  }
+
+  return {
+    ...editor,
+    leave,
+    remove: remove ? askThenRemove : null,
+    isFinished: () => finished.current,
+  };
 }

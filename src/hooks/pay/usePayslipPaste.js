@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { Refusal } from "../../domain/errors";
 import {
+  hasLabel,
   readFor,
+  withLinePlaced,
   withNewReading,
   withReading,
   withTie,
@@ -40,10 +42,19 @@ export default function usePayslipPaste(view, boxes, form) {
     const reading = readFor(view, boxes, pasted.text, labels);
     show(withReading({ ...values, labels }, boxes, pasted.reading, reading));
     setPasted({ ...pasted, reading });
+    return reading;
+  }
+
+  function tie(index, key) {
+    const line = form.getValues(`extraLines.${index}`);
+    const reading = relabel((labels) => withTie(labels, line.label, key));
+    // Of a label's several amounts the reader can't pick one, and she just has.
+    if (hasLabel(reading.others, line)) show(withLinePlaced(form.getValues(), boxes, index, key));
   }
 
   return {
     reading: pasted?.reading ?? null,
+    text: pasted?.text,
     error,
     clearError: () => setError(null),
     /** Reads `text`, or the clipboard without it. Resolves to true once the form is filled. */
@@ -52,7 +63,12 @@ export default function usePayslipPaste(view, boxes, form) {
       show(pasted?.before);
       setPasted(null);
     },
-    tie: (label, key) => relabel((labels) => withTie(labels, label, key)),
+    clear() {
+      const { actualPaid, labels } = form.getValues();
+      show({ actualPaid, labels, figures: boxes.map(() => ""), extraLines: [] });
+      setPasted(null);
+    },
+    tie,
     untie: (label) => relabel((labels) => withoutTie(labels, label)),
   };
 }

@@ -47,6 +47,7 @@ export default {
     extraLine: "Payslip line {{number}}",
     extraName: "Name",
     extraKind: "What it is",
+    clear: "Clear the payslip's figures",
     addLine: "Add a line",
     kinds: {
       deduction: "Taken off",
@@ -68,6 +69,10 @@ export default {
       filled_one: "{{count}} figure filled in. Check it below, then save.",
       others: "{{count}} amounts didn't match a line of yours. Say what they are below.",
       others_one: "{{count}} amount didn't match a line of yours. Say what it is below.",
+      leaveOutTitle: "Leave out {{count}} pasted amounts?",
+      leaveOutTitle_one: "Leave out {{count}} pasted amount?",
+      leaveOutMessage: "An amount under “Only on the payslip” is kept only if you say what it is.",
+      leaveOut: "Leave out and save",
       undo: "Undo the paste",
       more: "Paste more",
       tie: "It is one of my lines",

@@ -47,6 +47,7 @@ export default {
     extraLine: "明細の項目{{number}}",
     extraName: "名前",
     extraKind: "種類",
+    clear: "明細の数字をすべて消す",
     addLine: "項目を追加",
     kinds: {
       deduction: "引かれもの",
@@ -66,6 +67,9 @@ export default {
       read: "この文字を読み取る",
       filled: "{{count}}個の数字を入れました。下で確かめてから保存してください。",
       others: "自分の項目に当てはまらない金額が{{count}}件あります。下で種類を選んでください。",
+      leaveOutTitle: "貼り付けた金額{{count}}件を除いて保存しますか？",
+      leaveOutMessage: "何の金額かを選んでいない項目は、保存されません。",
+      leaveOut: "除いて保存する",
       undo: "貼り付けを取り消す",
       more: "続きを貼り付ける",
       tie: "自分の項目から選ぶ",
