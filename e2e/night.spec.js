@@ -162,6 +162,10 @@ test("night: it moves and goes with its advance, and a fine alone adds no shift 
   await app.tab("Pay");
   await app.openNight("2027-06-01");
   await app.fill({ "Advance received": 8000 });
+  await app.tap("Save");
+  await expect(app.dialog.text(app.t("night.workedTitle"))).toBeVisible();
+  await app.dialog.tap("Cancel");
+  await app.fill({ Sales: 1 });
   await app.button("Save and next day").dblclick();
   await expect(app.title("Business day Wed 2 Jun")).toBeVisible();
   await expect(app.field("Advance received")).toHaveValue("");

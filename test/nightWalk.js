@@ -17,15 +17,18 @@ import { entryApi, shiftApi } from "./singleRecords";
 // What she can do to her nights, each done to the app and to a model of plain lists. All moments
 // have one offset, so they compare as text.
 
+const SLIP_MINUTES = 5;
 const RIDE = { deductionId: "ride", yen: null };
 const BLANK = { breakMinutes: 0, standbyMinutes: 0, since: null, uses: [], totals: null };
+
+const isPlan = (shift, now) => shift.end > now && shift.savedAt < shift.start;
 
 /** The model's shifts with their visits, as they count at `now`. */
 export const earnedIn = (model, now) =>
   model.shifts
     .map((shift) => ({ ...shift, visits: model.visits.filter((v) => v.shiftId === shift.id) }))
     .filter((shift) => shift.start <= now || shift.visits.length > 0 || shift.totals)
-    .map((shift) => (shift.end > now ? { ...shift, end: null } : shift));
+    .map((shift) => (isPlan(shift, now) ? { ...shift, end: null } : shift));
 
 export function nightActions({ int, pick, chance, id }, { shopId, model, now, recentDay }) {
   const sameNight = (shift) => model().shifts.filter((s) => s.businessDate === shift.businessDate);
@@ -80,6 +83,8 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
   }
 
   async function clockOut(shift) {
+    // That would leave a night with no times, which the model doesn't have.
+    if (shift.wasPlan && minutesIn(shift) <= SLIP_MINUTES) return;
     const isLate = isForgotten(shift);
     const end = isLate ? addMinutes(shift.start, Math.min(960, shift.breakMinutes + 300)) : now();
     if (isLate) await expect(clockApi.clockOut()).rejects.toThrow("endTimeNeeded");
@@ -88,7 +93,13 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
     shift.end = end;
 
     const holdsSome = [...model().visits, ...model().entries].some((r) => r.shiftId === shift.id);
-    if (minutesBetween(shift.start, end) > 1 || holdsSome || shift.totals || shift.uses[0]) return;
+    if (
+      minutesBetween(shift.start, end) > SLIP_MINUTES ||
+      holdsSome ||
+      shift.totals ||
+      shift.uses[0]
+    )
+      return;
     model().shifts = model().shifts.filter((each) => each !== shift);
   }
 
@@ -101,8 +112,16 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
       const resumed = { ...left, end: null, breakMinutes: left.breakMinutes + away };
       return unlessOverlapping(resumed, () => clockApi.resume(left.id, { asBreak: away > 0 }));
     }
-    const plan = tonight.find((shift) => shift.end > now());
-    const shift = { ...BLANK, id: null, ...plan, businessDate, start: now(), end: null };
+    const plan = tonight.find((shift) => isPlan(shift, now()));
+    const shift = {
+      ...BLANK,
+      id: null,
+      ...plan,
+      wasPlan: Boolean(plan),
+      businessDate,
+      start: now(),
+      end: null,
+    };
     return unlessOverlapping(shift, async () => {
       await clockApi.clockIn(shopId, { isAnother: true });
       shift.id = plan?.id ?? (await todayApi.get(shopId)).running.id;
@@ -131,6 +150,7 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
         businessDate,
         start,
         end: addMinutes(start, int(60, 330)),
+        savedAt: now(),
       };
       // A plan's break could outlast the shift that takes it over.
       if (shift.end > now()) worked.breakMinutes = shift.breakMinutes = 0;
@@ -153,6 +173,7 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
         if (yen > 0) model().entries.push({ ...advance, ...place });
       });
       const quantity = (shift.totals?.items[0].quantity ?? 0) + drinks;
+      shift.savedAt = now();
       shift.totals = {
         sales: (shift.totals?.sales ?? 0) + sales,
         items: [{ backId: "drink", quantity }],
@@ -195,7 +216,7 @@ export function nightActions({ int, pick, chance, id }, { shopId, model, now, re
       const dayOf = (shift) => businessDateOf(shift.start, model().cutoff);
       const moving = model().shifts.filter((shift) => dayOf(shift) !== shift.businessDate);
       for (const [shift, own] of moving.map((shift) => [shift, entriesOf(shift)])) {
-        shift.businessDate = dayOf(shift);
+        Object.assign(shift, { businessDate: dayOf(shift), savedAt: now() });
         carry(own, shift);
       }
     },

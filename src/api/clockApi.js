@@ -3,7 +3,14 @@ import { shifts } from "../db/schema";
 import { businessDateOf, minutesBetween } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { minutesAway } from "../domain/shifts/habits";
-import { checkLength, endedAt, hasStarted, isForgotten, isUnderWay } from "../domain/shifts/times";
+import {
+  checkLength,
+  endedAt,
+  hasStarted,
+  isForgotten,
+  isUnderWay,
+  standbyStoppedAt,
+} from "../domain/shifts/times";
 import { feesPerShift } from "../domain/shifts/warnings";
 import { now } from "../services/clock";
 import { requireWritable } from "./records/access";
@@ -12,8 +19,8 @@ import { deleteRecord, readRecord, saveRecord } from "./records/save";
 import { checkOverlaps, findLastWorked, findOpenShift, openShift } from "./records/shifts";
 import { readShop, termsOn } from "./records/shops";
 
-// A tap at 20:00:59 and another at 20:01:01 are a minute apart.
-const SLIP_MINUTES = 1;
+// About as long as it takes her to notice a mistaken clock-in.
+const SLIP_MINUTES = 5;
 
 async function holdsNothing(db, shift) {
   const own = (await readEntriesOf(db, shift)).filter((entry) => entry.shiftId === shift.id);
@@ -94,8 +101,7 @@ export const clockApi = {
     whileIn(shiftId, async (db, shift) => {
       await requireWritable(db, shift.shopId);
       if (isForgotten(shift, now())) throw new Refusal("endTimeNeeded");
-      const { end, ...stopped } = endedAt(shift, now());
       const started = { standbySince: shift.standbySince ?? now() };
-      await saveRecord(db, shifts, shift, isOn ? started : stopped);
+      await saveRecord(db, shifts, shift, isOn ? started : standbyStoppedAt(shift, now()));
     }),
 };

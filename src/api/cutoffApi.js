@@ -8,7 +8,9 @@ import { isInRange } from "../domain/shifts/times";
 import { requireWritable } from "./records/access";
 import { refreshEveryLastVisit } from "./records/customers";
 import { moveEntries, readEntriesOf } from "./records/nights";
+import { moveDailyPay } from "./records/payslipMoves";
 import { readRecord, saveRecord } from "./records/save";
+import { readShop } from "./records/shops";
 
 const CUTOFF = z.object({ cutoffMinutes: stored("cutoff") });
 
@@ -41,6 +43,8 @@ export const cutoffApi = {
       const moves = await shiftsToMove(db, shopId);
       // Whose each entry is, is settled first: one night may move onto the day that another leaves.
       for (const move of moves) move.own = await readEntriesOf(db, { ...move.saved, shopId });
+      const dates = moves.map(({ saved, to }) => ({ from: saved.businessDate, to }));
+      await moveDailyPay(db, await readShop(db, shopId), dates);
       for (const { saved, to, own } of moves) {
         await saveRecord(db, shifts, saved, { businessDate: to });
         await moveEntries(db, own, { id: saved.id, shopId, businessDate: to });

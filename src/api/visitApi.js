@@ -1,10 +1,12 @@
 import { database } from "../db/database";
 import { customers, shifts, visits } from "../db/schema";
-import { addDays, clockOf } from "../domain/calendar";
+import { addDays, clockOf, minutesBetween } from "../domain/calendar";
 import { Refusal } from "../domain/errors";
 import { check, stored } from "../domain/input/stored";
+import { standbyStoppedAt } from "../domain/shifts/times";
 import { withOneMoreDrink } from "../domain/shifts/visitItems";
 import { visitSchema } from "../domain/shifts/visitSchema";
+import { now } from "../services/clock";
 import { requireWritable } from "./records/access";
 import { customerNamed, readMatches, readRecentCustomers } from "./records/customerPicks";
 import { noteVisitOn, refreshLastVisits } from "./records/customers";
@@ -46,9 +48,22 @@ async function readWritable(db, visitId) {
   return { saved, home, shop: await readShop(db, home.shopId) };
 }
 
+/** At a table she is no longer waiting for one. A table from before she began to wait says nothing. */
+async function stopStandbyAt(db, shift, at) {
+  if (!shift.standbySince || minutesBetween(shift.standbySince, at) <= 0) return;
+  await saveRecord(
+    db,
+    shifts,
+    shift,
+    standbyStoppedAt(shift, minutesBetween(at, now()) < 0 ? now() : at),
+  );
+}
+
 async function savePlan(db, plan) {
   const { saved, visit, customerName } = plan;
-  const { id: shiftId, businessDate } = await shiftFor(db, plan);
+  const shift = await shiftFor(db, plan);
+  const { id: shiftId, businessDate } = shift;
+  if (!saved) await stopStandbyAt(db, shift, visit.at);
   const customerId =
     visit.customerId ?? (customerName ? await customerNamed(db, customerName) : null);
   await saveRecord(db, visits, saved, { ...visit, shiftId, customerId });

@@ -16,6 +16,7 @@ import { buildStatement } from "../../domain/pay";
 import { syncApi } from "../backup/syncApi";
 import { customerApi } from "../customerApi";
 import { payApi } from "../payApi";
+import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";
 
@@ -81,7 +82,7 @@ test(`${OPERATIONS} random operations agree with a simple model`, async () => {
     const next = { ...inForce, cutoffMinutes: model.cutoff, ...change, from };
     if (JSON.stringify([next.cycle, next.terms]) === JSON.stringify([inForce.cycle, inForce.terms]))
       return;
-    await termsApi.save(shopId, inForce.from, next, scope);
+    await termsApi.save(shopId, (await shopApi.get(shopId)).inForce.startsOn, next, scope);
     model.changes = [...model.changes.filter((each) => each.from !== from), next];
   }
 

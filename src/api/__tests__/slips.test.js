@@ -1,5 +1,6 @@
 import { editNight, openNight, typeTotal } from "../../../test/nights";
 import {
+  addShift,
   addShop,
   addVisit,
   newPhone,
@@ -10,6 +11,7 @@ import {
 } from "../../../test/phone";
 import { entryApi } from "../../../test/singleRecords";
 import { clockApi } from "../clockApi";
+import { cutoffApi } from "../cutoffApi";
 import { payApi } from "../payApi";
 import { visitApi } from "../visitApi";
 
@@ -105,4 +107,43 @@ test("a night with visits can't move to a day to come, or silently to a shop wit
   expect((await save()).warnings).toEqual([
     { kind: "unpriced", names: ["Main designation", "Drinks"] },
   ]);
+});
+
+test("a table ends the standby that was running, unless it came before", async () => {
+  setNow("2027-06-20T20:00");
+  await clockApi.clockIn(shopId);
+  setNow("2027-06-20T21:00");
+  await clockApi.setStandby(null, true);
+  setNow("2027-06-20T21:40");
+  for (const clock of [20 * 60, 21 * 60 + 30]) await addVisit(on("2027-06-20"), { clock });
+  setNow("2027-06-21T01:00");
+  await clockApi.clockOut();
+  expect((await openNight(on("2027-06-20"))).night.shifts[0].standbyMinutes).toBe(30);
+});
+
+test("a clock-in that she takes back after a few minutes is no day worked", async () => {
+  await clockApi.clockIn(shopId);
+  setNow("2027-06-20T12:04");
+  expect([await clockApi.clockOut(), (await june()).daysWorked]).toEqual([
+    { isCancelled: true },
+    0,
+  ]);
+});
+
+test("under daily pay, what she received follows a night that moves or is recomputed", async () => {
+  await newPhone();
+  shopId = await addShop({ cycle: { type: "daily", anchor: null } });
+  const states = async () =>
+    (await payApi.history(shopId, 2027)).periods.map(
+      ({ period, state }) => `${period.start} ${state}`,
+    );
+  for (const date of ["2027-06-01", "2027-06-03"]) {
+    await addShift(shopId, date, "04:30-09:30");
+    await payApi.savePayslip(shopId, date, { actualPaid: 13_469 });
+  }
+  await editNight(on("2027-06-03"), (form) => (form.shifts[0].businessDate = "2027-06-02"));
+  expect(await states()).toEqual(["2027-06-02 matched", "2027-06-01 matched"]);
+  await cutoffApi.setCutoff(shopId, 240);
+  await cutoffApi.recomputeBusinessDates(shopId);
+  expect(await states()).toEqual(["2027-06-03 matched", "2027-06-02 matched"]);
 });

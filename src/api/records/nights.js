@@ -16,6 +16,7 @@ import { backName } from "../../helpers/recordWords";
 import { now } from "../../services/clock";
 import { requireWritable } from "./access";
 import { refreshLastVisits } from "./customers";
+import { moveDailyPay } from "./payslipMoves";
 import { deleteRecord, differsFrom, findRecord, readRecord, saveRecord } from "./save";
 import { checkOverlaps, findOpenShift, readEntries, readShiftRows, thatDay } from "./shifts";
 import { readShop, termsOn, todayAt } from "./shops";
@@ -92,6 +93,8 @@ export async function writeShift(db, input) {
     throw new Refusal("nightToCome", { field: "businessDate" });
   }
 
+  if (isMoved && oldShop === shop)
+    await moveDailyPay(db, shop, [{ from: saved.businessDate, to: businessDate }]);
   await saveRecord(db, shifts, saved, { ...shift, ...standbyOnEnding(shift, saved) });
   await moveEntries(db, ownEntries, shift);
   for (const visit of ownVisits) {

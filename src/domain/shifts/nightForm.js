@@ -95,9 +95,9 @@ export function nightFormOf(night, { add, justEndedId }, newId) {
   };
 }
 
-/** On an empty night she has added only an entry, such as a fine for a day off, to what `opened`. */
+/** On an empty night she has added only an entry, such as a fine or an advance on a day off, to what `opened`. */
 export const isShiftInDoubt = (night, opened, form) =>
   night.shifts.length === 0 &&
   opened.shifts.length === 1 &&
-  form.entries.length > 0 &&
+  (form.entries.length > 0 || form.advance.yen !== "") &&
   sameValue(form.shifts, opened.shifts);

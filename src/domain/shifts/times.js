@@ -102,13 +102,15 @@ export const earnedBy = (shifts, now) =>
     return counts ? { ...shift, end: null } : [];
   });
 
-/** The shift as it stands if it ends at `end`, with any standby that is running stopped there. */
-export function endedAt(shift, end) {
+export function standbyStoppedAt(shift, end) {
   const running = shift.standbySince ? Math.max(0, minutesBetween(shift.standbySince, end)) : 0;
   const room = Math.max(0, minutesBetween(shift.start, end) - shift.breakMinutes);
   const standbyMinutes = Math.min(shift.standbyMinutes + running, room);
-  return { end, standbyMinutes, standbySince: null };
+  return { standbyMinutes, standbySince: null };
 }
+
+/** The shift as it stands if it ends at `end`, with any standby that is running stopped there. */
+export const endedAt = (shift, end) => ({ end, ...standbyStoppedAt(shift, end) });
 
 function spanOf(shift, now) {
   const from = epochMinuteOf(shift.start);
