@@ -20,7 +20,7 @@ import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";
 
-const OPERATIONS = 1200;
+const OPERATIONS = 1250;
 const FIRST_DAY = "2027-01-01";
 const CUSTOMERS = ["a", "b", "c"];
 const CYCLES = [

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Gzip, Gunzip } from "fflate";
 import {
+  findOffer,
   herRows,
   openFile,
   restoreFile,
@@ -15,6 +16,7 @@ import { nodeCipher } from "../../../test/nodeCipher";
 import { addShift, addShop, newPhone, refusal, setNow, switchTo } from "../../../test/phone";
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
+import { shiftApi } from "../../../test/singleRecords";
 import { database } from "../../db/database";
 import { shifts } from "../../db/schema";
 import { sealBackup } from "../../domain/backup/envelope";
@@ -219,6 +221,21 @@ describe("of two backups with the same nights, the suggested one", () => {
     await restoreFromCloud(early).then(syncApi.backUpIfDue);
     expect(await paidOnNewPhone(code)).toBe(50_000);
   });
+});
+
+test.each([
+  ["turned sync on again", () => syncApi.turnOn()],
+  ["restored her last backup", () => restoreNewest()],
+])("a night that she deleted after she %s doesn't come back", async (_, startWriter) => {
+  await addNights(2);
+  const { id } = await addShift(shopId, "2027-04-01");
+  const code = await turnSyncOn();
+  await startWriter();
+  await shiftApi.remove(id).then(syncApi.backUpIfDue);
+  await newPhone();
+  await restoreNewest(code);
+  expect([shiftCount(), await findOffer()]).toEqual([2, null]);
+  expect((await restoreApi.listCloud()).earlier.at(-1).counts.shifts).toBe(3);
 });
 
 test("a fuller backup still warns of a night that only this phone has", async () => {

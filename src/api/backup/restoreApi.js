@@ -51,6 +51,7 @@ async function carryOnFrom({ code, savedAt, cloudName }) {
   const [stamp] = [savedAt, now()].map(stampOf).sort();
   await changeState((state) => ({
     ...(file && havingSeen(state, file)),
+    follows: file ? { writer: file.writer, sequence: file.sequence } : null,
     ...leftThePhone(now(), revision),
     enabled: state.enabled || (canSync && !state.turnedOff),
     moved: false,
@@ -63,7 +64,7 @@ async function carryOnFrom({ code, savedAt, cloudName }) {
 /** A restore is three steps: get a file, `unlock` it to see what it holds, then `apply` that. */
 export const restoreApi = {
   /**
-   * Each writer's last backup, fullest first, then the earlier ones in the same order of writers.
+   * Each writer's last backup, fullest first, then the earlier ones, a writer at a time.
    * Null if she closes the folder picker.
    */
   async listCloud() {
@@ -74,8 +75,9 @@ export const restoreApi = {
     const files = await cloud.list().catch(failingAs("readFailed"));
     await noteOffer(files);
     const latest = await ranked(lastOfEachWriter(files));
-    const earlier = latest.flatMap((last) =>
-      files.filter((file) => file.writer === last.writer && file !== last),
+    const writers = new Set([...latest, ...files].map(({ writer }) => writer));
+    const earlier = [...writers].flatMap((writer) =>
+      files.filter((file) => file.writer === writer && !latest.includes(file)),
     );
     return { latest, earlier };
   },

@@ -71,7 +71,13 @@ export const syncApi = {
   async turnOn() {
     await requireKey();
     if (!(await cloud.connect())) return false;
-    await changeState(() => ({ ...NO_WRITER, enabled: true, turnedOff: false, moved: false }));
+    await changeState(({ writer, sequence, follows }) => ({
+      ...NO_WRITER,
+      follows: writer ? { writer, sequence } : follows,
+      enabled: true,
+      turnedOff: false,
+      moved: false,
+    }));
     await lookForOffer({ asked: true }).catch(ignore);
     await syncApi.backUpNow();
     return true;

@@ -7,6 +7,8 @@ import { secretStore } from "../../services/secretStore";
 export const NO_WRITER = {
   writer: null,
   sequence: 0,
+  /** The `{ writer, sequence }` of the file that these records went on from. */
+  follows: null,
   /** The writer's files that were read back whole. */
   goodFiles: [],
   /** Its files that were begun or pruned, and may still be in the folder. */
@@ -86,7 +88,11 @@ export async function claimFile(nameOf) {
   const { writer, leftovers } = await changeState(async (state) => {
     const next = { writer: state.writer ?? newId().slice(0, 8), sequence: state.sequence + 1 };
     await secretStore.set("lastFile", markOf(next));
-    return { ...next, ...havingSeen(state, next), leftovers: [...state.leftovers, nameOf(next)] };
+    return {
+      ...next,
+      ...havingSeen(state, next),
+      leftovers: [...state.leftovers, nameOf({ ...state, ...next })],
+    };
   });
   return { writer, fileName: leftovers.at(-1) };
 }

@@ -32,9 +32,13 @@ export const shortfallsOf = (backup, phone, lacking) => [
 
 export const recordsIn = (summary) => sumOf(COUNTS, (part) => summary[part]);
 
-/** Each writer's last file, from `syncFilesAmong`'s list. */
-export const lastOfEachWriter = (files) =>
-  [...groupBy(files, (file) => file.writer).values()].map(([last]) => last);
+/** Each writer's last file, from `syncFilesAmong`'s list, unless another went on from it. */
+export function lastOfEachWriter(files) {
+  const lasts = [...groupBy(files, (file) => file.writer).values()].map(([last]) => last);
+  const isFollowed = ({ writer, sequence }) =>
+    lasts.some(({ follows }) => follows?.writer === writer && follows.sequence >= sequence);
+  return lasts.filter((file) => !isFollowed(file));
+}
 
 /** Among equals the latest is first, but one dated after `nowStamp` had a wrong clock, and is last. */
 export function fullestFirst(files, fullnessOf, nowStamp) {
