@@ -7,26 +7,24 @@ import Stepper from "./Stepper";
 import TextField from "./TextField";
 
 /** Ties a control to the field `name` of the form around it. `onChange` runs after the change. */
-function inForm(Control, { takesText = false } = {}) {
-  return function FormField({ name, onChange, ...props }) {
-    const { field, fieldState } = useController({ name });
-    function change(value) {
-      field.onChange(value);
-      onChange?.(value);
-    }
-    const textProps = takesText
-      ? { ref: field.ref, error: fieldErrorText(fieldState.error) }
-      : null;
-    return <Control value={field.value} onChange={change} {...textProps} {...props} />;
-  };
+function FormField({ as: Control, takesText, name, onChange, ...props }) {
+  const { field, fieldState } = useController({ name });
+  const error = fieldErrorText(fieldState.error);
+  function change(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+  const textProps = takesText ? { ref: field.ref, error } : null;
+  return <Control value={field.value} onChange={change} {...textProps} {...props} />;
 }
 
 const Toggle = ({ value, onChange, ...props }) => (
   <Chip role="checkbox" checked={value} onPress={() => onChange(!value)} {...props} />
 );
 
-export const FormText = inForm(TextField, { takesText: true });
-export const FormPicker = inForm(PickerField, { takesText: true });
-export const FormChoice = inForm(Choice);
-export const FormStepper = inForm(Stepper, { takesText: true });
-export const FormToggle = inForm(Toggle);
+// Spelt out, as React Compiler passes over a component that a function makes.
+export const FormText = (props) => <FormField as={TextField} takesText {...props} />;
+export const FormPicker = (props) => <FormField as={PickerField} takesText {...props} />;
+export const FormChoice = (props) => <FormField as={Choice} {...props} />;
+export const FormStepper = (props) => <FormField as={Stepper} takesText {...props} />;
+export const FormToggle = (props) => <FormField as={Toggle} {...props} />;
