@@ -104,7 +104,7 @@ export default function CompareForm({ view, pastedText, onOpenPeriod }) {
         <Notice text={t("compare.stillRunning", { period: formatPeriod(meant) })}>
           <Chip
             label={t("compare.goToPeriod")}
-            onPress={() => (pasting.text ? editor.leave(openMeant) : openMeant())}
+            onPress={() => (pasting.isAll() ? editor.leave(openMeant) : openMeant())}
           />
         </Notice>
       )}

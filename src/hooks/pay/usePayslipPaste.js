@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Refusal } from "../../domain/errors";
+import { formOf } from "../../domain/payslip/form";
 import {
   hasLabel,
   readFor,
@@ -9,6 +10,7 @@ import {
   withTie,
   withoutTie,
 } from "../../domain/payslip/paste";
+import { sameValue } from "../../domain/shop/versions";
 import { refusalText } from "../../helpers/errorText";
 import { readCopiedText } from "../../services/copiedText";
 import useAction from "../common/useAction";
@@ -55,6 +57,10 @@ export default function usePayslipPaste(view, boxes, form) {
   return {
     reading: pasted?.reading ?? null,
     text: pasted?.text,
+    /** Whether the last text is all that she has put into the form. */
+    isAll: () =>
+      pasted !== null &&
+      sameValue(form.getValues(), withNewReading(formOf(view, boxes), boxes, null, pasted.reading)),
     error,
     clearError: () => setError(null),
     /** Reads `text`, or the clipboard without it. Resolves to true once the form is filled. */

@@ -61,7 +61,7 @@ const READ = [
   ["ボトル 85,000円 10% 8,500円\n売上 35万円", { "back:bottle": 8500, sales: 350_000 }],
   ["ボトル 2本 110,000円 バック 11,000円", { "count:bottle": 2, "back:bottle": 11_000 }],
   ["時給3000円×5時間×11日=165,000円", { rate: 3000, minutes: 3300, days: 11, timePay: 165_000 }],
-  ["厚生費 1,000円/日\n振込 40,000", { paid: 40_000 }],
+  ["厚生費 1,000円/日\n振込額 40,000", { paid: 40_000 }],
   ["厚生費（1,000円×8日） 8,000\n送り 4回", { "deduction:welfare": 8000 }],
   ["日払い 6/3 10,000\n日払い 6/8 10,000\n日払い合計 20,000", { advances: 20_000 }],
   ["手取り 88,000\n小計 5,000\nバック合計 9,000\n差引支給額 88,000", { paid: 88_000 }],
@@ -97,6 +97,8 @@ const NOT_GUESSED = [
   ["厚生費\n源泉\n手取り\n8,000\n99,218"],
   ["手取り 88\t000円"],
   ["源泉 1O,500"],
+  ["6/15 手渡し 20,000", ["手渡し", 20_000]],
+  ["日払い 10,000×2回 5,000×1回", ["日払い", 10_000], ["日払い", 5000]],
   ["10,000円 本指名\n3,000円 場内"],
   ["厚生費 8,00\n源泉 1O,000\n手取り 123456789012"],
 ];
@@ -107,6 +109,14 @@ test.each(NOT_GUESSED.map(([text, ...others]) => [text, others]))(
     expect(readPayslip(text, terms)).toEqual({ figures: {}, others: othersOf(others) });
   },
 );
+
+test.each([
+  "ボトル 2本 バック 11,000円（110,000×10%）",
+  "ドリンク 18杯 バック 300円×18杯",
+  "本指名 10,000円 ドリンク 5,400円 バック 15,400円",
+])("the bare バック of %j is left for her to place", (text) => {
+  expect(readPayslip(text, terms).others).toMatchObject([{ label: "バック" }]);
+});
 
 test("her own names match, and a name that two of her items could have matches neither", () => {
   const own = {

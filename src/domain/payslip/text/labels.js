@@ -1,3 +1,4 @@
+import { isAmount } from "./readings.js";
 import { COLUMN_HEADING, MONEY_ENDING, NOT_MONEY, SECTION_HEADING } from "./usualNames.js";
 import { spellingOf } from "./vocabulary.js";
 
@@ -77,22 +78,17 @@ function labelsIn(words, vocabulary) {
 }
 
 /** In "ボトル 110,000 バック 11,000" the first amount is the price, and the second what it pays. */
-function withBacksJoined(stretches) {
-  const joined = [];
-  for (const { labels, figures } of stretches) {
-    const last = joined.at(-1);
-    const isItsBack =
-      labels.length === 1 &&
-      /^(?:バック|back)$/.test(labels[0].spelling) &&
-      last?.figures.length > 0 &&
-      last.labels.at(-1)?.meaning?.key?.startsWith("back:");
-    if (isItsBack)
-      last.figures.push(
-        ...figures.map((figure) => ({ ...figure, isResult: true, continues: true })),
-      );
-    else joined.push({ labels, figures });
-  }
-  return joined;
+function withBackJoined(stretches) {
+  const [item, back, ...more] = stretches;
+  const isItsBack =
+    more.length === 0 &&
+    back?.figures.length === 1 &&
+    /^(?:バック|back)$/.test(back.labels.map(({ spelling }) => spelling).join("")) &&
+    item.labels.at(-1)?.meaning?.key?.startsWith("back:") &&
+    item.figures.some(isAmount);
+  if (!isItsBack) return stretches;
+  const paid = { ...back.figures[0], isResult: true, continues: true };
+  return [{ ...item, figures: [...item.figures, paid] }];
 }
 
 /** A line as its stretches of `{ labels, figures }`. Only the first can be without labels. */
@@ -113,5 +109,5 @@ export function stretchesOf(line, vocabulary) {
     }
   }
   close();
-  return withBacksJoined(stretches);
+  return withBackJoined(stretches);
 }

@@ -50,6 +50,8 @@ function partsOf(all) {
     const value = Math.round(sizeOf(multipliers[0]) * price.value * 1e4) / 1e4;
     // A fraction of a yen would need the shop's rounding.
     if (Number.isInteger(value) && value <= MAX_YEN) amounts = [{ value, sign: price.sign }];
+  } else if (amounts.length === 0 && factors.length > 1) {
+    amounts = factors;
   }
   return { quantities, price: percent ? null : price, amounts };
 }

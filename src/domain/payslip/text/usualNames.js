@@ -19,7 +19,7 @@ export const FIGURE_NAMES = {
   advances: names(`日払い 日払 前借り 前借 前払い 前払 前借金 前払金 advance advances`),
   paid: names(`差引支給額 差引支給 差し引き支給額 差引き支給額 差引支払額 差引総支給額 残り支給額
     残支給額 手取り 手取 振込額 振込金額 振り込み額 お振込額 お振込金額 お振込み額 お渡し
-    振込 振り込み お振込 お振込み 渡し 手渡し netpay takehome takehomepay`),
+    netpay takehome takehomepay`),
 };
 
 /** The names of one back or fee, without the endings that may follow them (バック, 代, 費). */
