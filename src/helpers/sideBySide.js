@@ -1,12 +1,18 @@
-import { extraLineTitle, formatFigure, rowTitle } from "./comparisonWords";
+import { extraLineTitle, formatFigure, quantityNames, rowTitle } from "./comparisonWords";
 import { formatYen, joinParts } from "./format";
 import { statementRows } from "./statementRows";
 
 const hasFigures = (row) =>
   row.mine > 0 || row.theirs > 0 || row.differs || row.quantities.some((it) => it.theirs > 0);
 
+// A rate or sales would pass for the row's amount without its name.
+function quantityText(quantity, row, side) {
+  const figure = formatFigure(quantity.unit, quantity[side], row);
+  return quantity.unit === "yen" ? `${quantityNames(quantity, row).short} ${figure}` : figure;
+}
+
 const quantities = (row, side) =>
-  joinParts(row.quantities.map((it) => it[side] !== null && formatFigure(it.unit, it[side], row)));
+  joinParts(row.quantities.map((it) => it[side] !== null && quantityText(it, row, side)));
 
 const signed = (sign, yen) => (yen === null ? "" : formatYen(sign * yen));
 

@@ -169,13 +169,16 @@ test.each([
   ["tax", [15_000, 3000, []], [12_000, 1500], [15_000, 1500, 0]],
   ["a fine but not the pay", [12_000, 1200, FINE], [9000, 1800], [12_000, 1200, 0]],
   ["pay but not the fine", [12_000, 1200, FINE], [9000, 2700], [15_000, 1500, 1800]],
+  ["both, with the fine not typed", [12_000, 1200, []], [9000, 4500], [15_000, 1500, 0]],
+  ["a fine beside an allowance", [16_000, 1600, FINE], [12_600, 1800], [16_000, 1600, 0]],
+  ["pay, with only the tax typed", [null, 1200, []], [10_800, 2700], [15_000, 1500, 0]],
   ["both", [12_000, 1200, FINE], [9000, 4500], [15_000, 1500, 0]],
 ])("a later payment for %s adds only pay to her income", async (_, slip, paid, expected) => {
   const [gross, actualWithheld, extraLines] = slip;
   const shopId = await addShop({ terms: { withholding: { method: "A", rateBp: 1000 } } });
   await addShift(shopId, "2027-05-05");
   await payApi.savePayslip(shopId, "2027-05-05", {
-    figures: { gross },
+    figures: gross ? { gross } : {},
     actualWithheld,
     extraLines,
     payments: paid.map((yen, nth) => ({ date: `2027-06-1${nth}`, yen })),

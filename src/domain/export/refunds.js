@@ -6,7 +6,6 @@ import { sumOf } from "../lists.js";
  * of them, it goes to missing pay first.
  */
 export function refundsAmong(overcharges, madeUp, gap) {
-  if (madeUp === gap) return overcharges;
   const missingPay = Math.max(0, gap - sumOf(overcharges, ({ yen }) => yen));
   const equal = madeUp !== missingPay && overcharges.find(({ yen }) => yen === madeUp);
   if (equal) return [equal];

@@ -13,6 +13,7 @@ function typedChange({ mine, theirs, parts }) {
 }
 
 const isTyped = (row) => typedChange(row) !== null;
+const asHers = (row) => row.mine;
 const asOnPayslip = (row) => row.mine + (typedChange(row) ?? 0);
 
 /** The rows of what is taken off as `[fees by category, fines, charges]`, each at `yenOf`. */
@@ -31,7 +32,7 @@ const takenIn = ({ deductions }) =>
 
 /** Her own calculation: gross less the fees, fines, charges and `statementTax` is `net`. */
 function statementFigures({ statement, payslip }, comparison, categoryOf) {
-  const [deductions, fines, charges] = byKind(takenIn(comparison), categoryOf, (row) => row.mine);
+  const [deductions, fines, charges] = byKind(takenIn(comparison), categoryOf, asHers);
   return {
     gross: statement.gross,
     deductions,
@@ -84,26 +85,33 @@ function asItHappened({ input, statement, account, payslip }, { deductions }, fi
   const { yenOf, due, madeUp, forEarlier } =
     readings.find((it) => it.handed === it.due) ?? readings[0];
 
-  // A shortfall that was made up counts once, with its tax, in the period that earned it. A
-  // payslip lacks or holds such pay only as far as it differs from her statement.
+  // A shortfall that was made up counts once, with its tax, in the period that earned it.
+  const { extraTaken } = figuresAt(yenOf);
   const gap = account.expected - due;
-  const moved = gap > 0 ? Math.min(madeUp, gap) : -Math.min(forEarlier, -gap);
-  if (moved === 0) return figuresAt(yenOf);
+  const cameRight =
+    account.balance === 0 && (account.state === "settled" || account.repays.length > 0);
+  if (cameRight && gap !== 0) {
+    const more = statement.gross - figuresAt(asHers).income;
+    return figuresAt(asHers, { more, refunded: extraTaken });
+  }
 
   const overcharges = [
-    { row: null, yen: figuresAt(yenOf).extraTaken },
+    { row: null, yen: extraTaken },
     ...deductions.map((row) => ({
       row,
       yen: row.isShareOfPay ? row.difference : yenOf(row) - row.mine,
     })),
   ];
-  const refunds = refundsAmong(overcharges, moved, gap);
+  const refunds = refundsAmong(overcharges, madeUp, gap);
   const refundOf = (row) => refunds.find((it) => it.row === row)?.yen ?? 0;
-  const asPay = moved - sumOf(refunds, ({ yen }) => yen);
-  const asPaid = asPay === 0 ? statement : payLeaving(input, statement.due - asPay);
-  const follows = (row) => (row.isShareOfPay ? row.mine - amountIn(asPaid, row) : 0);
+  const refunded = sumOf(refunds, ({ yen }) => yen);
+  // A payslip lacks or holds such pay only as far as it differs from her statement.
+  const asPay =
+    gap > 0 ? Math.max(0, Math.min(madeUp, gap) - refunded) : -Math.min(forEarlier, -gap);
+  const asPaid = asPay === 0 ? null : payLeaving(input, statement.due - asPay);
+  const follows = (row) => (asPaid && row.isShareOfPay ? row.mine - amountIn(asPaid, row) : 0);
   return figuresAt((row) => yenOf(row) - refundOf(row) + follows(row), {
-    more: statement.gross - asPaid.gross,
+    more: asPaid ? statement.gross - asPaid.gross : 0,
     refunded: refundOf(null),
   });
 }
