@@ -75,9 +75,11 @@ export const payApi = {
       const today = todayAt(shop);
       const accounts = await readAllAccounts(db, shop);
       const dueOf = (account) => (account?.toCome > 0 ? dueWith(accounts, account) : null);
+      const toCheck = accountToCheck(accounts, today);
       return {
         today,
-        toCheck: dueOf(accountToCheck(accounts, today)),
+        // The rest of a part paid ahead is by now among what is owed.
+        toCheck: toCheck?.owed > 0 ? null : dueOf(toCheck),
         next: dueOf(nextToBePaid(accounts, today)),
         owing: owingAmong(accounts),
       };

@@ -171,3 +171,22 @@ test("a payslip saved under a wrong clock can be reached and cleared", async () 
   }
   expect(allRows().payslips.filter((row) => /^(1970|2100)/.test(row[2]))).toEqual([]);
 });
+
+test("pay typed over an amount that was left in doubt is that period's own", async () => {
+  for (const date of ["2027-06-10", "2027-07-10", "2027-07-11"]) await addShift(shopId, date);
+  await enter("2027-07-10", DUE);
+  setNow("2027-08-10T12:00");
+  await enter("2027-07-10", DUE + 1000);
+  expect((await viewOn("2027-07-10")).account).toMatchObject({
+    isInDoubt: false,
+    owed: 25_937 - 13_969,
+  });
+});
+
+test("a short payment on the day before pay day is on Today once", async () => {
+  setNow("2027-07-09T12:00");
+  await workAndEnter({ "2027-06": DUE - 3000 });
+  expect(await payApi.outlook(shopId)).toMatchObject({ next: { expected: 3000 }, owing: [] });
+  setNow("2027-07-10T12:00");
+  expect(await payApi.outlook(shopId)).toMatchObject({ toCheck: null, owing: [{ owed: 3000 }] });
+});

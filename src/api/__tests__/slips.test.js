@@ -146,4 +146,7 @@ test("under daily pay, what she received follows a night that moves or is recomp
   await cutoffApi.setCutoff(shopId, 240);
   await cutoffApi.recomputeBusinessDates(shopId);
   expect(await states()).toEqual(["2027-06-03 matched", "2027-06-02 matched"]);
+  expect((await payApi.statement(shopId, "2027-06-03")).payslip.payments).toEqual([
+    { date: "2027-06-03", yen: 13_469 },
+  ]);
 });

@@ -1,14 +1,16 @@
 import { LATEST_DATE } from "../../constants/limits";
 import { payslips } from "../../db/schema";
 import { keepsDates, periodAt, sameValue } from "../../domain/shop/versions";
-import { movedPayslips } from "../../domain/shop/movedPayslips";
+import { movedPayslips, withItsNight } from "../../domain/shop/movedPayslips";
 import { readPayslips } from "./periodInputs";
 import { deleteRecord, saveRecord } from "./save";
 import { readShiftDates } from "./shifts";
 
 /** Makes a shop's `saved` period records fit the periods of a plan. */
-export async function movePayslips(db, saved, { versions, moves }) {
-  const moved = movedPayslips(saved, moves).filter((payslip) => keepsDates(versions, payslip));
+export async function movePayslips(db, saved, { versions, moves }, changesOf) {
+  const moved = movedPayslips(saved, moves, changesOf).filter((payslip) =>
+    keepsDates(versions, payslip),
+  );
   const before = new Map(saved.map((payslip) => [payslip.id, payslip]));
   const isSame = (payslip) => sameValue(payslip, before.get(payslip.id));
   const staying = new Set(moved.filter(isSame).map(({ id }) => id));
@@ -32,8 +34,10 @@ export async function moveDailyPay(db, { id, versions }, shiftMoves) {
   if (moves.length === 0) return;
   // A later period's pay may have made one of these up.
   const [start] = moves.flatMap(({ from, to }) => [from.start, to.start]).sort();
-  await movePayslips(db, await readPayslips(db, id, { start, end: LATEST_DATE }), {
-    versions,
-    moves,
-  });
+  const saved = await readPayslips(db, id, { start, end: LATEST_DATE });
+  // Two nights' amounts couldn't be parted again, so one stays where she will see it.
+  const taken = new Set(saved.map(({ periodStart }) => periodStart));
+  for (const { from } of moves) taken.delete(from.start);
+  const free = moves.filter(({ to }) => !taken.has(to.start));
+  await movePayslips(db, saved, { versions, moves: free }, withItsNight);
 }

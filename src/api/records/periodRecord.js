@@ -2,7 +2,7 @@ import { z } from "zod";
 import { database } from "../../db/database";
 import { payslips } from "../../db/schema";
 import { check, stored } from "../../domain/input/stored";
-import { likelyPaidOn, payDayOf } from "../../domain/payday/payDays";
+import { payDayOf } from "../../domain/payday/payDays";
 import { withOneAmount } from "../../domain/payday/payments";
 import { paymentFields } from "../../domain/payday/schema";
 import { payslipFields } from "../../domain/payslip/schema";
@@ -24,10 +24,9 @@ export const changeShop = (shopId, work) =>
   });
 
 function withActualPaid(shop, period, record, actualPaid) {
-  const today = todayAt(shop);
-  const likelyDate = likelyPaidOn({ period, payDay: payDayOf(shop.versions, period) }, today);
   check(AMOUNT, { actualPaid });
-  return { ...record, ...withOneAmount(record, actualPaid, { likelyDate, today }) };
+  const dated = { ...record, period, payDay: payDayOf(shop.versions, period) };
+  return { ...record, ...withOneAmount(dated, actualPaid, todayAt(shop)) };
 }
 
 /**

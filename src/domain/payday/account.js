@@ -1,6 +1,6 @@
 import { sumOf } from "../lists.js";
 import { isRunning } from "./payDays.js";
-import { laterPayments, receivedOf } from "./payments.js";
+import { isInDoubt, laterPayments, receivedOf } from "./payments.js";
 
 // An *entry* is what one period's own records say: `{ period, payDay, due }` and its payment
 // fields. An *account* is where that leaves her, given the periods around it. Nothing of an
@@ -64,13 +64,11 @@ function stateOf({ paid, repaid, balance, isAccepted, isDue }, entry) {
   return wasMadeUp ? "settled" : "matched";
 }
 
-/** Its one amount came while the period still ran, and she hasn't said that it is this period's. */
-function isInDoubt(entry, today) {
-  const [only, ...more] = entry.payments;
-  return (
-    Boolean(only) && more.length === 0 && !only.isEarly && isRunning(entry, only.date ?? today)
-  );
-}
+/** Its amount is nearer to the pay of the period `before`, for which she has entered none. */
+const suitsEarlier = ({ received, expected }, before) =>
+  before?.received === null &&
+  !before.isSkipped &&
+  Math.abs(received - before.expected) < Math.abs(received - expected);
 
 /** All that she has entered came before the pay day, which may bring the rest. */
 const wasPaidAhead = ({ payments, payDay }) =>
@@ -86,9 +84,9 @@ function close(account, entry, before, today) {
   account.isDue = !account.isRunning && (entry.payDay ?? today) <= today;
   account.isSkipped = entry.skipped;
   account.isInDoubt = isInDoubt(entry, today);
+  account.isMisplaced = account.isInDoubt && suitsEarlier(account, before);
 
-  // With none for the period before, an amount in doubt is most likely that one's.
-  const hasAmount = account.paid !== null && !(account.isInDoubt && before?.received === null);
+  const hasAmount = account.paid !== null && !account.isMisplaced;
   const short = hasAmount && !account.isAccepted ? Math.max(0, -balance) : 0;
   account.owed = account.isDue ? short : 0;
   // Null once she has entered what its pay day brought.

@@ -12,8 +12,13 @@ export function owingMeant({ account: { received, period }, owing }) {
 }
 
 /** Whether that amount is so likely another period's that a verdict on it would mislead. */
-export const isLikelyMisplaced = (view) =>
-  isAmountInDoubt(view) &&
-  (view.otherMeant?.hasRecords ||
-    view.input.shifts.length === 0 ||
-    owingMeant(view)?.owed === view.account.received);
+export function isLikelyMisplaced(view) {
+  const { account, input, otherMeant, period, today } = view;
+  if (period.end < today) return account.isMisplaced;
+  return (
+    isAmountInDoubt(view) &&
+    (otherMeant?.hasRecords ||
+      input.shifts.length === 0 ||
+      owingMeant(view)?.owed === account.received)
+  );
+}

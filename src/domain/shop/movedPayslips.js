@@ -27,8 +27,18 @@ export const isTypedIn = ({ actualWithheld, figures, extraLines }) =>
 /** Whether she has entered anything for this period that would be a loss to drop. */
 export const holdsFigures = (record) => record.payments.length > 0 || isTypedIn(record);
 
+// A difference that she accepted was another period's.
+const inAnotherPeriod = () => ({ accepted: null });
+
+/** What changes when a night's record goes with the night: pay handed over on it takes its new date. */
+export const withItsNight = ({ periodStart, payments }, { start }) => ({
+  payments: payments.map((payment) =>
+    payment.date === periodStart || payment.date < start ? { ...payment, date: start } : payment,
+  ),
+});
+
 /** A shop's period records after `moves`, each `{ from, to }` with a null `to` to clear it. */
-export function movedPayslips(payslips, moves) {
+export function movedPayslips(payslips, moves, changesOf = inAnotherPeriod) {
   const targets = new Map(moves.map(({ from, to }) => [from.start, to]));
   const startAfter = (start) => (targets.has(start) ? targets.get(start)?.start : start);
 
@@ -39,8 +49,7 @@ export function movedPayslips(payslips, moves) {
       const periodStart = startAfter(payslip.periodStart);
       return {
         ...payslip,
-        // A difference that she accepted was another period's.
-        ...(to && { periodStart, periodEnd: to.end, accepted: null }),
+        ...(to && { periodStart, periodEnd: to.end, ...changesOf(payslip, to) }),
         repays: payslip.repays
           .map((repay) => ({ ...repay, periodStart: startAfter(repay.periodStart) }))
           .filter((repay) => repay.periodStart < periodStart),
