@@ -1,7 +1,8 @@
 // A customer's name inside her own writing: drafts and visit notes.
 
 const HONORIFIC = "さん|さま|様|ちゃん|くん|君|社長|会長|専務|常務|部長|課長|院長|先生|先輩|殿";
-const WHEN = "今日|昨日|明日|先日|今夜|昨夜|今度|今回|前回|先週|来週";
+// A particle, or the end of a word such as 今日, 21時 or 同伴.
+const LEAD_IN = "[はのとがをにもでへ日夜週回度時伴名内]";
 const SCRIPTS = ["A-Za-zÀ-ɏＡ-Ｚａ-ｚ0-9", "一-鿿々", "ァ-ヶー", "ぁ-ん"];
 
 // An emoji may follow it: 田中さん💕.
@@ -21,12 +22,12 @@ const scriptOf = (letter) => SCRIPTS.find((script) => new RegExp(`[${script}]`).
 
 /**
  * Japanese has no spaces, so a name ends where the script changes or an honorific starts: 金 isn't in
- * 金曜日, nor 久保 in 大久保さん. It may also follow a word for when: 今日田中さんと.
+ * 金曜日, nor 久保 in 大久保さん. It may also follow a lead-in: 今日田中さんと.
  */
 function asWholeWord(name) {
   const [first, last] = [scriptOf(name[0]), scriptOf(name.at(-1))];
   const spelt = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
-  const before = first ? `(?<=^|[^${first}]|${WHEN})` : "";
+  const before = first ? `(?<=^|[^${first}]|${LEAD_IN})` : "";
   const after = last && !hasHonorific(name) ? `(?=${HONORIFIC}|[^${last}]|$)` : "";
   return before + spelt + after;
 }
@@ -54,20 +55,26 @@ export const stemsOf = ({ name, reading }) =>
     .map((each) => withoutHonorific(each.split(/\s/)[0]))
     .filter(Boolean);
 
+const honoured = (stem) => HONORIFIC.split("|").map((honorific) => stem + honorific);
+
 /** The ways that she may have written it. A stem alone may be any word: ドンペリ社長's isn't him. */
 const spellingsOf = (customer) =>
   [
     customer.name,
     withoutNotes(customer.name),
     customer.reading,
-    ...stemsOf(customer).flatMap((stem) =>
-      HONORIFIC.split("|").map((honorific) => stem + honorific),
-    ),
+    ...stemsOf(customer).flatMap(honoured),
   ].filter(Boolean);
 
 /** `erase(text)` takes out a customer's name, but not where it may mean one of the `others`. */
 export function nameEraser(customer, others) {
-  const theirs = new Set(others.flatMap(spellingsOf).map((name) => name.toLowerCase()));
+  // 田中さん may be 田中太郎.
+  const shared = stemsOf(customer).filter((stem) =>
+    others.some(({ name }) => name.startsWith(stem)),
+  );
+  const theirs = new Set(
+    [...others.flatMap(spellingsOf), ...shared.flatMap(honoured)].map((name) => name.toLowerCase()),
+  );
   const mine = spellingsOf(customer).map((name) => name.toLowerCase());
   const longer = [...theirs].filter((name) => mine.some((own) => name.includes(own)));
   const pattern = new RegExp(anyOf([...mine, ...longer]), "gi");
