@@ -16,7 +16,9 @@ import { nodeCipher } from "../../../test/nodeCipher";
 import { addShift, addShop, newPhone, refusal, setNow, switchTo } from "../../../test/phone";
 import { cloud } from "../../../test/standIns/cloudFolder";
 import { device } from "../../../test/standIns/device";
+import { shopInput } from "../../../test/shops";
 import { shiftApi } from "../../../test/singleRecords";
+import { EARLIEST_DATE } from "../../constants/limits";
 import { database } from "../../db/database";
 import { shifts } from "../../db/schema";
 import { sealBackup } from "../../domain/backup/envelope";
@@ -28,6 +30,7 @@ import { restoreApi } from "../backup/restoreApi";
 import { syncApi } from "../backup/syncApi";
 import { payApi } from "../payApi";
 import { saveRecord } from "../records/save";
+import { termsApi } from "../termsApi";
 
 const fixture = (name) => readFileSync(join(__dirname, "../../../test/fixtures", name));
 const fileOf = (shiftCount) =>
@@ -240,7 +243,28 @@ test.each([
 
 test("a fuller backup still warns of a night that only this phone has", async () => {
   await addNights(1);
-  expect((await openFile(await fileOf(5), RECOVERY_CODE)).shortfalls).toEqual(["shifts"]);
+  expect((await openFile(await fileOf(5), RECOVERY_CODE)).shortfalls).toEqual([
+    "shifts",
+    "termsVersions",
+  ]);
+});
+
+test("a backup from before a raise says that it lacks it, and a mere copy of it isn't offered", async () => {
+  await addNights(1);
+  const [first, code] = [{ ...device }, await turnSyncOn()];
+  await newPhone();
+  await restoreNewest(code).then(syncApi.backUpIfDue);
+  await switchTo(first);
+  setNow("2027-06-04T12:00");
+  await termsApi.save(
+    shopId,
+    EARLIEST_DATE,
+    shopInput({ terms: { time: { baseRate: 4000 } } }),
+    "correction",
+  );
+  const [{ name }] = (await restoreApi.listCloud()).latest;
+  const { shortfalls } = await restoreApi.unlock(await restoreApi.fromCloud(name));
+  expect([shortfalls, await findOffer()]).toEqual([["termsVersions"], null]);
 });
 
 test("a backup is shown beside the phone, with the parts in which it holds less", async () => {
@@ -248,7 +272,7 @@ test("a backup is shown beside the phone, with the parts in which it holds less"
   expect(await openFile(await fileOf(2), RECOVERY_CODE)).toMatchObject({
     summary: { shifts: 2, visits: 20, lastNight: "2027-05-31" },
     phone: { shifts: 3, visits: 0, lastNight: "2027-06-02" },
-    shortfalls: ["shifts", "lastNight"],
+    shortfalls: ["shifts", "termsVersions", "lastNight"],
   });
   await restoreFile(await fileOf(2), RECOVERY_CODE);
   const again = await openFile(await fileOf(2), RECOVERY_CODE);

@@ -15,9 +15,11 @@ const isGoneFrom = (files, last) =>
 /** Remembers the best of the listed `files` that this phone hasn't written, restored or declined. */
 export async function noteOffer(files) {
   const [state, phone] = [await readState(), await database.read(readSummary)];
-  const [best] = await ranked(lastOfEachWriter(files).filter((file) => isNews(file, state, phone)));
+  const [best] = await ranked(
+    lastOfEachWriter(files).filter((file) => isNews(file, files, state, phone)),
+  );
   await changeState((latest) => ({
-    offer: best && isNews(best, latest, phone) ? best : null,
+    offer: best && isNews(best, files, latest, phone) ? best : null,
     lookedOn: dateOf(now()),
     // She may have emptied the folder. A listing can be late, but not by a day.
     ...(isGoneFrom(files, latest.last) && { last: null, left: null }),

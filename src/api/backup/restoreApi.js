@@ -20,7 +20,7 @@ import { bytesOf, cloud, ranked } from "./cloud";
 import { codeApi } from "./codeApi";
 import { noteOffer } from "./offers";
 import { keepSafetyCopy, listSafetyCopies, openSafetyCopy } from "./safetyCopies";
-import { hasShop, readIds, readSummary, replaceRecords } from "./snapshot";
+import { hasShop, readChangeTimes, readSummary, replaceRecords } from "./snapshot";
 import { changeState, havingSeen, leftThePhone, NO_WRITER, readState } from "./syncState";
 
 const failingAs = (code) => (error) => {
@@ -37,7 +37,7 @@ async function load(reading) {
 async function besideThePhone(contents) {
   const summary = summaryOf(contents.records);
   const phone = await database.read(async (db) => ((await hasShop(db)) ? readSummary(db) : null));
-  const lacking = tablesLacking(contents.records, await database.read(readIds));
+  const lacking = tablesLacking(contents.records, await database.read(readChangeTimes));
   const shortfalls = phone ? shortfallsOf(summary, phone, lacking) : [];
   return { ...contents, summary, phone, shortfalls };
 }

@@ -1,7 +1,7 @@
 import { eq, gt, max, sql } from "drizzle-orm";
 import { database, readRevision } from "../../db/database";
 import * as tables from "../../db/schema";
-import { COUNTED } from "../../domain/backup/choice";
+import { COMPARED, COUNTED } from "../../domain/backup/choice";
 import { payloadWriter } from "../../domain/backup/payload";
 import { RECORDS } from "../../domain/backup/records";
 import { searchTextOf } from "../../domain/customers";
@@ -18,14 +18,17 @@ export const hasShop = async (db) => (await db.$count(tables.shops)) > 0;
 
 const notDeleted = (table) => table.deleted && eq(table.deleted, false);
 
-export async function readIds(db) {
-  const ids = {};
-  for (const name of COUNTED) {
-    const table = tables[name];
-    const all = sql`json_group_array(${table.id})`.mapWith(JSON.parse);
-    ids[name] = (await db.select({ all }).from(table).where(notDeleted(table)).get()).all;
+/** When each record was last changed, by table and id. */
+export async function readChangeTimes(db) {
+  const times = {};
+  for (const name of COMPARED) {
+    const { id, updatedAt } = tables[name];
+    const all = sql`json_group_object(${id}, ${updatedAt})`.mapWith(JSON.parse);
+    times[name] = (
+      await db.select({ all }).from(tables[name]).where(notDeleted(tables[name])).get()
+    ).all;
   }
-  return ids;
+  return times;
 }
 
 /** What `summaryOf` gives for a backup, for the records on the phone. */

@@ -68,6 +68,7 @@ export default {
       customers: "Customers",
       entries: "Advances and other entries",
       payslips: "Periods checked",
+      termsVersions: "Shops and their terms",
       payments: "Payments",
       lastNight: "Last night worked",
     },

@@ -69,6 +69,7 @@ export default {
       customers: "お客様",
       entries: "日払いなど",
       payslips: "給料の確認",
+      termsVersions: "お店と給料条件",
       payments: "給料の受け取り",
       lastNight: "最終勤務日",
     },
