@@ -7,7 +7,7 @@ import { Refusal } from "../domain/errors";
 import { check, date as dateSchema, stored } from "../domain/input/stored";
 import { cycleRunAt, planEdit, planRemoval } from "../domain/shop/changes";
 import { termsAdopting } from "../domain/shop/corrections";
-import { outrankingVersion, replacedIn, unseenVersion } from "../domain/shop/effects";
+import { outrankingVersion, replacedIn, unseenVersions } from "../domain/shop/effects";
 import { clashesInUnit } from "../domain/shop/merge";
 import { holdsFigures } from "../domain/shop/movedPayslips";
 import { shopSchema } from "../domain/shop/schema";
@@ -40,14 +40,15 @@ function readEdit(shop, startsOn, input) {
 }
 
 function editPlan(shop, entered, edit, answers) {
-  const unseen = unseenVersion(shop.versions, edit);
-  if (unseen && clashesInUnit(edit.base, edit.edited, contentOf(unseen)))
-    throw new Refusal("laterTermsInOtherUnit");
+  const unseen = unseenVersions(shop.versions, edit);
+  if (unseen.some((version) => clashesInUnit(edit.base, edit.edited, contentOf(version))))
+    throw new Refusal("termsInOtherUnit");
+  const waiting = unseen.find(({ startsOn }) => startsOn > edit.opened);
   const plan = planEdit(shop.versions, edit, entered, answers);
   return {
     ...plan,
     outranked: plan.versions && outrankingVersion(plan.versions, edit),
-    replaced: unseen && replacedIn(unseen, edit),
+    replaced: waiting && replacedIn(waiting, edit),
   };
 }
 

@@ -418,7 +418,7 @@ describe("a second change to a rule that already has one waiting", () => {
     ["a fine of hours", absent],
   ])("%s by the hour is refused where daily pay is waiting", async (_, alter) => {
     await save("nextPeriod", DAILY);
-    await expect(save("nextPeriod", alter)).rejects.toEqual(refusal("laterTermsInOtherUnit"));
+    await expect(save("nextPeriod", alter)).rejects.toEqual(refusal("termsInOtherUnit"));
     expect((await inJuly()).time).toMatchObject({ paidBy: "day", baseRate: 25_000 });
   });
 
@@ -428,7 +428,7 @@ describe("a second change to a rule that already has one waiting", () => {
       (_, terms) => (terms.deductions = [{ ...WELFARE, kind: "percentOfGross", rateBp: 500 }]),
     );
     await expect(save("nextPeriod", (_, terms) => (terms.deductions[0].yen = 800))).rejects.toEqual(
-      refusal("laterTermsInOtherUnit"),
+      refusal("termsInOtherUnit"),
     );
   });
 
@@ -475,4 +475,34 @@ test("a checked period that changes only through carried advances is named first
   expect((await termsApi.review(shopId, removal("2027-04-01"))).repriced).toEqual([
     { period: { start: "2027-05-01", end: "2027-05-31" }, before: 12_672, after: 10_427 },
   ]);
+});
+
+test.each([
+  [
+    "share",
+    { tiers: [{ min: 0, rateBp: 4000 }], threshold: 80_000, combine: "higher" },
+    { tiers: [{ min: 0, rateBp: 4500 }] },
+  ],
+  ["time", { guaranteedRate: 5000, guaranteeUntil: "2027-07-31" }, { guaranteedRate: 4500 }],
+  [
+    "time",
+    { tiers: [{ min: 1, rate: 4000 }], slideFrom: "lastPeriod" },
+    { tiers: [{ min: 1, rate: 4500 }] },
+  ],
+])(
+  "a rule that she changed later stays whole when its first version goes (%#)",
+  async (part, rule, change) => {
+    await save("2027-05-01", (_, terms) => Object.assign(terms[part], rule));
+    await save("thisPeriod", (_, terms) => Object.assign(terms[part], change));
+    await termsApi.apply(shopId, removal("2027-05-01"));
+    expect((await statementOn(MONTHS[1])).input.terms[part]).toMatchObject({ ...rule, ...change });
+  },
+);
+
+test("a fine of hours that has always been so is refused where pay was once by the day", async () => {
+  const paid = (paidBy, baseRate) => (_, terms) => Object.assign(terms.time, { paidBy, baseRate });
+  await save("correction", paid("day", 25_000));
+  await save("thisPeriod", paid("hour", 3000));
+  const late = (_, terms) => terms.fines.push({ id: "late", label: "遅刻", rateBp: 2500 });
+  await expect(save("always", late)).rejects.toEqual(refusal("termsInOtherUnit"));
 });

@@ -35,14 +35,10 @@ async function readRepriced(db, shop, versions, payslips) {
   const isChecked = ({ period }) => starts.has(period.start);
   const entries = await readLedger(db, shop);
   const before = accountsOf(entries, todayAt(shop));
-  // An unchecked period matters too, where its advances may carry into a checked one.
-  const matters = (at) =>
-    isChecked(entries[at]) ||
-    before[at].carriedOn > 0 ||
-    (at + 1 in entries && isChecked(entries[at + 1]));
-  const touched = entries.filter(
-    ({ period }, at) => matters(at) && mayBeRepriced(shop.versions, versions, period.start),
-  );
+  // An unchecked period matters too, as its advances may carry into a checked one.
+  const touched = entries
+    .slice(0, entries.findLastIndex(isChecked) + 1)
+    .filter(({ period }) => mayBeRepriced(shop.versions, versions, period.start));
 
   const changed = new Map();
   for (const entry of touched.slice(-MOST_PERIODS_TO_PRICE))

@@ -219,9 +219,32 @@ test("one version's tax method never takes another's rate", () => {
   expect(mergeVersions(FIRST, taxed("C", 1021), taxed("A", 1000))).toEqual(taxed("C", 1021));
 });
 
+const sliding = (...mins) =>
+  edited(FIRST, ({ terms }) => (terms.time.tiers = mins.map((min) => ({ min, rate: min / 25 }))));
+
 test("a later version keeps every tier of its slide when an earlier one gains another", () => {
-  const sliding = (...mins) =>
-    edited(FIRST, ({ terms }) => (terms.time.tiers = mins.map((min) => ({ min, rate: min / 25 }))));
   const later = sliding(100_000, 200_000);
   expect(mergeVersions(FIRST, later, sliding(150_000))).toEqual(later);
+});
+
+test("a tier added to an old slide stays out of a wholly new one", () => {
+  const later = sliding(60_000, 150_000, 300_000);
+  expect(mergeVersions(sliding(50_000), later, sliding(50_000, 100_000))).toEqual(later);
+});
+
+test("a closing day corrected at the shop that she left doesn't reach the next", () => {
+  const versions = [
+    { startsOn: EARLIEST_DATE, ...FIRST },
+    { startsOn: "2027-05-01", ...FIRST, name: "Lounge B" },
+  ];
+  const edit = {
+    base: FIRST,
+    edited: { ...FIRST, cycle: CYCLES[2] },
+    from: EARLIEST_DATE,
+    isCorrection: true,
+  };
+  expect(planEdit(versions, edit, []).versions.map(({ cycle }) => cycle)).toEqual([
+    CYCLES[2],
+    CYCLES[0],
+  ]);
 });

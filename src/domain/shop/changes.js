@@ -136,13 +136,20 @@ export function planEdit(versions, edit, payslips, answers = {}) {
 
   const oldCycle = { ...edited, cycle: base.cycle, payDays: base.payDays };
   const withTerms = withEdit(versions, { from, opened }, base, oldCycle);
+  const reached = isCorrection && run.until ? startingBefore(withTerms, run.until) : withTerms;
   const changed = withEdit(
-    withTerms,
+    reached,
     { from: kept ? dayAfter(kept) : earliest, opened },
     oldCycle,
     edited,
   );
-  return settle(versions, changed, payslips, answers, canKeep);
+  return settle(
+    versions,
+    [...changed, ...withTerms.slice(reached.length)],
+    payslips,
+    answers,
+    canKeep,
+  );
 }
 
 /** Undoes what the version that starts on `startsOn` changed, there and wherever that had carried. */

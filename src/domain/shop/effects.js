@@ -39,13 +39,15 @@ export function outrankingVersion(versions, { base, edited, from }) {
     .find(({ wanted, kept }) => !sameValue(wanted, kept));
 }
 
-/** The version in force on `from`, if it came after the one that she opened and so she didn't see it. */
-export function unseenVersion(versions, { from, opened }) {
-  const version = versionAt(versions, from);
-  return version.startsOn > opened ? version : null;
+/** The versions that an edit is laid over, though she didn't open them. */
+export function unseenVersions(versions, { from, opened = from }) {
+  const [first, seen] = [from, opened].map((date) => versionAt(versions, date));
+  const isReached = (version) =>
+    version === first || (version.startsOn > from && version.startsOn < opened);
+  return versions.filter((version) => version !== seen && isReached(version));
 }
 
-/** That version as it would be if its own changes held, and as it will be. */
+/** Such a version as it would be if its own changes held, and as it will be. */
 export const replacedIn = (version, { base, edited }) => ({
   startsOn: version.startsOn,
   wanted: mergeVersions(base, contentOf(version), edited),

@@ -73,11 +73,11 @@ export default {
     delete: "Delete these terms",
     deleteTitle: "Delete these terms?",
     deleteMessage:
-      "What changed on {{date}} is undone, in later periods too. Changes that you entered for later dates stay.",
+      "What changed on {{date}} is undone, in later periods too. What this history lists under later dates stays.",
   },
   errors: {
-    laterTermsInOtherUnit:
-      "Not saved. The terms that you entered for that period count this in another unit, such as by the day. Open those terms and make the change there.",
+    termsInOtherUnit:
+      "Not saved. Other terms in those periods count this in another unit, such as by the day. Change them separately, from Terms history.",
     termsUnsettled:
       "Your records changed while you were choosing, so nothing was saved. Save again.",
   },
