@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     actionTimeout: 15_000,
+    // With no GPU, slides and springs take a fifth of a test's time.
+    contextOptions: { reducedMotion: "reduce" },
     // A test's page is gone before V8's top compiler would repay its work.
     launchOptions: launchOptions("--js-flags=--max-opt=2 --min-semi-space-size=32"),
     screenshot: "only-on-failure",

@@ -3,6 +3,9 @@ import { expect, test } from "./support/test.js";
 
 // What the common parts promise on every screen.
 
+// A second tap may land while something is still sliding in.
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test.beforeEach(({ app }) => app.open("2027-06-03T20:00"));
 
 const aMonth = () => workingLife({ lastDate: "2027-06-02", shiftCount: 40, customerCount: 8 });

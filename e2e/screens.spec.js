@@ -110,22 +110,26 @@ test("the customer list draws only a screenful while another screen covers it", 
   expect(await rows.count()).toBeLessThan(25);
 });
 
-test("a sheet can be closed by its backdrop, and one that is sliding away doesn't close the next", async ({
-  app,
-  page,
-}) => {
-  await app.seed(oneNight);
-  await app.tab("Settings");
-  const sheet = page.getByRole("dialog");
-  await app.row("Add shop").click();
-  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
-  await app.dialog.tap("Close");
-  await app.row("Add shop").dispatchEvent("click");
-  await page.waitForTimeout(1500);
-  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+test.describe("in full motion", () => {
+  test.use({ contextOptions: { reducedMotion: "no-preference" } });
 
-  await page.mouse.click(195, 100);
-  await expect(sheet).toHaveCount(0);
-  await app.row("Add shop").click();
-  await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+  test("a sheet can be closed by its backdrop, and one that is sliding away doesn't close the next", async ({
+    app,
+    page,
+  }) => {
+    await app.seed(oneNight);
+    await app.tab("Settings");
+    const sheet = page.getByRole("dialog");
+    await app.row("Add shop").click();
+    await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+    await app.dialog.tap("Close");
+    await app.row("Add shop").dispatchEvent("click");
+    await page.waitForTimeout(1500);
+    await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+
+    await page.mouse.click(195, 100);
+    await expect(sheet).toHaveCount(0);
+    await app.row("Add shop").click();
+    await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -6,8 +6,10 @@ import { tour } from "./support/tour.js";
 test.describe.configure({ timeout: 400_000 });
 
 async function seriousViolations(page) {
+  // The page has no frames, so axe needs no second page to gather its results in.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
   // A disabled control is exempt from contrast, and axe can't tell that from its label.
-  const { violations } = await new AxeBuilder({ page }).exclude('[aria-disabled="true"]').analyze();
+  const { violations } = await axe.exclude('[aria-disabled="true"]').analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/g, "")}`);
