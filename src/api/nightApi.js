@@ -46,7 +46,7 @@ async function placeOf(db, { shiftId, entryId, shopId, date, add }) {
 export const nightApi = {
   /** The night of `{ shopId, date }`, `{ shiftId }` or `{ entryId }`, and what its form needs. */
   get: (params) =>
-    database.read(async (db) => {
+    database.readFirst(async (db) => {
       const { shopId, date } = await placeOf(db, params);
       const shops = [];
       for (const { id } of await readShopList(db)) shops.push(await readShop(db, id));

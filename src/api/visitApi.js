@@ -77,7 +77,7 @@ async function savePlan(db, plan) {
 
 export const visitApi = {
   forEditor: ({ visitId, ...place }) =>
-    database.read(async (db) => {
+    database.readFirst(async (db) => {
       const saved = visitId ? await readRecord(db, visits, visitId) : null;
       const home = saved && (await readRecord(db, shifts, saved.shiftId));
       const { shop, night, named } = await readPlace(db, place, home);

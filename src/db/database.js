@@ -1,18 +1,18 @@
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 import { openDatabaseAsync } from "expo-sqlite";
-import { createQueue } from "../services/queue";
 import { createSignal } from "../services/signal";
 import { rememberingAnswers } from "./answers";
 import { inTransaction, migrate } from "./migrate";
 import { revision } from "./schema";
 import { statementRunner } from "./statements";
+import { createTurns } from "./turns";
 
 const COUNT_WRITE =
   "insert into revision (id, value) values (1, 1) on conflict (id) do update set value = value + 1";
 
 // One connection: a write made during another caller's transaction would be rolled back with it.
-// So every read and write is a whole job in this queue, and must not start another inside itself.
-const enqueue = createQueue();
+// So every read and write takes its turn as a whole job, and must not start another inside itself.
+const turns = createTurns();
 const commits = createSignal();
 let sqlite = null;
 let db = null;
@@ -25,7 +25,7 @@ export const database = {
    * connection, and closes it when the first caller's wrapper is collected.
    */
   open: () =>
-    enqueue(async () => {
+    turns.write(async () => {
       if (db) return;
       sqlite ??= await openDatabaseAsync("pay-note.db");
       await migrate(sqlite);
@@ -40,11 +40,14 @@ export const database = {
       db = drizzle(answers.ask);
     }),
 
-  read: (work) => enqueue(() => work(db)),
+  read: (work) => turns.read(() => work(db)),
+
+  /** For a screen that is blank until it has read, ahead of those that are only catching up. */
+  readFirst: (work) => turns.read(() => work(db), { goesFirst: true }),
 
   /** All of `work` is saved, or none of it. */
   write: (work) =>
-    enqueue(async () => {
+    turns.write(async () => {
       isChanged = false;
       const result = await inTransaction(sqlite, async () => {
         const result = await work(db);
@@ -59,7 +62,7 @@ export const database = {
   onCommit: commits.subscribe,
 
   /** Lets go of the connection, as the end of the process does, so that a test can change phones. */
-  forget: () => enqueue(() => void (sqlite = db = null)),
+  forget: () => turns.write(() => void (sqlite = db = null)),
 };
 
 export const readRevision = async (tx) => (await tx.select().from(revision).get())?.value ?? 0;

@@ -24,7 +24,7 @@ export default function useNightEditor(night, params, onAside) {
   const here = { shopId: night.shop.id, date: night.date };
   const schema = nightFormSchema(night);
   const editor = useCheckedForm({ schema, defaultValues, save, onSaved });
-  const exit = useRef({ go: null, place: here, isFinished: false });
+  const exit = useRef({ to: null, go: null, place: here, isFinished: false });
 
   /** A record that went elsewhere would look unsaved, so she is shown where it is. */
   function follow({ shopId, date }) {
@@ -38,7 +38,7 @@ export default function useNightEditor(night, params, onAside) {
 
   /** The suggested shift is hers to confirm when all that she entered could be for a day off. */
   async function settled(values) {
-    const mayBeDayOff = !params.add && !exit.current.isToVisit;
+    const mayBeDayOff = !params.add && exit.current.to !== "visit";
     if (!mayBeDayOff || !isShiftInDoubt(night, defaultValues, editor.form.getValues()))
       return values;
     const answer = await confirm(workedQuestion(defaultValues.shifts[0]));
@@ -53,22 +53,28 @@ export default function useNightEditor(night, params, onAside) {
     const { place } = tried.warnings ? await nightApi.save(values, { accepted: true }) : tried;
     exit.current.place = place;
     follow(place);
+    // The next day covers the screens beneath, so it needn't wait for them to catch up.
+    if (exit.current.to === "nextDay") onSaved();
     return true;
   }
 
   function onSaved() {
+    if (exit.current.isFinished) return;
     exit.current.isFinished = true;
     // She may have left while it saved.
     if (navigation.isFocused()) exit.current.go(exit.current.place);
   }
 
-  function leave(go, work, isToVisit = false) {
-    if (!exit.current.isFinished) Object.assign(exit.current, { go, isToVisit });
+  function leave(way, work) {
+    if (!exit.current.isFinished) Object.assign(exit.current, way);
     return work ? editor.finishWith(work) : editor.submit();
   }
-  const back = () => navigation.goBack();
-  const toNextDay = ({ date }) =>
-    navigation.replace("Night", { ...here, date: addDays(date, 1), isNext: true });
+  const back = { to: "back", go: () => navigation.goBack() };
+  const toNextDay = {
+    to: "nextDay",
+    go: ({ date }) =>
+      navigation.replace("Night", { ...here, date: addDays(date, 1), isNext: true }),
+  };
 
   /** A visit needs its shift, and changes the totals, so the night is saved first. */
   function openVisit(visitParams, mustSave) {
@@ -76,7 +82,7 @@ export default function useNightEditor(night, params, onAside) {
       onAside(place);
       navigation.navigate("VisitEditor", visitParams);
     }
-    return leave(go, mustSave ? null : () => true, true);
+    return leave({ to: "visit", go }, mustSave ? null : () => true);
   }
 
   async function remove() {
