@@ -9,6 +9,7 @@ import { requireWritable } from "./records/access";
 import { refreshEveryLastVisit } from "./records/customers";
 import { moveEntries, readEntriesOf } from "./records/nights";
 import { moveDailyPay } from "./records/payslipMoves";
+import { rowsAsJson } from "./records/rowsAsJson";
 import { readRecord, saveRecord } from "./records/save";
 import { readShop } from "./records/shops";
 
@@ -17,10 +18,11 @@ const CUTOFF = z.object({ cutoffMinutes: stored("cutoff") });
 async function shiftsToMove(db, shopId) {
   const { cutoffMinutes } = await readRecord(db, shops, shopId);
   const { id, start, businessDate } = shifts;
-  const all = await db
-    .select({ id, start, businessDate })
-    .from(shifts)
-    .where(eq(shifts.shopId, shopId));
+  const { all } = await db
+    .select({ all: rowsAsJson(shifts, { id, start, businessDate }, eq(shifts.shopId, shopId)) })
+    .from(shops)
+    .where(eq(shops.id, shopId))
+    .get();
   return all
     .map((saved) => ({ saved, to: businessDateOf(saved.start, cutoffMinutes) }))
     .filter(({ saved, to }) => to !== saved.businessDate && isInRange(to));

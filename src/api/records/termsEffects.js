@@ -1,11 +1,11 @@
 import { totalsOf } from "../../domain/pay";
 import { accountsOf } from "../../domain/payday/account";
 import { droppedItems } from "../../domain/shop/droppedItems";
-import { changedSpans, mayBeRepriced } from "../../domain/shop/effects";
-import { keepsDates } from "../../domain/shop/versions";
+import { changedSpans, repricedAmong } from "../../domain/shop/effects";
+import { keepsDates, periodAt } from "../../domain/shop/versions";
 import { isItemInUse } from "./itemsInUse";
 import { readLedger } from "./ledger";
-import { readPeriodAt } from "./periods";
+import { readPeriods } from "./periods";
 import { todayAt } from "./shops";
 
 // A correction can reach ten years of periods, and she couldn't read a list of them all.
@@ -22,10 +22,13 @@ async function readUnpriced(db, shopId, spans) {
   return [...found.values()];
 }
 
-/** The ledger's entry for the same period under other `versions`. */
-async function repricedEntry(db, shop, versions, entry) {
-  const { input } = await readPeriodAt(db, { ...shop, versions }, entry.period.start);
-  return { ...entry, due: totalsOf(input).due };
+/** Maps each of the ledger's `entries` to what it would be under other `versions`. */
+async function repriceEntries(db, shop, versions, entries) {
+  const periods = entries.map(({ period }) => periodAt(versions, period.start));
+  const found = await readPeriods(db, { ...shop, versions }, periods);
+  return new Map(
+    entries.map((entry, at) => [entry, { ...entry, due: totalsOf(found[at].input).due }]),
+  );
 }
 
 async function readRepriced(db, shop, versions, payslips) {
@@ -36,13 +39,10 @@ async function readRepriced(db, shop, versions, payslips) {
   const entries = await readLedger(db, shop);
   const before = accountsOf(entries, todayAt(shop));
   // An unchecked period matters too, as its advances may carry into a checked one.
-  const touched = entries
-    .slice(0, entries.findLastIndex(isChecked) + 1)
-    .filter(({ period }) => mayBeRepriced(shop.versions, versions, period.start));
+  const upToLastChecked = entries.slice(0, entries.findLastIndex(isChecked) + 1);
+  const touched = repricedAmong(upToLastChecked, shop.versions, versions);
 
-  const changed = new Map();
-  for (const entry of touched.slice(-MOST_PERIODS_TO_PRICE))
-    changed.set(entry, await repricedEntry(db, shop, versions, entry));
+  const changed = await repriceEntries(db, shop, versions, touched.slice(-MOST_PERIODS_TO_PRICE));
   const after = accountsOf(
     entries.map((entry) => changed.get(entry) ?? entry),
     todayAt(shop),

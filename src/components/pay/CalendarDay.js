@@ -15,11 +15,22 @@ export function Mark({ kind }) {
   return <View style={useStyles()[kind]} />;
 }
 
-export default function CalendarDay({ day, isPicked, isToday, onPress }) {
+/** It takes plain values, so that a write draws again only the days that it changed. */
+export default function CalendarDay({
+  date,
+  gross,
+  isNewMonth,
+  isWorked,
+  isPlanned,
+  hasAdvance,
+  hasFine,
+  isPicked,
+  isToday,
+  onOpen,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const veil = useVeil();
-  const { date, gross, isNewMonth, isWorked, isPlanned, hasAdvance, hasFine } = day;
   const label = joinParts([
     formatDate(date),
     gross !== null && veil(formatYen(gross)),
@@ -31,7 +42,7 @@ export default function CalendarDay({ day, isPicked, isToday, onPress }) {
   return (
     <Touch
       aria-label={label}
-      onPress={onPress}
+      onPress={() => onOpen(date)}
       style={[
         styles.day,
         isWorked && styles.worked,

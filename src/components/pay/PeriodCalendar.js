@@ -16,6 +16,8 @@ export default function PeriodCalendar({ view, readOnly }) {
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
   const { weeks, picked } = useCalendar(view);
+  const shopId = view.shop.id;
+  const openNight = (date) => navigate("Night", { shopId, date });
 
   return (
     <View
@@ -36,10 +38,10 @@ export default function PeriodCalendar({ view, readOnly }) {
             day ? (
               <CalendarDay
                 key={weekday}
-                day={day}
+                {...day}
                 isPicked={day.date === picked}
                 isToday={day.date === view.today}
-                onPress={() => navigate("Night", { shopId: view.shop.id, date: day?.date })}
+                onOpen={openNight}
               />
             ) : (
               <View key={weekday} style={layout.fill} />

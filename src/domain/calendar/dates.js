@@ -1,8 +1,11 @@
 const DAY_MS = 86_400_000;
 
+/** The date of a time in UTC, or of some days later. */
+export const dateAt = (time, daysLater = 0) =>
+  new Date(time + daysLater * DAY_MS).toISOString().slice(0, 10);
+
 // A bare `YYYY-MM-DD` parses as UTC, so no time zone or daylight saving reaches this arithmetic.
-export const addDays = (date, days) =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+export const addDays = (date, days) => dateAt(Date.parse(date), days);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

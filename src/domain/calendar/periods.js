@@ -1,21 +1,18 @@
 import dayjs from "dayjs";
-import { addDays } from "./dates.js";
+import { addDays, dateAt } from "./dates.js";
 
 // Always worked out from the anchor: adding a month to 28 February would lose a closing day of 30.
-function closingDateIn(year, month, closingDay) {
-  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  return new Date(Date.UTC(year, month - 1, Math.min(closingDay, lastDay)))
-    .toISOString()
-    .slice(0, 10);
-}
+const closingIn = (year, month, closingDay) =>
+  Math.min(Date.UTC(year, month - 1, closingDay), Date.UTC(year, month, 0));
 
 function periodClosingOn(date, closingDays) {
   const [year, month] = date.split("-").map(Number);
   const closings = [-1, 0, 1]
-    .flatMap((offset) => closingDays.map((day) => closingDateIn(year, month + offset, day)))
-    .sort();
-  const index = closings.findIndex((closing) => closing >= date);
-  return { start: addDays(closings[index - 1], 1), end: closings[index] };
+    .flatMap((offset) => closingDays.map((day) => closingIn(year, month + offset, day)))
+    .sort((a, b) => a - b);
+  const midnight = Date.parse(date);
+  const index = closings.findIndex((closing) => closing >= midnight);
+  return { start: dateAt(closings[index - 1], 1), end: dateAt(closings[index]) };
 }
 
 const PERIODS = {

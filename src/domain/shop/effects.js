@@ -18,13 +18,19 @@ export function changedSpans(old, changed) {
     .filter(({ before, after }) => !sameValue(before, after));
 }
 
-/** Whether the period from `start` has other terms, or another last period for its slide. */
-export function mayBeRepriced(old, changed, start) {
-  const basisIn = (versions) => {
-    const { terms } = versionAt(versions, start);
-    return [terms, terms.time.slideFrom === "lastPeriod" && periodAt(versions, addDays(start, -1))];
-  };
-  return !sameValue(basisIn(old), basisIn(changed));
+/** The `entries` whose period has other terms, or another last period for its slide. */
+export function repricedAmong(entries, old, changed) {
+  // Terms are compared once for each span, since daily pay has thousands of periods.
+  const spans = changedSpans(old, changed).filter(
+    ({ before, after }) => !sameValue(before.terms, after.terms),
+  );
+  return entries.filter(({ period: { start } }) => {
+    const [was, now] = [old, changed].map((versions) => versionAt(versions, start).terms);
+    if (spans.some(({ before, after }) => before.terms === was && after.terms === now)) return true;
+    const lastPeriodIn = (versions) => periodAt(versions, addDays(start, -1));
+    const looksBack = now.time.slideFrom === "lastPeriod";
+    return looksBack && !sameValue(lastPeriodIn(old), lastPeriodIn(changed));
+  });
 }
 
 /** The first version after `from` that keeps its own figure where she has typed another. */

@@ -66,8 +66,9 @@ export const shopFormSchema = (saved) =>
   z.any().transform((form, context) => {
     const shop = shopSoFar(form);
     const issues = form.rate ? ownFieldIssues(form) : [];
-    const known = saved ? problemsIn(saved) : {};
-    if (Object.entries(problemsIn(shop)).some(([key, code]) => known[key] !== code))
+    const problems = Object.entries(problemsIn(shop));
+    const known = saved && problems.length > 0 ? problemsIn(saved) : {};
+    if (problems.some(([key, code]) => known[key] !== code))
       issues.push({ message: "checkRules", path: ["shop"] });
     for (const issue of issues) context.addIssue({ code: "custom", ...issue });
     return withTime(shop, { baseRate: shop.terms.time.baseRate ?? 0 });

@@ -49,8 +49,10 @@ const TYPES = {
   shopName: plainText,
   number: {
     show: numberText,
-    schema: ({ kind, blank, least = 0 }) =>
-      typed(kind, blank).refine((value) => value <= 1 || value >= least, "salesInYen"),
+    schema({ kind, blank, least }) {
+      const number = typed(kind, blank);
+      return least ? number.refine((value) => value <= 1 || value >= least, "salesInYen") : number;
+    },
   },
   clock: {
     show: (_, value) => clockShown(value),
