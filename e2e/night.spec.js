@@ -100,8 +100,10 @@ test("Today rolls over at the cutoff, and asks for the end of a forgotten shift"
 
   await app.setTime("2027-06-04T20:00");
   await clockIn(app);
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.row("Gross this period").scrollIntoViewIfNeeded();
   await app.setTime("2027-06-05T11:30");
-  await expect(app.button("Just now, at 11:30")).toBeVisible();
+  await expect(app.button("Just now, at 11:30")).toBeInViewport();
   await expect(app.button("Clock out")).toBeDisabled();
   await app.tap("At 01:00, as usual");
   await expect(app.group("As last time · not saved yet")).toContainText("Ride");

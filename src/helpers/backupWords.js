@@ -10,7 +10,7 @@ export const formatHoldings = (counts) =>
 
 function formatPart(part, value) {
   if (part !== "lastNight") return formatNumber(value);
-  return value ? formatDate(value, "fullDate") : "—";
+  return value ? formatDate(value, "shortDate") : "—";
 }
 
 /** A row for each kind of record that the backup or the phone has. */

@@ -39,7 +39,8 @@ export default function TodayView({ shop, shops, today }) {
     />
   );
   return (
-    <Body footer={footer}>
+    // The question about a forgotten shift is at the top, so the page starts there again.
+    <Body key={forgotten?.id} footer={footer}>
       {shops.length > 1 && <ShopBar shops={shops} shop={shop} />}
       {forgotten && <ForgottenNotice shift={forgotten} today={date} onEnd={clock.clockOut} />}
       {misdated && misdated !== forgotten?.businessDate && (

@@ -50,6 +50,7 @@ export default {
     day: "ddd D MMM",
     fullDay: "ddd D MMM YYYY",
     fullDate: "D MMM YYYY",
+    shortDate: "D MMM YYYY",
     monthDay: "D MMM",
     newMonth: "D MMM",
     weekday: "ddd",

@@ -70,7 +70,7 @@ export default {
       entries: "日払いなど",
       payslips: "給料の確認",
       termsVersions: "お店と給料条件",
-      payments: "給料の受け取り",
+      payments: "もらった額",
       lastNight: "最終勤務日",
     },
     inBackup: "バックアップ",

@@ -50,6 +50,7 @@ export default {
     day: "M月D日(ddd)",
     fullDay: "YYYY年M月D日(ddd)",
     fullDate: "YYYY年M月D日",
+    shortDate: "YYYY/M/D",
     monthDay: "M月D日",
     newMonth: "M/D",
     weekday: "ddd",
