@@ -132,4 +132,27 @@ test.describe("in full motion", () => {
     await app.row("Add shop").click();
     await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
   });
+
+  test("a sheet that is closed before it has slid up doesn't stay behind", async ({
+    app,
+    page,
+  }) => {
+    await app.setUpShop();
+    await app.tab("Settings");
+    await app.row("Add shop").evaluate(
+      (row) =>
+        new Promise((resolve) => {
+          new MutationObserver((_, observer) => {
+            const close = document.querySelector("[role=dialog] [aria-label=Close]");
+            if (!close) return;
+            observer.disconnect();
+            resolve(close.click());
+          }).observe(document, { subtree: true, childList: true });
+          row.click();
+        }),
+    );
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await app.row("Add shop").click();
+    await expect(app.dialog.button("Buy")).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -25,7 +25,7 @@ function Ground({ style }) {
   return <View style={[style, useStyles().ground]} />;
 }
 
-/** Open for as long as it is rendered, so `dismiss()` is never called on a closed sheet. */
+/** Open for as long as it is rendered, so a sheet that was dismissed is never presented again. */
 export default function Sheet({ title, onClose, draggable = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -42,11 +42,14 @@ export default function Sheet({ title, onClose, draggable = true, children }) {
     // Or the sheet would open behind it.
     Keyboard.dismiss();
     voidSecondTap();
-    sheet.current.present();
+    const modal = sheet.current;
+    modal.present();
     const back =
       Platform.OS === "android" ? BackHandler.addEventListener("hardwareBackPress", close) : null;
     return () => {
       back?.remove();
+      // By itself, the library leaves a sheet on screen that goes before its slide has begun.
+      modal.dismiss();
       voidSecondTap();
     };
   }, []);
