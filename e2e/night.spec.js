@@ -232,3 +232,21 @@ test("night: a calendar that spans two months says where the second starts", asy
   await expect(app.day("2027-06-30")).toHaveText("30");
   await expect(app.day("2027-07-01")).toHaveText("1 Jul");
 });
+
+test("night: leaving while it saves asks nothing, and ends on the calendar", async ({
+  app,
+  page,
+}) => {
+  await start(app, "2027-06-10T12:00", { shifts: nights("2027-06", [3]) });
+  await app.tab("Pay");
+  await app.openNight("2027-06-03");
+  await app.fill({ Break: 60 });
+  await app.button("Save").evaluate(async (save) => {
+    save.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    document.querySelector('[aria-label="Skip to the next day"]')?.click();
+  });
+  await expect(app.field("Break")).toHaveCount(0);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(app.day("2027-06-03")).toHaveAccessibleName(/¥12,000/);
+});

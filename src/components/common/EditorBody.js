@@ -7,14 +7,9 @@ import Notice from "./Notice";
 import { Body } from "./Screen";
 
 /** The frame of every editor: its fields, Delete at their end, and Save always in reach. */
-export default function EditorBody({
-  editor: { form, problem, submit, remove, isFinished },
-  summary,
-  saveLabel,
-  removeLabel,
-  children,
-}) {
+export default function EditorBody({ editor, summary, saveLabel, removeLabel, children }) {
   const { t } = useTranslation();
+  const { form, problem, submit, remove } = editor;
   const footer = (
     <>
       {problem ? <Notice tone="danger" text={problem} /> : summary}
@@ -23,7 +18,7 @@ export default function EditorBody({
   );
   return (
     <FormProvider {...form}>
-      <LeaveGuard isFinished={isFinished} />
+      <LeaveGuard editor={editor} />
       <Body footer={footer}>
         {children}
         {remove && (

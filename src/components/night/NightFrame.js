@@ -28,7 +28,7 @@ export default function NightFrame({ editor, summary, canGoOn, children }) {
   );
   return (
     <FormProvider {...editor.form}>
-      <LeaveGuard isFinished={editor.isFinished} />
+      <LeaveGuard editor={editor} />
       <Body footer={footer}>{children}</Body>
     </FormProvider>
   );

@@ -51,5 +51,5 @@ export default function useCheckedForm({ schema, defaultValues, save, onSaved, f
         ),
     )();
 
-  return { form, problem, submit, finishWith };
+  return { form, problem, submit, finishWith, isBusy: () => busy.current };
 }

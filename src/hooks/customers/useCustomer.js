@@ -22,7 +22,7 @@ export default function useCustomer(customerId) {
     });
     if (!agreed) return;
     await customerApi.remove(customerId);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
   return { query, remove };
 }
