@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ChevronLeft, ChevronRight } from "../../assets/icons";
 import { layout } from "../../assets/theme";
 import IconButton from "./IconButton";
@@ -18,7 +18,7 @@ export default function Pager({ label, unit, onPrevious, onNext }) {
     />
   );
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.close]}>
       {arrow(ChevronLeft, "previous", onPrevious)}
       <Txt role="heading" aria-level={2} variant="strong" center style={layout.fill}>
         {label}
@@ -27,3 +27,5 @@ export default function Pager({ label, unit, onPrevious, onNext }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ close: { gap: 0 } });
