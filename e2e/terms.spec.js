@@ -54,3 +54,27 @@ test("terms: an amount typed under the wrong period type moves to the day that s
   await app.row("Sun 30 May 2027").click();
   await expect(app.text("Matches to the yen")).toBeVisible();
 });
+
+test("terms: a raise past a slide tier is saved only once the tier follows", async ({ app }) => {
+  await app.open("2027-06-10T12:00");
+  const visits = [{ id: "visit", sales: 150_000 }];
+  await app.seed({
+    shop: { paySystem: "slide", terms: { time: { tiers: [{ min: 100_000, rate: 3500 }] } } },
+    shifts: nights("2027-06", [1]).map((night) => ({ ...night, visits })),
+  });
+  await app.openShop();
+  await app.editRule("Hourly rate", { "Hourly rate": 4000 });
+  await app.tap("Save");
+  await expect(app.text("Open the rules marked in red")).toBeVisible();
+  await expect(app.text("A tier pays less than the rate before it")).toBeVisible();
+
+  await app.openRule("Slide");
+  await app.fill({ Rate: 450 });
+  await app.tap("Done");
+  await expect(app.field("Rate")).toHaveAttribute("aria-invalid", "true");
+  await app.finishRule({ Rate: 4500 });
+  await app.tap("Save");
+  await app.dialog.row("From this period").click();
+  await app.tab("Pay");
+  await app.expectRows({ Gross: 22_500 });
+});

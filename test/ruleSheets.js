@@ -26,7 +26,7 @@ export function randomShop({ int, pick, chance, id }) {
       ...backIds.filter((each) => each !== "main" && each !== except).map(countMeasureOf),
     ]);
   const tiers = (by, pay, least = 0, first = int(0, 1)) =>
-    some((n) => ({ min: (n + first) * STEPS[unitOfMeasure(by)], ...pay() }), least);
+    some((n) => ({ min: (n + first) * STEPS[unitOfMeasure(by)], ...pay(n) }), least);
   const yenOrRate = () =>
     pick([{ yen: yen() }, { rateBp: rateBp() }, { yen: yen(), rateBp: rateBp() }]);
   const nightClock = (n = 0) => 1140 + n * 150 + int(0, 149);
@@ -35,7 +35,8 @@ export function randomShop({ int, pick, chance, id }) {
   function slide() {
     const slideBy = measure();
     const step = maybe(() => ({ every: STEPS[unitOfMeasure(slideBy)], add: yen() }));
-    const rows = tiers(slideBy, () => ({ rate: yen() }), step ? 0 : 1);
+    const rise = MEASURES[slideBy]?.isRatio ? 0 : 9000;
+    const rows = tiers(slideBy, (n) => ({ rate: yen() + (n + 1) * rise }), step ? 0 : 1);
     return { slideBy, slideFrom: pick(TERM_CHOICES.slideFrom), tiers: rows, step };
   }
 

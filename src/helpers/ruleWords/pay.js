@@ -1,4 +1,4 @@
-import { hasSlide, paySystemOf, shareSystemOf } from "../../domain/shop/paySystem";
+import { hasSlide, leavesBaseRate, paySystemOf, shareSystemOf } from "../../domain/shop/paySystem";
 import { t } from "../../locales";
 import { formatDate, formatDuration, formatPercent, formatYen, joinList } from "../format";
 import { measureValue } from "../measureWords";
@@ -15,6 +15,8 @@ export const paySystem = ({ terms }) => [title("paySystem"), systemName(paySyste
 export function rate({ terms }) {
   const { paidBy, baseRate } = terms.time;
   const name = t(`shop.rate.${paidBy}`);
+  if (!leavesBaseRate(terms.time.tiers))
+    return [name, baseRate > 0 && rateText(terms, baseRate), says("bySlide")];
   if (baseRate === null) return [name, says("blank")];
   return [
     name,

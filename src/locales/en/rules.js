@@ -305,6 +305,7 @@ export default {
       period: "{{yen}} for a period with a shift",
     },
     noTimePay: "None",
+    bySlide: "Not used, as the slide starts at 0",
     belowTiers: "Until the slide raises it",
     goesBy: "Goes by: {{name}}",
     goesByLast: "Goes by: {{name}}, last period",

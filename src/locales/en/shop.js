@@ -63,6 +63,7 @@ export default {
     notAClosingDay: "Enter a day from 1 to 31.",
     noClosingDay: "Add a closing day.",
     noTiers: "A slide needs a tier or a step.",
+    slideFalls: "A tier pays less than the rate before it. Correct one of the two.",
     noTierPays: "Give at least one tier an amount or a percentage.",
     noPoints: "Nothing earns points yet. Enter the points for a back or for sales.",
     yenOrRate: "Enter an amount or a percentage.",

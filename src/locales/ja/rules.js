@@ -306,6 +306,7 @@ export default {
       period: "出勤のある期間に {{yen}}",
     },
     noTimePay: "なし",
+    bySlide: "スライドが0から始まるため、使いません",
     belowTiers: "スライドで上がるまで",
     goesBy: "基準：{{name}}",
     goesByLast: "基準：前の期間の{{name}}",

@@ -74,6 +74,9 @@ export function goesBy(key, { terms }, form, more = {}) {
 /** Why a rule can't be meant, and the key of the field that the reason stands beside. */
 export const refuse = (key, code) => ({ key, code });
 
+/** A `refusal` of one row of the list `key`. */
+export const refuseInRow = (key, index, refusal) => ({ key, index, inRow: refusal });
+
 /** Two fields that mean nothing without each other. */
 export function bothOrNeither(value, first, second) {
   if ((value[first] === null) === (value[second] === null)) return null;

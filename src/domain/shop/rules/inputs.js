@@ -88,15 +88,19 @@ export function formOf(fields, figures) {
   return form;
 }
 
+const under = (step, issues) =>
+  issues.map(({ path, message }) => ({ path: [step, ...path], message }));
+
 /** A check's refusal as an issue at the input that it stands beside. */
 export function issuesFrom(refusal, fields) {
   if (!refusal) return [];
+  const { code, index, inRow } = refusal;
   const field = fields.find(({ key }) => key === refusal.key);
-  return [{ path: [inputName(field)], message: refusal.code }];
+  const issues = inRow
+    ? under(index, issuesFrom(inRow, field.fields))
+    : [{ path: [], message: code }];
+  return under(inputName(field), issues);
 }
-
-const under = (step, issues) =>
-  issues.map(({ path, message }) => ({ path: [step, ...path], message }));
 
 function readRows({ fields, check, unique: [key, code] = [] }, rows, shop) {
   const seen = new Set();

@@ -1,4 +1,4 @@
-import { ratiosUsed, TERM_CHOICES } from "../../pay/index.js";
+import { MEASURES, ratiosUsed, TERM_CHOICES } from "../../pay/index.js";
 import {
   hasFiguresInRateUnit,
   hasShare,
@@ -17,6 +17,7 @@ import {
   OR_ZERO,
   percent,
   refuse,
+  refuseInRow,
   tiers,
   yen,
 } from "./fields.js";
@@ -28,10 +29,24 @@ export const rate = {
   ...timeRule(["paidBy", "baseRate"]),
   fields: ({ paidBy }, { terms }) => [
     choice("paidBy", TERM_CHOICES.paidBy, "rules.fields.paidBy", { words: "rules.paidBy" }),
-    yen("baseRate", `shop.rate.${paidBy}`, { per: paidBy, ...(!needsBaseRate(terms) && OR_ZERO) }),
+    leavesBaseRate(terms.time.tiers) &&
+      yen("baseRate", `shop.rate.${paidBy}`, {
+        per: paidBy,
+        ...(!needsBaseRate(terms) && OR_ZERO),
+      }),
   ],
   check: ({ paidBy }, shop) => !keepsUnit(paidBy, shop) && refuse("paidBy", "figuresInOtherUnit"),
 };
+
+/** A tier that pays less for more work is a slip, or one that a raise has left behind. */
+function fallingTier({ slideBy, baseRate, tiers: rows }) {
+  if (MEASURES[slideBy]?.isRatio) return null;
+  const first = leavesBaseRate(rows) ? baseRate : 0;
+  const index = rows.findIndex(
+    ({ min, rate }) => rate < first || rows.some((row) => row.min < min && row.rate > rate),
+  );
+  return index < 0 ? null : refuseInRow("tiers", index, refuse("rate", "slideFalls"));
+}
 
 export const slide = {
   isInForce: ({ terms }) => hasSlide(terms),
@@ -66,9 +81,10 @@ export const slide = {
     if (value.baseRate === null && leavesBaseRate(value.tiers))
       return refuse("baseRate", "required");
     if (value.every === 0) return refuse("every", "aboveZero");
-    const halfStep = bothOrNeither(value, "every", "add");
     return (
-      halfStep ?? (value.every === null && value.tiers.length === 0 && refuse("tiers", "noTiers"))
+      bothOrNeither(value, "every", "add") ??
+      fallingTier(value) ??
+      (value.every === null && value.tiers.length === 0 && refuse("tiers", "noTiers"))
     );
   },
 };
