@@ -41,7 +41,8 @@ export const percentageTables = ({ rules, priced }, visits) =>
       for (const { slot, rateBp } of rated) yen += (tally.amounts[slot] * rateBp) / 10_000;
       if (yen > 0 && !visit.isTotals) tables.push({ id: visit.id, date: shift.date, tally, yen });
     }
-    return { backId, label, rated, typedSlot: rules.backs[index].typedSlot, tables };
+    const { typedSlot, paidNightly } = rules.backs[index];
+    return { backId, label, rated, typedSlot, paidNightly, tables };
   });
 
 export const percentageLeftOff = ({ facts }, { backId, label, rated }, tables) => ({
