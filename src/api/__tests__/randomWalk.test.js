@@ -20,7 +20,9 @@ import { shopApi } from "../shopApi";
 import { termsApi } from "../termsApi";
 import { visitApi } from "../visitApi";
 
-const OPERATIONS = 1250;
+jest.setTimeout(300_000);
+
+const OPERATIONS = 2000;
 const FIRST_DAY = "2027-01-01";
 const CUSTOMERS = ["a", "b", "c"];
 const CYCLES = [
