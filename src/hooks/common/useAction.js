@@ -9,11 +9,15 @@ import { readsDone } from "./queryClient";
 /**
  * A function for something that she does. It resolves once the screens show what it wrote, to the
  * action's result, or to undefined after a failure, which is shown by `onRefusal` or in a toast.
- * If it needs Pro and she buys it, it is tried again.
+ * If it needs Pro and she buys it, it is tried again. If what comes next `coversScreens()`, it
+ * doesn't wait for them.
  *
  * It isn't a `useMutation`, which would draw its whole form again before and after each save.
  */
-export default function useAction(action, { failure = "saveFailed", onRefusal } = {}) {
+export default function useAction(
+  action,
+  { failure = "saveFailed", onRefusal, coversScreens } = {},
+) {
   const client = useQueryClient();
   const { offerUpgrade } = useUpgrade();
 
@@ -31,7 +35,7 @@ export default function useAction(action, { failure = "saveFailed", onRefusal } 
         error?.code === "proRequired" ? offerUpgrade(attempt) : Promise.reject(error),
       )
       .catch(show);
-    await readsDone(client);
+    if (!coversScreens?.()) await readsDone(client);
     return result;
   };
 }

@@ -17,13 +17,13 @@ function fieldlessError(errors, values) {
  * A form whose text `schema` turns into values for `save`. A refusal lands beside its field, or
  * else in `problem`, and what she typed stays. `onSaved` runs unless `save` gives false.
  */
-export default function useCheckedForm({ schema, defaultValues, save, onSaved, failure }) {
+export default function useCheckedForm({ schema, defaultValues, save, onSaved, ...actionOptions }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [problem, setProblem] = useState(null);
   const busy = useRef(false);
 
   const run = useAction(async (work) => (await work()) !== false, {
-    failure,
+    ...actionOptions,
     onRefusal({ field, code, details }) {
       const isShown = field && typeof get(form.getValues(), field) === "string";
       if (isShown)

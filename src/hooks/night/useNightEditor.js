@@ -23,8 +23,9 @@ export default function useNightEditor(night, params, onAside) {
   const [defaultValues] = useState(() => nightFormOf(night, params, newId));
   const here = { shopId: night.shop.id, date: night.date };
   const schema = nightFormSchema(night);
-  const editor = useCheckedForm({ schema, defaultValues, save, onSaved });
   const exit = useRef({ to: null, go: null, place: here, isFinished: false });
+  const coversScreens = () => exit.current.to === "nextDay";
+  const editor = useCheckedForm({ schema, defaultValues, save, onSaved, coversScreens });
 
   /** A record that went elsewhere would look unsaved, so she is shown where it is. */
   function follow({ shopId, date }) {
@@ -53,13 +54,10 @@ export default function useNightEditor(night, params, onAside) {
     const { place } = tried.warnings ? await nightApi.save(values, { accepted: true }) : tried;
     exit.current.place = place;
     follow(place);
-    // The next day covers the screens beneath, so it needn't wait for them to catch up.
-    if (exit.current.to === "nextDay") onSaved();
     return true;
   }
 
   function onSaved() {
-    if (exit.current.isFinished) return;
     exit.current.isFinished = true;
     // She may have left while it saved.
     if (navigation.isFocused()) exit.current.go(exit.current.place);
