@@ -11,16 +11,13 @@ export function createTurns() {
   return {
     read(job, { goesFirst = false } = {}) {
       const waiting = sinceLastWrite;
-      let start;
-      const result = new Promise((resolve) => (start = resolve)).then(job);
-      waiting.splice(goesFirst ? 0 : waiting.length, 0, { start, result });
-      // Each read adds a turn, which goes to whichever is first by then. Its caller has any error.
-      enqueue(() => {
-        const next = waiting.shift();
-        next.start();
-        return next.result.catch(() => {});
+      return new Promise((resolve, reject) => {
+        const run = () => Promise.resolve().then(job).then(resolve, reject);
+        if (goesFirst) waiting.unshift(run);
+        else waiting.push(run);
+        // Each read adds a turn, which goes to whichever is first by then.
+        enqueue(() => waiting.shift()());
       });
-      return result;
     },
 
     write(job) {
