@@ -31,7 +31,7 @@ async function repriceEntries(db, shop, versions, entries) {
   );
 }
 
-async function readRepriced(db, shop, versions, payslips) {
+async function readRepriced(db, shop, versions, payslips, spans) {
   const starts = new Set(
     payslips.filter((it) => keepsDates(versions, it)).map((it) => it.periodStart),
   );
@@ -40,7 +40,7 @@ async function readRepriced(db, shop, versions, payslips) {
   const before = accountsOf(entries, todayAt(shop));
   // An unchecked period matters too, as its advances may carry into a checked one.
   const upToLastChecked = entries.slice(0, entries.findLastIndex(isChecked) + 1);
-  const touched = repricedAmong(upToLastChecked, shop.versions, versions);
+  const touched = repricedAmong(upToLastChecked, shop.versions, versions, spans);
 
   const changed = await repriceEntries(db, shop, versions, touched.slice(-MOST_PERIODS_TO_PRICE));
   const after = accountsOf(
@@ -66,6 +66,6 @@ export async function readEffects(db, shop, versions, payslips) {
   return {
     span: spans.length > 0 ? { start: spans[0].start, end: spans.at(-1).end } : null,
     unpriced: await readUnpriced(db, shop.id, spans),
-    ...(await readRepriced(db, shop, versions, payslips)),
+    ...(await readRepriced(db, shop, versions, payslips, spans)),
   };
 }

@@ -19,14 +19,13 @@ export function changedSpans(old, changed) {
 }
 
 /** The `entries` whose period has other terms, or another last period for its slide. */
-export function repricedAmong(entries, old, changed) {
-  // Terms are compared once for each span, since daily pay has thousands of periods.
-  const spans = changedSpans(old, changed).filter(
-    ({ before, after }) => !sameValue(before.terms, after.terms),
-  );
+export function repricedAmong(entries, old, changed, spans) {
+  // Terms are compared once for each of `changedSpans`, since daily pay has thousands of periods.
+  const otherTerms = spans.filter(({ before, after }) => !sameValue(before.terms, after.terms));
   return entries.filter(({ period: { start } }) => {
     const [was, now] = [old, changed].map((versions) => versionAt(versions, start).terms);
-    if (spans.some(({ before, after }) => before.terms === was && after.terms === now)) return true;
+    if (otherTerms.some(({ before, after }) => before.terms === was && after.terms === now))
+      return true;
     const lastPeriodIn = (versions) => periodAt(versions, addDays(start, -1));
     const looksBack = now.time.slideFrom === "lastPeriod";
     return looksBack && !sameValue(lastPeriodIn(old), lastPeriodIn(changed));

@@ -3,7 +3,7 @@ import { addDays, periodContaining } from "../calendar/index.js";
 // A shop's terms are versions, oldest first, each with the date that it `startsOn`. A version always
 // starts a period, so the periods under any list of versions cover each date exactly once.
 
-export const sameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** What a version says, without its place in time or in the database. */
 export const contentOf = ({ name, address, paySystem, cycle, payDays, terms }) => ({
